@@ -1,0 +1,9 @@
+export {
+  decidingSpans,
+  judgeLift,
+  type JudgeOptions,
+  type TimeSpan,
+  withConditions,
+} from "./judge-lift";
+export { barPoint, type EvidenceLine, evidenceLines, SKELETON_BONES } from "./overlay";
+export { speedLoss } from "./speed-loss";
