@@ -1,0 +1,69 @@
+import { cp, rm } from "node:fs/promises";
+import path from "node:path";
+
+import { build } from "esbuild";
+
+import manifest from "../../package.json" with { type: "json" };
+import { JUDGE_WORKER_FILE, MIGRATIONS_DIR, MODELS_DIR } from "../../server/src/paths";
+import { CLI_FILE, inProject } from "../paths";
+import { buildIfStale, type BuildStep } from "./step";
+
+/** Our names for the weights that `@mediapipe/pose` ships. */
+const MODEL_FILES = {
+  "detector.tflite": "pose_solution_packed_assets.data",
+  "pose_landmark_lite.tflite": "pose_landmark_lite.tflite",
+  "pose_landmark_full.tflite": "pose_landmark_full.tflite",
+};
+
+const models: BuildStep = {
+  name: "models",
+  inputs: [],
+  outputs: [MODELS_DIR],
+  async run() {
+    for (const [name, source] of Object.entries(MODEL_FILES)) {
+      await cp(inProject("node_modules/@mediapipe/pose", source), path.join(MODELS_DIR, name), {
+        force: false,
+      });
+    }
+  },
+};
+
+const migrations: BuildStep = {
+  name: "migrations",
+  inputs: ["server/src/db/migrations"],
+  outputs: [MIGRATIONS_DIR],
+  async run() {
+    await rm(MIGRATIONS_DIR, { recursive: true, force: true });
+    await cp(inProject("server/src/db/migrations"), MIGRATIONS_DIR, { recursive: true });
+  },
+};
+
+/** The workspace's packages go into the bundle; what the root package depends on stays outside. */
+function bundle(entry: string, outfile: string): BuildStep {
+  return {
+    name: path.basename(outfile, ".js"),
+    inputs: ["server/src", "packages"],
+    outputs: [outfile],
+    async run() {
+      await build({
+        entryPoints: [inProject(entry)],
+        outfile,
+        bundle: true,
+        platform: "node",
+        format: "esm",
+        target: "node20",
+        external: Object.keys(manifest.dependencies),
+      });
+    },
+  };
+}
+
+export async function buildServer(): Promise<void> {
+  const steps = [
+    models,
+    migrations,
+    bundle("server/src/services/judging/worker.ts", JUDGE_WORKER_FILE),
+    bundle("server/src/cli.ts", CLI_FILE),
+  ];
+  for (const step of steps) await buildIfStale(step);
+}

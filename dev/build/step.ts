@@ -1,0 +1,61 @@
+import { createHash } from "node:crypto";
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from "node:fs";
+import path from "node:path";
+
+import { lock } from "proper-lockfile";
+
+import { CACHE_DIR, inProject } from "../paths";
+
+export type BuildStep = {
+  name: string;
+  /** Files and folders, from the project's root. */
+  inputs: string[];
+  outputs: string[];
+  run: () => Promise<void>;
+};
+
+const GENERATED =
+  /^(node_modules|\.expo|ios|android|public)$|\.(tsbuildinfo|test\.tsx?)$|-env\.d\.ts$/;
+
+function filesUnder(entry: string): string[] {
+  if (GENERATED.test(path.basename(entry))) return [];
+  if (!statSync(entry).isDirectory()) return [entry];
+  return readdirSync(entry).flatMap((name) => filesUnder(path.join(entry, name)));
+}
+
+function digestOf(inputs: string[]): string {
+  const hash = createHash("sha256");
+  for (const file of inputs.flatMap((input) => filesUnder(inProject(input)))) {
+    hash.update(file).update(readFileSync(file));
+  }
+  return hash.digest("hex");
+}
+
+/** Runs a step if its inputs changed or an output is gone. Two builds at once take turns. */
+export async function buildIfStale({ name, inputs, outputs, run }: BuildStep): Promise<void> {
+  const stampFile = path.join(CACHE_DIR, "build", name);
+  mkdirSync(path.dirname(stampFile), { recursive: true });
+  const release = await lock(stampFile, {
+    realpath: false,
+    stale: 30_000,
+    retries: { forever: true, minTimeout: 100, maxTimeout: 500 },
+  });
+  try {
+    const digest = digestOf(["package-lock.json", "dev/build", ...inputs]);
+    if ([stampFile, ...outputs].every(existsSync) && readFileSync(stampFile, "utf8") === digest)
+      return;
+    rmSync(stampFile, { force: true });
+    await run();
+    writeFileSync(stampFile, digest);
+  } finally {
+    await release();
+  }
+}

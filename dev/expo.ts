@@ -1,0 +1,34 @@
+import { type ChildProcess, spawn } from "node:child_process";
+import { once } from "node:events";
+import { text } from "node:stream/consumers";
+
+import { inProject } from "./paths";
+
+const EXPO_CLI = inProject("node_modules/expo/bin/cli");
+
+function expoOptions(env: NodeJS.ProcessEnv): { cwd: string; env: NodeJS.ProcessEnv } {
+  return {
+    cwd: inProject("app"),
+    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...env },
+  };
+}
+
+/** Starts an Expo command on this terminal. */
+export function startExpo(args: string[], env: NodeJS.ProcessEnv = {}): ChildProcess {
+  return spawn(process.execPath, [EXPO_CLI, ...args], { ...expoOptions(env), stdio: "inherit" });
+}
+
+/** Runs an Expo command for a release. Its output is shown only if it fails. */
+export async function runExpo(args: string[], env: NodeJS.ProcessEnv = {}): Promise<void> {
+  const expo = spawn(
+    process.execPath,
+    [EXPO_CLI, ...args],
+    expoOptions({ CI: "1", NODE_ENV: "production", ...env }),
+  );
+  const [out, errors, [code]] = await Promise.all([
+    text(expo.stdout),
+    text(expo.stderr),
+    once(expo, "exit"),
+  ]);
+  if (code !== 0) throw new Error(`expo ${args.join(" ")} failed:\n${out}${errors}`);
+}
