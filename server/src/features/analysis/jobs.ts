@@ -1,0 +1,3 @@
+import type { Job } from "../../services/jobs/job";
+
+export const analysisJobs: Job[] = [];

@@ -1,0 +1,10 @@
+import { z } from "zod";
+
+import { jobKind } from "../../services/jobs/queue";
+
+/** Queue this in the transaction that deletes a lift. */
+export const PURGE_LIFT_FILES = jobKind({
+  name: "purge_lift_files",
+  lane: "chores",
+  payload: z.object({ liftId: z.uuid() }),
+});
