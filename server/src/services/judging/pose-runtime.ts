@@ -1,0 +1,36 @@
+import { readFileSync } from "node:fs";
+import { readFile } from "node:fs/promises";
+import { createRequire } from "node:module";
+import path from "node:path";
+import { compileFunction } from "node:vm";
+
+import * as liteRt from "@litertjs/core";
+import type { AsyncModel, PoseModels } from "@sidejudge/pose";
+import { compilePoseModels } from "@sidejudge/pose/litert";
+
+import { MODELS_DIR } from "../../paths";
+
+const nodeRequire = createRequire(import.meta.url);
+
+/** What a web worker's `importScripts` does for LiteRT's glue script, which also runs on Node. */
+function importScripts(file: string): void {
+  const source = `${readFileSync(file, "utf8")}\nreturn ModuleFactory;`;
+  const run = compileFunction(source, ["require", "__filename", "__dirname"], { filename: file });
+  Reflect.set(globalThis, "ModuleFactory", run.call(null, nodeRequire, file, path.dirname(file)));
+}
+
+function startLiteRt(): Promise<unknown> {
+  // LiteRT reports every model that it compiles on stderr; its failures are thrown as well.
+  const Module = { printErr: () => undefined };
+  Object.assign(globalThis, { self: globalThis, importScripts, Module });
+  return liteRt.loadLiteRt(path.join(nodeRequire.resolve("@litertjs/core"), "../../wasm"));
+}
+
+/** Loads the pose models into this thread. Verdicts rest on `full`; devices run `lite`. */
+export async function loadPoseModels(size: "lite" | "full"): Promise<PoseModels<AsyncModel>> {
+  await (liteRt.getGlobalLiteRtPromise() ?? startLiteRt());
+  return compilePoseModels(liteRt, {
+    detector: await readFile(path.join(MODELS_DIR, "detector.tflite")),
+    landmarker: await readFile(path.join(MODELS_DIR, `pose_landmark_${size}.tflite`)),
+  });
+}
