@@ -1,0 +1,6 @@
+// A drawn lifter: video that is free of any licence, with known truth. Start at `script.ts`.
+
+export { lifterTimeline } from "./performance";
+export { LIFTER_FAULTS } from "./script";
+export type { LifterFault, LifterScript, LifterView, RepScript } from "./script";
+export { lifterTrack } from "./track";
