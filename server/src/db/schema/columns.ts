@@ -1,9 +1,6 @@
-import { SEXES } from "@sidejudge/core";
-import { pgEnum, type PgTimestampBuilderInitial, timestamp } from "drizzle-orm/pg-core";
+import { type PgTimestampBuilderInitial, timestamp } from "drizzle-orm/pg-core";
 
 /** Kept to the millisecond, so that a time survives a trip through a `Date` or a cursor. */
 export function instant<Name extends string>(name: Name): PgTimestampBuilderInitial<Name> {
   return timestamp(name, { withTimezone: true, precision: 3 });
 }
-
-export const sexEnum = pgEnum("sex", SEXES);

@@ -1,23 +1,21 @@
-import { type NotificationType, UNITS } from "@sidejudge/core";
+import type { NotificationType } from "@sidejudge/core";
 import { sql } from "drizzle-orm";
 import {
   type AnyPgColumn,
   boolean,
   doublePrecision,
   index,
-  pgEnum,
   pgTable,
   text,
   uniqueIndex,
   uuid,
 } from "drizzle-orm/pg-core";
 
-import { instant, sexEnum } from "./columns";
+import { instant } from "./columns";
+import { sexEnum, unitEnum } from "./enums";
 
 // Users and gyms refer to each other, so they share a file. A `nameKey` or `townKey` is the
 // `matchKey` of the text beside it.
-
-export const unitEnum = pgEnum("unit", UNITS);
 
 export const users = pgTable(
   "users",
@@ -54,6 +52,9 @@ export const users = pgTable(
       .where(sql`${table.deletedAt} is null`),
     index("users_name_trgm_idx").using("gin", table.nameKey.op("gin_trgm_ops")),
     index("users_gym_id_idx").on(table.gymId),
+    index("users_deleted_idx")
+      .on(table.id)
+      .where(sql`${table.deletedAt} is not null`),
   ],
 );
 export type UserRow = typeof users.$inferSelect;

@@ -1,0 +1,85 @@
+import { sql } from "drizzle-orm";
+import { boolean, check, index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+
+import { instant } from "./columns";
+import { reactionKindEnum } from "./enums";
+import { lifts } from "./lifts";
+import { users } from "./users";
+
+export const follows = pgTable(
+  "follows",
+  {
+    followerId: uuid("follower_id")
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+    followeeId: uuid("followee_id")
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+    createdAt: instant("created_at").notNull().defaultNow(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.followerId, table.followeeId] }),
+    index("follows_followers_idx").on(table.followeeId, table.createdAt, table.followerId),
+    check("follows_not_self", sql`${table.followerId} <> ${table.followeeId}`),
+  ],
+);
+
+export const blocks = pgTable(
+  "blocks",
+  {
+    blockerId: uuid("blocker_id")
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+    blockedId: uuid("blocked_id")
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+    createdAt: instant("created_at").notNull().defaultNow(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.blockerId, table.blockedId] }),
+    index("blocks_blocked_idx").on(table.blockedId, table.blockerId),
+    check("blocks_not_self", sql`${table.blockerId} <> ${table.blockedId}`),
+  ],
+);
+
+export const reactions = pgTable(
+  "reactions",
+  {
+    liftId: uuid("lift_id")
+      .notNull()
+      .references(() => lifts.id, { onDelete: "cascade" }),
+    userId: uuid("user_id")
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+    kind: reactionKindEnum("kind").notNull(),
+    createdAt: instant("created_at").notNull().defaultNow(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.liftId, table.userId, table.kind] }),
+    index("reactions_user_idx").on(table.userId),
+  ],
+);
+
+export const comments = pgTable(
+  "comments",
+  {
+    id: uuid("id").primaryKey().defaultRandom(),
+    liftId: uuid("lift_id")
+      .notNull()
+      .references(() => lifts.id, { onDelete: "cascade" }),
+    userId: uuid("user_id")
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+    body: text("body").notNull(),
+    hidden: boolean("hidden").notNull().default(false),
+    createdAt: instant("created_at").notNull().defaultNow(),
+  },
+  (table) => [
+    index("comments_lift_idx").on(table.liftId, table.createdAt, table.id),
+    index("comments_user_idx").on(table.userId, table.createdAt, table.id),
+    index("comments_hidden_idx")
+      .on(table.createdAt, table.id)
+      .where(sql`${table.hidden}`),
+  ],
+);
+export type CommentRow = typeof comments.$inferSelect;
