@@ -19,11 +19,17 @@ function importScripts(file: string): void {
   Reflect.set(globalThis, "ModuleFactory", run.call(null, nodeRequire, file, path.dirname(file)));
 }
 
-function startLiteRt(): Promise<unknown> {
-  // LiteRT reports every model that it compiles on stderr; its failures are thrown as well.
-  const Module = { printErr: () => undefined };
-  Object.assign(globalThis, { self: globalThis, importScripts, Module });
-  return liteRt.loadLiteRt(path.join(nodeRequire.resolve("@litertjs/core"), "../../wasm"));
+async function startLiteRt(): Promise<void> {
+  // LiteRT logs each model that it compiles, and that Node has no WebGPU. Real failures are thrown.
+  const { warn } = console;
+  const ignore = (): void => undefined;
+  Object.assign(globalThis, { self: globalThis, importScripts, Module: { printErr: ignore } });
+  console.warn = ignore;
+  try {
+    await liteRt.loadLiteRt(path.join(nodeRequire.resolve("@litertjs/core"), "../../wasm"));
+  } finally {
+    console.warn = warn;
+  }
 }
 
 /** Loads the pose models into this thread. Verdicts rest on `full`; devices run `lite`. */

@@ -1,0 +1,2 @@
+export type { Judgement, JudgeRequest, VideoJudge } from "./types";
+export { createVideoJudge } from "./video-judge";

@@ -1,0 +1,67 @@
+import { runFfmpeg, videoInput } from "./ffmpeg";
+import { probeVideo, type VideoFacts } from "./probe";
+
+const PLAYBACK_SIDE = 1280;
+const THUMBNAIL_SIDE = 720;
+
+const STREAMING_MP4 = ["-movflags", "+faststart", "-f", "mp4"];
+
+/** The picture and the sound, without tags, chapters or data tracks: phones put the place there. */
+function pictureAndSound(file: string, { hasAudio }: VideoFacts): string[] {
+  return [
+    ...videoInput(file),
+    ...["-map", "0:V:0", ...(hasAudio ? ["-map", "0:a:0"] : [])],
+    ...["-map_metadata", "-1", "-map_chapters", "-1"],
+  ];
+}
+
+function shrinkTo(side: number): string {
+  const bounds = `'min(${side},iw)':'min(${side},ih)'`;
+  return `scale=${bounds}:force_original_aspect_ratio=decrease:force_divisible_by=2`;
+}
+
+/** Copies a video without its metadata, keeping its frames and its rotation as they are. */
+export async function stripMetadata(
+  input: string,
+  output: string,
+  signal?: AbortSignal,
+): Promise<{ contentType: "video/mp4" | "video/webm" }> {
+  const facts = await probeVideo(input, signal);
+  const fitsMp4 = facts.codec !== "vp8";
+  const container = fitsMp4
+    ? ["-c:a", facts.audioCodec === "aac" ? "copy" : "aac", ...STREAMING_MP4]
+    : ["-c:a", "libopus", "-f", "webm"];
+  const args = [...pictureAndSound(input, facts), "-c:v", "copy", ...container, `file:${output}`];
+  await runFfmpeg(args, { signal });
+  return { contentType: fitsMp4 ? "video/mp4" : "video/webm" };
+}
+
+/** Makes an MP4 that every client plays. Slow, so nothing should wait on it. */
+export async function transcodeForPlayback(
+  input: string,
+  output: string,
+  signal?: AbortSignal,
+): Promise<void> {
+  const args = [
+    ...pictureAndSound(input, await probeVideo(input, signal)),
+    // Frames keep their own times, so that the pose track still lines up.
+    ...["-vf", shrinkTo(PLAYBACK_SIDE), "-fps_mode", "vfr", "-enc_time_base:v", "1:1000"],
+    ...["-c:v", "libx264", "-preset", "veryfast", "-pix_fmt", "yuv420p", "-c:a", "aac"],
+    ...[...STREAMING_MP4, `file:${output}`],
+  ];
+  await runFfmpeg(args, { signal });
+}
+
+/** Writes the last key frame at or before `atS` as a JPEG. */
+export async function extractThumbnail(
+  input: string,
+  output: string,
+  { atS, signal }: { atS: number; signal?: AbortSignal },
+): Promise<void> {
+  const args = [
+    ...["-noaccurate_seek", "-ss", atS.toFixed(3), ...videoInput(input)],
+    ...["-map", "0:V:0", "-vf", shrinkTo(THUMBNAIL_SIDE), "-fps_mode", "passthrough"],
+    ...["-frames:v", "1", "-pix_fmt", "yuvj420p", "-q:v", "4", "-f", "mjpeg", `file:${output}`],
+  ];
+  await runFfmpeg(args, { signal });
+}

@@ -1,0 +1,93 @@
+import { mkdir, readdir, readFile } from "node:fs/promises";
+import path from "node:path";
+
+import type { PixelImage, Size } from "@sidejudge/pose";
+import sharp from "sharp";
+
+import { runFfmpeg, videoInput } from "./ffmpeg";
+
+/** A video's frames, to be read in any order. */
+export type Reel<Frame> = { timesMs: number[]; read(index: number): Promise<Frame> };
+
+export type UnpackedVideo = {
+  /** At most 16 a second, large enough for the pose model. */
+  pictures: Reel<PixelImage>;
+  /** At most 40 a second, grey and `MINIATURE_SIDE` square. */
+  miniatures: Reel<Uint8Array>;
+};
+
+export const MINIATURE_SIDE = 96;
+const PICTURE_SIDE = 768;
+const PICTURE_GAP_S = 0.06;
+const MINIATURE_GAP_S = 0.025;
+
+/** Keeps frames as they were timed: a fixed rate would paper over the ones a recorder dropped. */
+function spacedBy(gapS: number): string {
+  return `select='isnan(prev_selected_t)+gte(t-prev_selected_t,${gapS})'`;
+}
+
+function pictureSize({ width, height }: Size): string {
+  const scale = Math.min(1, PICTURE_SIDE / Math.max(width, height));
+  return [width, height].map((side) => 2 * Math.ceil((side * scale) / 2)).join(":");
+}
+
+/** An output of one file a frame, each named by its time in milliseconds. */
+async function reelOutput(folder: string, filters: string[], codec: string[]): Promise<string[]> {
+  await mkdir(folder);
+  return [
+    ...["-map", "0:V:0", "-vf", filters.join(), "-threads", "1", "-c:v", ...codec],
+    ...["-fps_mode", "passthrough", "-enc_time_base", "1:1000", "-frame_pts", "1"],
+    ...["-f", "image2", path.join(folder.replaceAll("%", "%%"), "%d")],
+  ];
+}
+
+/** Decodes a video once into a folder, so that tracking can go back and forth in little memory. */
+export async function unpackVideo(
+  file: string,
+  size: Size,
+  folder: string,
+  options: Parameters<typeof runFfmpeg>[1],
+): Promise<void> {
+  const pictures = await reelOutput(
+    path.join(folder, "pictures"),
+    [spacedBy(PICTURE_GAP_S), `scale=${pictureSize(size)}:flags=area`, "format=yuvj420p"],
+    ["mjpeg", "-q:v", "2", "-huffman", "default"],
+  );
+  const square = `${MINIATURE_SIDE}:${MINIATURE_SIDE}`;
+  const miniatures = await reelOutput(
+    path.join(folder, "miniatures"),
+    [spacedBy(MINIATURE_GAP_S), `scale=${square}:flags=area`, "format=gray"],
+    ["rawvideo"],
+  );
+  // Each further thread holds frames of its own, and the other cores have videos to judge too.
+  const threads = ["-filter_threads", "1", "-threads", "2"];
+  await runFfmpeg(
+    ["-xerror", ...threads, ...videoInput(file), ...pictures, ...miniatures],
+    options,
+  );
+}
+
+async function openReel<Frame>(
+  folder: string,
+  decode: (bytes: Buffer) => Frame | Promise<Frame>,
+): Promise<Reel<Frame>> {
+  const timesMs = (await readdir(folder)).map(Number).sort((a, b) => a - b);
+  return {
+    timesMs,
+    read: async (index) => decode(await readFile(path.join(folder, String(timesMs[index])))),
+  };
+}
+
+async function decodeJpeg(bytes: Buffer): Promise<PixelImage> {
+  const { data, info } = await sharp(bytes).raw().toBuffer({ resolveWithObject: true });
+  const { width, height } = info;
+  return { data, width, height, bytesPerRow: width * 3, format: "rgb" };
+}
+
+/** Opens a folder that `unpackVideo` filled. */
+export async function openUnpackedVideo(folder: string): Promise<UnpackedVideo> {
+  return {
+    pictures: await openReel(path.join(folder, "pictures"), decodeJpeg),
+    miniatures: await openReel(path.join(folder, "miniatures"), (bytes) => bytes),
+  };
+}
