@@ -68,6 +68,13 @@ export function on(part: Part, left: number, up: number, ahead: number): Point3 
   return move(move(move(part.origin, part.left, left), part.up, up), part.ahead, ahead);
 }
 
+/** A part whose `up` runs from one point to another, with its `left` as near `leftward` as can be. */
+export function partAlong(from: Point3, to: Point3, leftward: Point3): Part {
+  const up = towards(from, to);
+  const ahead = towards(ORIGIN, cross(leftward, up));
+  return { origin: from, left: cross(up, ahead), up, ahead };
+}
+
 /** Where a rising function reaches zero, or the nearer end of the range if it never does. */
 export function solveRising(rising: (x: number) => number, low: number, high: number): number {
   const middle = (low + high) / 2;
