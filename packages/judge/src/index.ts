@@ -3,6 +3,7 @@ export {
   judgeLift,
   type JudgeOptions,
   type TimeSpan,
+  withClaimedReps,
   withConditions,
 } from "./judge-lift";
 export { barPoint, type EvidenceLine, evidenceLines, SKELETON_BONES } from "./overlay";

@@ -74,3 +74,11 @@ export function decidingSpans(track: PoseTrack, discipline: Discipline): TimeSpa
     toMs: evidence.depth.tMs + 200,
   }));
 }
+
+/** The verdict as it stands once the lifter has corrected the number of reps. */
+export function withClaimedReps(verdict: Verdict, claimedReps: number): Verdict {
+  const found = verdict.reps.length;
+  return withConditions(verdict, [
+    { id: "reps", met: found >= claimedReps, detail: `${found} found.` },
+  ]);
+}
