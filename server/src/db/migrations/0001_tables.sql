@@ -113,15 +113,15 @@ CREATE TABLE "notifications" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "job_heartbeats" (
+	"job_id" text PRIMARY KEY NOT NULL,
+	"seen_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" text PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
 	"expire" bigint
-);
---> statement-breakpoint
-CREATE TABLE "worker_heartbeats" (
-	"worker_id" text PRIMARY KEY NOT NULL,
-	"seen_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "reports" (
@@ -192,6 +192,23 @@ CREATE TABLE "reactions" (
 	CONSTRAINT "reactions_lift_id_user_id_kind_pk" PRIMARY KEY("lift_id","user_id","kind")
 );
 --> statement-breakpoint
+CREATE TABLE "upload_chunks" (
+	"upload_id" uuid NOT NULL,
+	"part" text NOT NULL,
+	"index" integer NOT NULL,
+	CONSTRAINT "upload_chunks_upload_id_part_index_pk" PRIMARY KEY("upload_id","part","index")
+);
+--> statement-breakpoint
+CREATE TABLE "uploads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"lift_id" uuid NOT NULL,
+	"video_bytes" integer NOT NULL,
+	"thumbnail_bytes" integer NOT NULL,
+	"landmarks_bytes" integer NOT NULL,
+	"touched_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "uploads_lift_id_unique" UNIQUE("lift_id")
+);
+--> statement-breakpoint
 CREATE TABLE "gyms" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -249,6 +266,8 @@ ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_users_id_fk" FOREIGN K
 ALTER TABLE "follows" ADD CONSTRAINT "follows_followee_id_users_id_fk" FOREIGN KEY ("followee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reactions" ADD CONSTRAINT "reactions_lift_id_lifts_id_fk" FOREIGN KEY ("lift_id") REFERENCES "public"."lifts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reactions" ADD CONSTRAINT "reactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "upload_chunks" ADD CONSTRAINT "upload_chunks_upload_id_uploads_id_fk" FOREIGN KEY ("upload_id") REFERENCES "public"."uploads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "uploads" ADD CONSTRAINT "uploads_lift_id_lifts_id_fk" FOREIGN KEY ("lift_id") REFERENCES "public"."lifts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gyms" ADD CONSTRAINT "gyms_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_gym_id_gyms_id_fk" FOREIGN KEY ("gym_id") REFERENCES "public"."gyms"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "board_entries_global_idx" ON "board_entries" USING btree ("board","dots","seniority","scopes","sex","weight_class");--> statement-breakpoint

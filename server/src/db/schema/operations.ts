@@ -9,8 +9,8 @@ export const rateLimits = pgTable("rate_limits", {
   expireMs: bigint("expire", { mode: "number" }),
 });
 
-/** Jobs that are locked by a worker with no recent heartbeat are handed to another. */
-export const workerHeartbeats = pgTable("worker_heartbeats", {
-  workerId: text("worker_id").primaryKey(),
+/** A locked job with no recent heartbeat has lost its worker, and is handed to another. */
+export const jobHeartbeats = pgTable("job_heartbeats", {
+  jobId: text("job_id").primaryKey(),
   seenAt: instant("seen_at").notNull().defaultNow(),
 });
