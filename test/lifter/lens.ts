@@ -8,7 +8,7 @@ const DISTANCE_M = 3.5;
 
 /** The middle of each lift, and the metres around it that must fit in the picture. */
 const FRAMING: Record<Discipline, { centre: Point3; wideM: number; tallM: number }> = {
-  squat: { centre: point(0, 0.92, 0), wideM: 1.4, tallM: 2.3 },
+  squat: { centre: point(0, 0.92, 0.1), wideM: 1.4, tallM: 2.3 },
   bench: { centre: point(0, 0.65, -0.48), wideM: 1.75, tallM: 1.7 },
   deadlift: { centre: point(0, 0.88, 0), wideM: 1.4, tallM: 2.3 },
   ohp: { centre: point(0, 1.1, 0), wideM: 1.4, tallM: 2.7 },

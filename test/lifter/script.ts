@@ -1,5 +1,7 @@
 import type { Discipline } from "@sidejudge/core";
 
+import { cos } from "./space";
+
 /** The faults that the figure can show in each lift. */
 export const LIFTER_FAULTS = {
   squat: ["missed", "barSinks", "barDrift", "kneesCave", "hipShift", "hipsRiseFirst", "heelsLift"],
@@ -82,14 +84,20 @@ function completeRep(discipline: Discipline, rep: RepScript): FullRep {
   return { depthCm, lockout, descentS, pauseS, ascentS, holdS, faults };
 }
 
+/** The pose model finds someone who lies end-on to the camera only from well above. */
+function usualCameraHeightM(discipline: Discipline, yawDeg: number): number {
+  return discipline === "bench" ? 1.3 + 1.1 * cos(yawDeg) ** 4 : 0.9;
+}
+
 export function completeScript(script: LifterScript): FullScript {
   const { discipline, reps, view = "side" } = script;
+  const yawDeg = typeof view === "number" ? view : VIEW_YAW_DEG[view];
   const listed = typeof reps === "number" ? Array.from({ length: reps }, () => ({})) : reps;
   return {
     discipline,
     reps: listed.map((rep) => completeRep(discipline, rep)),
-    yawDeg: typeof view === "number" ? view : VIEW_YAW_DEG[view],
-    cameraHeightM: script.cameraHeightM ?? (discipline === "bench" ? 1.3 : 0.9),
+    yawDeg,
+    cameraHeightM: script.cameraHeightM ?? usualCameraHeightM(discipline, yawDeg),
     sumo: script.sumo ?? false,
     bar: script.bar ?? true,
     stillBeforeS: script.stillBeforeS ?? 1,

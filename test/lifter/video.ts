@@ -7,10 +7,10 @@ import path from "node:path";
 import { pipeline } from "node:stream/promises";
 import { promisify } from "node:util";
 
-import { CACHE_DIR, inProject } from "../../dev/paths";
 import { filmLifter } from "./drawing/scene";
 import { lifterTimeline } from "./performance";
 import { completeScript, type LifterScript } from "./script";
+import { CACHE_DIR, inProject } from "../../dev/paths";
 
 const SOURCE_DIR = inProject("test", "lifter");
 
