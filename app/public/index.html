@@ -1,0 +1,16 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="dark" />
+    <title>%WEB_TITLE%</title>
+  </head>
+  <body>
+    <noscript>Sidejudge needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

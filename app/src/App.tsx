@@ -1,0 +1,44 @@
+import "./global.css";
+import "./page.css";
+
+import { useFonts } from "expo-font";
+import { preventAutoHideAsync } from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { type ReactElement, useEffect } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+
+import { CrashBoundary } from "@/components/common/CrashBoundary";
+import { ToastHost } from "@/components/ui/toast";
+import { FONT_FILES } from "@/lib/fonts";
+import { Navigation } from "@/navigation/Navigation";
+import { type PushService, PushServiceContext } from "@/services/push/PushService";
+import { AccountCacheProvider } from "@/services/query/AccountCacheProvider";
+import { restoreSession, useSession } from "@/services/session/store";
+
+void preventAutoHideAsync();
+
+export function App({ pushService }: { pushService?: PushService }): ReactElement | null {
+  const [fontsLoaded, fontFailure] = useFonts(FONT_FILES);
+  const restored = useSession((session) => session.restored);
+  useEffect(() => void restoreSession(), []);
+
+  // With the system's faces, the app is still of use.
+  if (!restored || !(fontsLoaded || fontFailure)) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style="light" />
+        <CrashBoundary>
+          <PushServiceContext value={pushService}>
+            <AccountCacheProvider>
+              <Navigation />
+            </AccountCacheProvider>
+          </PushServiceContext>
+        </CrashBoundary>
+        <ToastHost />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

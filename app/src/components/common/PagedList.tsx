@@ -1,0 +1,88 @@
+import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import type { Page } from "@sidejudge/core";
+import { type ReactElement, useMemo, useState } from "react";
+import { RefreshControl, View } from "react-native";
+
+import { Spinner } from "@/components/ui/spinner";
+import { toastError } from "@/components/ui/toast";
+import { COLORS } from "@/lib/theme";
+import { isGone } from "@/services/api/errors";
+import { itemsOf, type PagedQuery } from "@/services/query/usePagedQuery";
+
+import { FailureView } from "./FailureView";
+import { QueryView } from "./QueryView";
+
+type PagedListProps<T> = Pick<
+  FlashListProps<T>,
+  "numColumns" | "contentContainerStyle" | "getItemType" | "extraData"
+> & {
+  query: PagedQuery<Page<T>>;
+  renderItem: (item: T, index: number) => ReactElement;
+  keyOf: (item: T) => string;
+  empty: ReactElement;
+  skeleton?: ReactElement;
+  /** Scrolls with the list, and stays while the list is loading, empty or failed. */
+  header?: ReactElement;
+};
+
+export function PagedList<T>({
+  query,
+  renderItem,
+  keyOf,
+  empty,
+  skeleton,
+  header,
+  ...props
+}: PagedListProps<T>): ReactElement {
+  const { data, error } = query;
+  const items = useMemo(() => (isGone(error) ? [] : itemsOf(data)), [data, error]);
+  const [pulled, setPulled] = useState(false);
+
+  async function refresh(): Promise<void> {
+    setPulled(true);
+    const result = await query.refetch();
+    setPulled(false);
+    if (result.isRefetchError) toastError(result.error);
+  }
+
+  function loadMore(): void {
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => renderItem(item, index)}
+      keyboardShouldPersistTaps="handled"
+      // New items belong in view at the top, not above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1.5}
+      refreshControl={
+        <RefreshControl
+          refreshing={pulled && query.isFetching}
+          onRefresh={() => void refresh()}
+          tintColor={COLORS.lime}
+          colors={[COLORS.lime]}
+          progressBackgroundColor={COLORS.raised}
+        />
+      }
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <QueryView query={query} skeleton={skeleton}>
+          {() => empty}
+        </QueryView>
+      }
+      ListFooterComponent={
+        <View className="min-h-12 justify-center">
+          {query.isFetchingNextPage && <Spinner label="Loading more" />}
+          {query.isFetchNextPageError && !query.isFetching && (
+            <FailureView error={error} onRetry={loadMore} />
+          )}
+        </View>
+      }
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { Card } from "@/components/ui/card";
+import { Text } from "@/components/ui/text";
+
+type StatTile = {
+  label: string;
+  value: string | number;
+  unit?: string;
+  /** Marks the key figure. */
+  accent?: boolean;
+  onPress?: () => void;
+};
+
+/** A row of figures, three across at most. */
+export function StatTiles({ tiles }: { tiles: readonly StatTile[] }): ReactElement {
+  return (
+    <View className="flex-row gap-2">
+      {tiles.map(({ label, value, unit, accent, onPress }) => (
+        <Card
+          key={label}
+          accessible
+          accent={accent}
+          onPress={onPress}
+          className="min-h-[76px] flex-1 justify-between gap-2 p-3"
+        >
+          <Text variant="label" tone={accent ? "lime" : "label"} className="tracking-[0.66px]">
+            {label}
+          </Text>
+          <Text variant="number" className="text-[20px]">
+            {value}
+            {unit ? <Text variant="detail">{` ${unit}`}</Text> : null}
+          </Text>
+        </Card>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from "react";
+import { Pressable, View } from "react-native";
+
+import { cn } from "@/lib/cn";
+
+import type { ChoiceProps } from "./choice";
+import { Text } from "./text";
+
+export function Segments<T>({
+  label,
+  options,
+  value,
+  onChange,
+  className,
+}: ChoiceProps<T>): ReactElement {
+  // Many segments only fit a small phone when each is as wide as its word.
+  const width = options.length > 3 ? "shrink grow" : "flex-1";
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={cn("flex-row rounded-control border border-line bg-bar", className)}
+    >
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Pressable
+            key={option.label}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(option.value)}
+            className={cn("min-h-11 min-w-11 rounded-control p-[3px] active:opacity-60", width)}
+          >
+            <View
+              className={cn(
+                "grow items-center justify-center rounded-[9px] border px-1",
+                chosen ? "border-label/40 bg-selected" : "border-transparent",
+              )}
+            >
+              <Text tone={chosen ? "ink" : "muted"} className="text-center font-strong">
+                {option.label}
+              </Text>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,29 @@
+import type { User, UserChanges } from "@sidejudge/core";
+import { useMutation, type UseMutationResult, useQueryClient } from "@tanstack/react-query";
+
+import { updateAccount } from "../repositories/accountRepository";
+import { ACCOUNT_KEY } from "./useAccountRefresh";
+
+type AccountMutationOptions = { silent?: boolean };
+
+/** Changes to the account go out one at a time, so that their answers cannot cross. */
+export function useAccountMutation<Result, Input = void>(
+  mutationFn: (input: Input) => Promise<Result>,
+  meta?: AccountMutationOptions,
+): UseMutationResult<Result, Error, Input> {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn,
+    meta,
+    scope: { id: "account" },
+    onMutate: () => client.cancelQueries({ queryKey: ACCOUNT_KEY }),
+    // The name, picture and place stand in nearly every list.
+    onSuccess: () => void client.invalidateQueries(),
+  });
+}
+
+export function useUpdateAccount(
+  options?: AccountMutationOptions,
+): UseMutationResult<User, Error, UserChanges> {
+  return useAccountMutation(updateAccount, options);
+}

@@ -1,0 +1,16 @@
+import { API, type Gym, type Page, type RequestOf } from "@sidejudge/core";
+
+import { callApi } from "@/services/api";
+
+export type NewGym = RequestOf<typeof API.createGym>["body"];
+
+export function listGyms(
+  query: RequestOf<typeof API.listGyms>["query"],
+  signal: AbortSignal,
+): Promise<Page<Gym>> {
+  return callApi(API.listGyms, { query }, { signal });
+}
+
+export function createGym(gym: NewGym): Promise<Gym> {
+  return callApi(API.createGym, { body: gym });
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from "react";
+import { Pressable, View } from "react-native";
+
+import { Icon, type IconName } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+
+import type { TabParams } from "./routes";
+
+const ICONS: Record<keyof TabParams, IconName> = {
+  Feed: "home",
+  Leaderboard: "bar-chart-2",
+  Record: "video",
+  Notifications: "bell",
+  Profile: "user",
+};
+
+const MOST_SHOWN = 99;
+
+type TabButtonProps = {
+  name: keyof TabParams;
+  active: boolean;
+  unread?: number;
+  onPress: () => void;
+};
+
+export function TabButton({ name, active, unread = 0, onPress }: TabButtonProps): ReactElement {
+  const tone = active ? "lime" : "label";
+  return (
+    <Pressable
+      role="tab"
+      aria-label={unread > 0 ? `${name}, ${unread} unread` : name}
+      aria-selected={active}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={name}
+      onPress={onPress}
+      className="min-w-11 grow items-center justify-center gap-1 active:opacity-60"
+    >
+      <View>
+        <Icon name={ICONS[name]} size={22} tone={tone} />
+        {unread > 0 && (
+          <View className="absolute -top-1.5 left-3 h-[18px] min-w-[18px] items-center justify-center rounded-full bg-lime px-1">
+            <Text
+              variant="label"
+              tone="onLime"
+              allowFontScaling={false}
+              className="tracking-normal"
+            >
+              {unread > MOST_SHOWN ? `${MOST_SHOWN}+` : unread}
+            </Text>
+          </View>
+        )}
+      </View>
+      <Text variant="label" tone={tone} maxFontSizeMultiplier={1.1} className="tracking-normal">
+        {name}
+      </Text>
+    </Pressable>
+  );
+}

@@ -1,0 +1,45 @@
+import type { LinkingOptions } from "@react-navigation/native";
+import { createURL } from "expo-linking";
+import { Platform } from "react-native";
+
+import type { StackParams } from "./routes";
+
+/** Each screen's address: `/app/lifts/…` in a browser, and `sidejudge://lifts/…` on a phone. */
+export const LINKING: LinkingOptions<StackParams> = {
+  prefixes: [createURL("")],
+  config: {
+    path: Platform.select({ web: "app" }),
+    // A linked screen opens over the tabs, so that Back has somewhere to go.
+    initialRouteName: "Tabs",
+    screens: {
+      Welcome: "welcome",
+      MagicLink: "magic",
+      NewPassword: "new-password",
+      Onboarding: "onboarding",
+      Tabs: {
+        screens: {
+          Feed: "feed",
+          Leaderboard: "leaderboard",
+          Record: "record",
+          Notifications: "notifications",
+          Profile: "profile",
+        },
+      },
+      Camera: "camera",
+      TakePreview: "takes/:liftId",
+      AnalysisResult: "lifts/:liftId/result",
+      SharePr: "lifts/:liftId/share",
+      LiftDetail: "lifts/:liftId",
+      Athlete: "athletes/:userId",
+      Connections: "athletes/:userId/:list(followers|following)",
+      Search: "search",
+      EditProfile: "profile/edit",
+      Records: "profile/records",
+      Progress: "profile/progress",
+      Settings: "settings",
+      Password: "settings/password",
+      Blocked: "settings/blocked",
+      Moderation: "moderation",
+    },
+  },
+};

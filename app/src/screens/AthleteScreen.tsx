@@ -1,0 +1,7 @@
+import type { ReactElement } from "react";
+
+import { Screen } from "@/components/common/Screen";
+
+export function AthleteScreen(): ReactElement {
+  return <Screen title="Athlete" />;
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from "react";
+
+import { EmptyView } from "@/components/common/EmptyView";
+import { QueryView } from "@/components/common/QueryView";
+import { Screen } from "@/components/common/Screen";
+import { useLift } from "@/features/lifts/hooks/useLift";
+import { ShareComposer } from "@/features/share/components/ShareComposer";
+import type { ScreenProps } from "@/navigation/routes";
+
+export function SharePrScreen({ route, navigation }: ScreenProps<"SharePr">): ReactElement {
+  const query = useLift(route.params.liftId);
+  const lift = query.data;
+  // A corrected lift needs a new card.
+  if (lift?.isPR)
+    return <ShareComposer key={`${lift.id} ${lift.weightKg} ${lift.reps}`} lift={lift} />;
+  return (
+    <Screen title="Share PR">
+      <QueryView query={query}>
+        {() => (
+          <EmptyView
+            icon="award"
+            message="This lift is not one of your current PRs, and only those can be shared."
+            action={{ label: "See your PRs", onPress: () => navigation.replace("Records") }}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import type { Session, User } from "@sidejudge/core";
+import { replaceEqualDeep } from "@tanstack/react-query";
+import { create } from "zustand";
+
+import type { SessionKeeper } from "@/services/api/client";
+import { createLocks } from "@/services/device/locks";
+import { sessionVault } from "@/services/device/sessionVault";
+
+type SessionState = {
+  restored: boolean;
+  /** Null while signed out. */
+  accountId: string | null;
+  /** Outlasts a sign-out, for the screens that are still closing. */
+  lastUser: User | null;
+};
+
+export const useSession = create<SessionState>(() => ({
+  restored: false,
+  accountId: null,
+  lastUser: null,
+}));
+
+function show(session: Session | null): void {
+  useSession.setState(({ lastUser }) => ({
+    restored: true,
+    accountId: session?.user.id ?? null,
+    lastUser: session ? replaceEqualDeep(lastUser, session.user) : lastUser,
+  }));
+}
+
+const locks = createLocks();
+
+export const sessionKeeper = {
+  read: sessionVault.read,
+  async write(session): Promise<void> {
+    await sessionVault.write(session).finally(() => show(session));
+  },
+  exclusively: <T>(task: () => Promise<T>): Promise<T> => locks.request("sidejudge.session", task),
+} satisfies SessionKeeper;
+
+/** Reads the stored sign-in. It asks no server, so the app also opens offline. */
+export async function restoreSession(): Promise<void> {
+  show(await sessionVault.read());
+}
+
+sessionVault.watch(() => void restoreSession());
+
+/** Signs in or out, and returns the session that this ends. */
+export function replaceSession(session: Session | null): Promise<Session | null> {
+  return sessionKeeper.exclusively(async () => {
+    const previous = await sessionKeeper.read();
+    await sessionKeeper.write(session);
+    return previous;
+  });
+}
+
+/** Keeps the server's latest word on the user, unless they have signed out since. */
+export function rememberUser(user: User): Promise<User> {
+  return sessionKeeper.exclusively(async () => {
+    const stored = await sessionKeeper.read();
+    if (stored?.user.id === user.id) await sessionKeeper.write({ ...stored, user });
+    return user;
+  });
+}
