@@ -1,0 +1,85 @@
+import { useKeepAwake } from "expo-keep-awake";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { EmptyView } from "@/components/common/EmptyView";
+import { Screen } from "@/components/common/Screen";
+import { IconButton } from "@/components/ui/icon-button";
+import { Tag } from "@/components/ui/tag";
+import { useUnit } from "@/features/account/hooks/useUnit";
+import { liftTitle } from "@/features/lifts/wording";
+import { CameraFeed } from "@/services/device/camera/CameraFeed";
+
+import { CameraDeck } from "./CameraDeck";
+import { CameraNotices } from "./CameraNotices";
+import { DepthIndicator } from "./DepthIndicator";
+import { LiveSkeleton } from "./LiveSkeleton";
+import { Viewfinder } from "./Viewfinder";
+import { type Filming, type FilmingOptions, useFilming } from "../hooks/useFilming";
+
+function Stage({ filming }: { filming: Filming }): ReactElement {
+  const { feed, picture, readout, sight } = filming;
+  const light = sight?.light ?? null;
+  return (
+    <View className="flex-1 bg-black">
+      <Viewfinder
+        picture={picture}
+        preview={<CameraFeed {...feed} />}
+        overlay={
+          sight && (
+            <LiveSkeleton paths={readout.skeleton} frame={picture.size} tone={light ?? "white"} />
+          )
+        }
+      />
+      {/* Seen from under the bar, where the lamps are too small. */}
+      {light === "green" && <View className="absolute inset-0 border-8 border-green" />}
+      <View className="flex-1 justify-between p-3">
+        <View className="items-center">
+          <DepthIndicator discipline={feed.discipline} light={light} />
+        </View>
+        <CameraNotices filming={filming} />
+      </View>
+    </View>
+  );
+}
+
+export function LiveCamera(options: FilmingOptions): ReactElement {
+  // A browser can refuse the wake lock, and then has none to release.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const unit = useUnit();
+  const filming = useFilming(options);
+  const { recorder, setback } = filming;
+  return (
+    <Screen
+      title={liftTitle(options.plan, unit)}
+      scroll={false}
+      action={
+        recorder.phase === "recording" ? (
+          <Tag label="Rec" tone="red" icon="disc" className="mr-2" />
+        ) : (
+          <IconButton
+            icon="refresh-cw"
+            label="Switch camera"
+            disabled={recorder.phase !== "idle"}
+            onPress={filming.flip}
+          />
+        )
+      }
+    >
+      {setback ? (
+        <View role="alert" className="flex-1 justify-center">
+          <EmptyView
+            icon="alert-circle"
+            message={setback.message}
+            action={{ label: "Try again", onPress: setback.retry }}
+          />
+        </View>
+      ) : (
+        <>
+          <Stage filming={filming} />
+          <CameraDeck filming={filming} />
+        </>
+      )}
+    </Screen>
+  );
+}

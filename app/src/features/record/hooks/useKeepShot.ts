@@ -1,0 +1,55 @@
+import { judgeLift } from "@sidejudge/judge";
+import { useMutation } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
+import { useState } from "react";
+
+import { toast } from "@/components/ui/toast";
+import { useAthleteAccount } from "@/features/account/hooks/useAccount";
+import { useTakeActions } from "@/features/queue/hooks/useTakeActions";
+import { videoStill } from "@/services/device/videoStill";
+
+import type { SetPlan } from "../setPlan";
+import type { Shot } from "./useRecorder";
+
+export type Setback = { message: string; retry: () => void };
+
+type ShotKeeper = {
+  keep(shot: Shot): void;
+  /** Set where the device could not store the take, which is then still held for another try. */
+  setback: Setback | null;
+};
+
+/** Stores a take on the device, and then adds its provisional verdict and thumbnail. */
+export function useKeepShot(plan: SetPlan, onKept: (liftId: string) => void): ShotKeeper {
+  const { sex, country, town, gymId } = useAthleteAccount();
+  const takes = useTakeActions();
+  const [id] = useState(randomUUID);
+
+  async function annotate({ uri, track }: Shot): Promise<void> {
+    const provisional =
+      track && judgeLift(track, { discipline: plan.discipline, claimedReps: plan.reps });
+    const firstBottomMs = provisional?.reps[0]?.evidence.depth.tMs ?? 0;
+    const thumbnailUri = await videoStill(uri, firstBottomMs / 1000).catch(() => null);
+    await takes.annotate(id, { provisional, thumbnailUri });
+  }
+
+  const { mutate, error, variables } = useMutation({
+    networkMode: "always",
+    meta: { silent: true },
+    async mutationFn(shot: Shot) {
+      const { uri, track, recordedAt } = shot;
+      await takes.keep({
+        lift: { ...plan, id, sex, country, town, gymId, recordedAt },
+        videoUri: uri,
+        frames: track?.frames ?? [],
+        frameSize: track && { width: track.width, height: track.height },
+      });
+      // The server judges the take and makes a thumbnail in any case.
+      await annotate(shot).catch(() => {});
+      if (shot.interrupted) toast.info("Recording was interrupted. What was filmed is kept.");
+    },
+  });
+
+  const keep = (shot: Shot): void => mutate(shot, { onSuccess: () => onKept(id) });
+  return { keep, setback: error && { message: error.message, retry: () => keep(variables) } };
+}

@@ -1,0 +1,22 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { createJSONStorage, persist } from "zustand/middleware";
+import { createStore } from "zustand/vanilla";
+
+import type { Facing } from "@/services/device/camera/types";
+
+import type { SetPlan } from "../setPlan";
+
+export type RecordPreferences = {
+  handsFree: boolean;
+  facing: Facing;
+  /** With the profile's bodyweight at the time, to tell which of the two is newer. */
+  lastSet: { userId: string; plan: SetPlan; profileBodyweightKg: number } | null;
+};
+
+/** What this device remembers from one set to the next. */
+export const recordPreferences = createStore(
+  persist((): RecordPreferences => ({ handsFree: true, facing: "back", lastSet: null }), {
+    name: "sidejudge.record",
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);

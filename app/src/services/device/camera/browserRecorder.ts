@@ -1,0 +1,33 @@
+import { LIMITS } from "@sidejudge/core";
+
+import { NOTHING_RECORDED, VIDEO_BITS_PER_S } from "./recordingSettings";
+import type { Footage, Recording } from "./types";
+
+/** H.264 in MP4 plays everywhere and states its duration. Firefox records only WebM. */
+const FORMATS = ["video/mp4;codecs=avc1", "video/webm"];
+
+export async function recordStream(stream: MediaStream): Promise<Recording> {
+  const recorder = new MediaRecorder(stream, {
+    mimeType: FORMATS.find((format) => MediaRecorder.isTypeSupported(format)),
+    videoBitsPerSecond: VIDEO_BITS_PER_S,
+  });
+  recorder.start();
+
+  let interrupted = true;
+  function stop(): void {
+    interrupted = false;
+    recorder.stop();
+  }
+  const limit = setTimeout(stop, LIMITS.takeS * 1000);
+  // With the camera unplugged, the microphone alone would keep the recorder going.
+  stream.getVideoTracks()[0]?.addEventListener("ended", () => recorder.stop());
+
+  const footage = new Promise<Footage>((resolve, reject) => {
+    recorder.ondataavailable = ({ data }) => {
+      clearTimeout(limit);
+      if (data.size === 0) reject(new Error(NOTHING_RECORDED));
+      else resolve({ uri: URL.createObjectURL(data), interrupted });
+    };
+  });
+  return { stop, footage };
+}

@@ -1,0 +1,32 @@
+import { LIMITS } from "@sidejudge/core";
+import { File } from "expo-file-system";
+import type { CameraVideoOutput } from "react-native-vision-camera";
+
+import { NOTHING_RECORDED } from "./recordingSettings";
+import type { Footage, Recording } from "./types";
+
+function footageAt(path: string, interrupted: boolean): Footage {
+  const file = new File(`file://${path}`);
+  if (!file.exists || file.size === 0) throw new Error(NOTHING_RECORDED);
+  return { uri: file.uri, interrupted };
+}
+
+export async function recordOutput(output: CameraVideoOutput): Promise<Recording> {
+  // iOS would choose HEVC, which many browsers cannot play.
+  await output.setOutputSettings({ codec: "h264" });
+  const recorder = await output.createRecorder({ maxDuration: LIMITS.takeS });
+
+  let end: (interrupted: boolean) => void;
+  const ended = new Promise<boolean>((resolve) => (end = resolve));
+  // iOS reports a call or a locked screen as an error, yet finishes the file up to that moment.
+  await recorder.startRecording(
+    () => end(false),
+    () => end(true),
+  );
+
+  return {
+    // Android refuses to stop what has just ended by itself. The footage arrives either way.
+    stop: () => void recorder.stopRecording().catch(() => {}),
+    footage: ended.then((interrupted) => footageAt(recorder.filePath, interrupted)),
+  };
+}
