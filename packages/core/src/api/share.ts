@@ -3,6 +3,12 @@ import { z } from "zod";
 import { LIMITS } from "../limits";
 import { type Endpoint, idParams } from "./endpoint";
 
+/** The share video, in pixels: the upright size that TikTok and Instagram ask for. */
+export const SHARE_FRAME = { width: 1080, height: 1920 } as const;
+
+/** Where the stats card lies in it: below those apps' top bars, and far from their captions. */
+export const SHARE_CARD = { x: 60, y: 180, width: 960, height: 420, radius: 42 } as const;
+
 export const SHARE_STATUSES = ["rendering", "ready", "failed"] as const;
 
 export const shareRenderSchema = z.object({

@@ -1,0 +1,91 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { type Lift, liftChangesSchema, VISIBILITIES, type Visibility } from "@sidejudge/core";
+import type { ReactElement } from "react";
+import { useController, useForm } from "react-hook-form";
+import { View } from "react-native";
+import { z } from "zod";
+
+import { TextField } from "@/components/common/TextField";
+import { Button } from "@/components/ui/button";
+import { Segments } from "@/components/ui/segments";
+import { Sheet } from "@/components/ui/sheet";
+import { Text } from "@/components/ui/text";
+import { toast } from "@/components/ui/toast";
+import { useUpdateLift } from "@/features/lifts/hooks/useUpdateLift";
+
+const AUDIENCES: Record<Visibility, { label: string; effect: string; done: string }> = {
+  public: {
+    label: "Public",
+    effect: "Anyone can see it, and it can stand on the leaderboard.",
+    done: "Posted for everyone",
+  },
+  followers: {
+    label: "Followers",
+    effect: "Only your followers see it. It stays off the leaderboard.",
+    done: "Posted for your followers",
+  },
+  private: {
+    label: "Private",
+    effect: "Only you see it. It still counts for your PRs.",
+    done: "Saved as private",
+  },
+};
+
+const OPTIONS = VISIBILITIES.map((value) => ({ value, label: AUDIENCES[value].label }));
+
+const postSchema = liftChangesSchema
+  .pick({ caption: true })
+  .extend({ visibility: z.enum(VISIBILITIES) });
+
+type PostSheetProps = { lift: Lift; open: boolean; onClose: () => void };
+
+/** Sets a lift's caption and who sees it. Left mounted, it keeps what was typed when closed. */
+export function PostSheet({ lift, open, onClose }: PostSheetProps): ReactElement {
+  const { mutate, isPending } = useUpdateLift(lift.id);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(postSchema),
+    defaultValues: {
+      caption: lift.caption ?? "",
+      visibility: lift.postedAt ? lift.visibility : "public",
+    },
+  });
+  const { value: visibility, onChange } = useController({ control, name: "visibility" }).field;
+  const unposted = lift.visibility === "private";
+
+  const save = handleSubmit((changes) =>
+    mutate(changes, {
+      onSuccess() {
+        toast.success(AUDIENCES[changes.visibility].done);
+        onClose();
+      },
+    }),
+  );
+
+  return (
+    <Sheet
+      open={open}
+      onClose={onClose}
+      title={unposted ? "Post to Feed" : "Edit post"}
+      footer={
+        <Button
+          size="large"
+          label={unposted && visibility !== "private" ? "Post" : "Save"}
+          busy={isPending}
+          onPress={save}
+        />
+      }
+    >
+      <View className="gap-2">
+        <Segments label="Who sees it" options={OPTIONS} value={visibility} onChange={onChange} />
+        <Text tone="muted">{AUDIENCES[visibility].effect}</Text>
+      </View>
+      <TextField
+        control={control}
+        name="caption"
+        label="Caption"
+        placeholder="Optional"
+        multiline
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,87 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import type { Lift } from "@sidejudge/core";
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+
+import { Screen } from "@/components/common/Screen";
+import { Button } from "@/components/ui/button";
+import { useUnit } from "@/features/account/hooks/useUnit";
+import { liftTitle } from "@/features/lifts/wording";
+import { LiftPlayer } from "@/features/playback/components/LiftPlayer";
+import { useEvidence } from "@/features/playback/hooks/useEvidence";
+import { NextSetButton } from "@/features/record/components/NextSetButton";
+
+import { DisagreementRemark } from "./DisagreementRemark";
+import { LiftFigures } from "./LiftFigures";
+import { PostSheet } from "./PostSheet";
+import { RecordMoment } from "./RecordMoment";
+import { RepCorrection } from "./RepCorrection";
+import { VerdictReport } from "./VerdictReport";
+
+function ResultActions({ lift }: { lift: Lift }): ReactElement {
+  const navigation = useNavigation();
+  const [posting, setPosting] = useState(false);
+  const unposted = lift.visibility === "private";
+  return (
+    <>
+      <View className="flex-row gap-2">
+        <View className="flex-1">
+          <NextSetButton />
+        </View>
+        {lift.isPR && (
+          <View className="flex-1">
+            <Button
+              variant="outline"
+              icon="share"
+              label="Share PR"
+              onPress={() => navigation.navigate("SharePr", { liftId: lift.id })}
+            />
+          </View>
+        )}
+      </View>
+      <Button
+        variant={unposted ? "primary" : "outline"}
+        label={unposted ? "Post to Feed" : "Edit post"}
+        onPress={() => setPosting(true)}
+      />
+      <PostSheet lift={lift} open={posting} onClose={() => setPosting(false)} />
+    </>
+  );
+}
+
+export function ScoredResult({ lift }: { lift: Lift }): ReactElement {
+  const navigation = useNavigation();
+  const { focus, onFocus, scrollRef, contentRef, playerRef } = useEvidence();
+  const done = (): void =>
+    navigation.dispatch(StackActions.replace("LiftDetail", { liftId: lift.id }));
+
+  return (
+    <Screen
+      title={liftTitle(lift, useUnit())}
+      action={<Button variant="ghost" label="Done" onPress={done} />}
+      footer={<ResultActions lift={lift} />}
+      scrollRef={scrollRef}
+    >
+      <View ref={contentRef} collapsable={false} className="gap-2">
+        {lift.isPR && <RecordMoment lift={lift} />}
+        <VerdictReport
+          lift={lift}
+          focus={focus}
+          onFocus={onFocus}
+          afterScore={
+            <>
+              <LiftFigures lift={lift} />
+              <RepCorrection lift={lift} />
+              <DisagreementRemark lift={lift} />
+            </>
+          }
+          beforeReps={
+            <View ref={playerRef} collapsable={false}>
+              <LiftPlayer lift={lift} focus={focus} />
+            </View>
+          }
+        />
+      </View>
+    </Screen>
+  );
+}

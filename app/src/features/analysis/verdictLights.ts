@@ -1,0 +1,26 @@
+import { type Call, type Verdict, VIDEO_CONDITIONS } from "@sidejudge/core";
+
+const WORST_FIRST: Call[] = ["fail", "unclear", "pass"];
+const ABOUT_THE_VIDEO = ["visible", ...VIDEO_CONDITIONS];
+
+function worst(calls: Call[]): Call | null {
+  return WORST_FIRST.find((call) => calls.includes(call)) ?? null;
+}
+
+/** The video's light stays off until the server has checked all that only it can. */
+function videoLight({ conditions }: Verdict): Call | null {
+  const checked = conditions.filter(({ id }) => ABOUT_THE_VIDEO.includes(id));
+  if (checked.some(({ met }) => !met)) return "fail";
+  return checked.length === ABOUT_THE_VIDEO.length ? "pass" : null;
+}
+
+/** A verdict as three lights. Depth and lockout each show the set's worst rep. */
+export function verdictLights(
+  verdict: Verdict,
+): Record<"depth" | "lockout" | "video", Call | null> {
+  return {
+    depth: worst(verdict.reps.map(({ depth }) => depth)),
+    lockout: worst(verdict.reps.map(({ lockout }) => lockout)),
+    video: videoLight(verdict),
+  };
+}

@@ -1,0 +1,35 @@
+import type { Lift } from "@sidejudge/core";
+import {
+  type QueryClient,
+  type QueryKey,
+  useQuery,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+
+import { useSocketConnected } from "@/services/socket/hooks";
+
+import { fetchLift } from "../repositories/liftRepository";
+
+const POLL_MS = 3000;
+
+function liftKey(liftId: string): QueryKey {
+  return ["lift", liftId];
+}
+
+/** A changed lift can move records, boards and feeds, so all else is read again. */
+export function showChangedLift(queryClient: QueryClient, lift: Lift): void {
+  queryClient.setQueryData(liftKey(lift.id), lift);
+  void queryClient.invalidateQueries();
+}
+
+/** One lift with its verdict. While the socket is down, one in analysis is polled. */
+export function useLift(liftId: string, { enabled = true } = {}): UseQueryResult<Lift> {
+  const socketOpen = useSocketConnected();
+  return useQuery({
+    queryKey: liftKey(liftId),
+    queryFn: ({ signal }) => fetchLift(liftId, signal),
+    refetchInterval: ({ state }) => !socketOpen && state.data?.status === "analysing" && POLL_MS,
+    enabled,
+    meta: { persist: true },
+  });
+}

@@ -1,0 +1,19 @@
+import type { Lift, PoseTrack } from "@sidejudge/core";
+import { useQuery } from "@tanstack/react-query";
+
+import { fetchTrack } from "../repositories/trackRepository";
+
+/** A track is large, so it leaves memory soon after its screen. */
+const KEPT_MS = 60_000;
+
+/** The landmarks that the server judged. The video plays without them. */
+export function useLiftTrack({ id, status }: Lift): PoseTrack | null {
+  const { data = null } = useQuery({
+    queryKey: ["lift-track", id],
+    queryFn: ({ signal }) => fetchTrack(id, signal),
+    enabled: status === "scored",
+    staleTime: "static",
+    gcTime: KEPT_MS,
+  });
+  return data;
+}

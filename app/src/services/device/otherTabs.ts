@@ -1,0 +1,4 @@
+/** A phone runs one copy of the app, so nothing else changes its storage. */
+export function watchOtherTabs(_onChange: (storageKey: string) => void): () => void {
+  return () => {};
+}
