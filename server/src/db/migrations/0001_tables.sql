@@ -140,6 +140,7 @@ CREATE TABLE "reports" (
 --> statement-breakpoint
 CREATE TABLE "search_terms" (
 	"term" text COLLATE "C" NOT NULL,
+	"word" smallint NOT NULL,
 	"user_id" uuid,
 	"gym_id" uuid,
 	CONSTRAINT "search_terms_one_owner" CHECK (num_nonnulls("search_terms"."user_id", "search_terms"."gym_id") = 1)
@@ -303,8 +304,8 @@ CREATE INDEX "reports_open_idx" ON "reports" USING btree ("created_at","id") WHE
 CREATE INDEX "reports_lift_idx" ON "reports" USING btree ("lift_id");--> statement-breakpoint
 CREATE INDEX "reports_comment_idx" ON "reports" USING btree ("comment_id");--> statement-breakpoint
 CREATE INDEX "reports_reporter_idx" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
-CREATE INDEX "search_terms_athletes_idx" ON "search_terms" USING btree ("term","user_id") WHERE "search_terms"."user_id" is not null;--> statement-breakpoint
-CREATE INDEX "search_terms_gyms_idx" ON "search_terms" USING btree ("term","gym_id") WHERE "search_terms"."gym_id" is not null;--> statement-breakpoint
+CREATE INDEX "search_terms_athletes_idx" ON "search_terms" USING btree ("term","word","user_id") WHERE "search_terms"."user_id" is not null;--> statement-breakpoint
+CREATE INDEX "search_terms_gyms_idx" ON "search_terms" USING btree ("term","word","gym_id") WHERE "search_terms"."gym_id" is not null;--> statement-breakpoint
 CREATE INDEX "search_terms_user_idx" ON "search_terms" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "search_terms_gym_idx" ON "search_terms" USING btree ("gym_id") WHERE "search_terms"."gym_id" is not null;--> statement-breakpoint
 CREATE INDEX "magic_links_email_idx" ON "magic_links" USING btree ("email");--> statement-breakpoint
@@ -314,7 +315,8 @@ CREATE INDEX "comments_lift_idx" ON "comments" USING btree ("lift_id","created_a
 CREATE INDEX "comments_user_idx" ON "comments" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "comments_hidden_idx" ON "comments" USING btree ("created_at","id") WHERE "comments"."hidden";--> statement-breakpoint
 CREATE INDEX "follows_followers_idx" ON "follows" USING btree ("followee_id","created_at","follower_id");--> statement-breakpoint
-CREATE INDEX "reactions_user_idx" ON "reactions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "follows_following_idx" ON "follows" USING btree ("follower_id","created_at","followee_id");--> statement-breakpoint
+CREATE INDEX "reactions_user_idx" ON "reactions" USING btree ("user_id","created_at","lift_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "gyms_name_place_uidx" ON "gyms" USING btree ("name_key","town_key","country");--> statement-breakpoint
 CREATE INDEX "gyms_name_trgm_idx" ON "gyms" USING gin ("name_key" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "gyms_created_by_idx" ON "gyms" USING btree ("created_by");--> statement-breakpoint

@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import { check, customType, index, pgTable, uuid } from "drizzle-orm/pg-core";
+import { check, customType, index, pgTable, smallint, uuid } from "drizzle-orm/pg-core";
 
 import { gyms, users } from "./users";
 
@@ -11,15 +11,17 @@ export const searchTerms = pgTable(
   "search_terms",
   {
     term: byteOrderedText("term").notNull(),
+    /** Which of the name's words the term starts at, from 0. */
+    word: smallint("word").notNull(),
     userId: uuid("user_id").references(() => users.id, { onDelete: "cascade" }),
     gymId: uuid("gym_id").references(() => gyms.id, { onDelete: "cascade" }),
   },
   (table) => [
     index("search_terms_athletes_idx")
-      .on(table.term, table.userId)
+      .on(table.term, table.word, table.userId)
       .where(sql`${table.userId} is not null`),
     index("search_terms_gyms_idx")
-      .on(table.term, table.gymId)
+      .on(table.term, table.word, table.gymId)
       .where(sql`${table.gymId} is not null`),
     index("search_terms_user_idx").on(table.userId),
     index("search_terms_gym_idx")

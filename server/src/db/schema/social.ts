@@ -20,6 +20,7 @@ export const follows = pgTable(
   (table) => [
     primaryKey({ columns: [table.followerId, table.followeeId] }),
     index("follows_followers_idx").on(table.followeeId, table.createdAt, table.followerId),
+    index("follows_following_idx").on(table.followerId, table.createdAt, table.followeeId),
     check("follows_not_self", sql`${table.followerId} <> ${table.followeeId}`),
   ],
 );
@@ -56,7 +57,7 @@ export const reactions = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.liftId, table.userId, table.kind] }),
-    index("reactions_user_idx").on(table.userId),
+    index("reactions_user_idx").on(table.userId, table.createdAt, table.liftId),
   ],
 );
 
