@@ -1,3 +1,8 @@
-import type { Route } from "../../http/route";
+import { API } from "@sidejudge/core";
 
-export const feedRoutes: Route[] = [];
+import { type Route, route } from "../../http/route";
+import { readFeed } from "./service";
+
+export const feedRoutes: Route[] = [
+  route(API.getFeed, (ctx, { viewer, query }) => readFeed(ctx, viewer, query)),
+];

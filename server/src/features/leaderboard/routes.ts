@@ -1,3 +1,8 @@
-import type { Route } from "../../http/route";
+import { API } from "@sidejudge/core";
 
-export const leaderboardRoutes: Route[] = [];
+import { type Route, route } from "../../http/route";
+import { readLeaderboard } from "./service";
+
+export const leaderboardRoutes: Route[] = [
+  route(API.getLeaderboard, (ctx, { viewer, query }) => readLeaderboard(ctx, viewer, query)),
+];

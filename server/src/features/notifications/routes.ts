@@ -1,3 +1,12 @@
-import type { Route } from "../../http/route";
+import { API } from "@sidejudge/core";
 
-export const notificationRoutes: Route[] = [];
+import { type Route, route } from "../../http/route";
+import { countUnread, listNotifications, markRead } from "./service";
+
+export const notificationRoutes: Route[] = [
+  route(API.listNotifications, (ctx, { viewer, query }) =>
+    listNotifications(ctx, viewer.id, query.cursor),
+  ),
+  route(API.countUnread, (ctx, { viewer }) => countUnread(ctx, viewer.id)),
+  route(API.markRead, (ctx, { viewer, body }) => markRead(ctx, viewer.id, body.ids)),
+];

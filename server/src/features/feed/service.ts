@@ -1,0 +1,16 @@
+import type { FeedScope, LiftSummary, Page } from "@sidejudge/core";
+
+import type { Context } from "../../context";
+import type { Viewer } from "../../http/route";
+import { presentLiftPage } from "../lifts/presenter";
+import { type FeedQuery, findFollowedPosts, findPublicPosts } from "./repository";
+
+const POSTS_IN = { followed: findFollowedPosts, discover: findPublicPosts };
+
+export async function readFeed(
+  ctx: Context,
+  viewer: Viewer,
+  query: FeedQuery & { scope: FeedScope },
+): Promise<Page<LiftSummary>> {
+  return presentLiftPage(ctx, viewer, await POSTS_IN[query.scope](ctx.db, viewer, query));
+}

@@ -1,0 +1,60 @@
+import { type LiftStatus, STATUSES_BEFORE } from "@sidejudge/core";
+import { and, eq, inArray, ne } from "drizzle-orm";
+
+import { deletedLifts, type LiftRow, lifts } from "../../db/schema/lifts";
+import { gyms } from "../../db/schema/users";
+import type { Database, Transaction } from "../../db/types";
+
+export type LiftEdit = Partial<Omit<LiftRow, "id" | "userId" | "arrival">>;
+
+/** Whoever may see it. A route reads a lift through `access.ts` instead. */
+export async function findLift(db: Database, liftId: string): Promise<LiftRow | undefined> {
+  const [lift] = await db.select().from(lifts).where(eq(lifts.id, liftId));
+  return lift;
+}
+
+export async function insertLiftOnce(db: Database, lift: typeof lifts.$inferInsert): Promise<void> {
+  await db.insert(lifts).values(lift).onConflictDoNothing({ target: lifts.id });
+}
+
+export async function editLift(db: Database, liftId: string, edit: LiftEdit): Promise<void> {
+  await db.update(lifts).set(edit).where(eq(lifts.id, liftId));
+}
+
+/** False where the lift is gone, or the status flow has no such step from where it stands. */
+export async function moveStatus(
+  db: Database,
+  liftId: string,
+  status: LiftStatus,
+  edit: LiftEdit = {},
+): Promise<boolean> {
+  const moved = await db
+    .update(lifts)
+    .set({ status, failure: null, ...edit })
+    .where(and(eq(lifts.id, liftId), inArray(lifts.status, STATUSES_BEFORE[status])))
+    .returning({ id: lifts.id });
+  return moved.length > 0;
+}
+
+export async function removeLift(tx: Transaction, liftId: string): Promise<void> {
+  await tx.delete(lifts).where(eq(lifts.id, liftId));
+  await tx.insert(deletedLifts).values({ id: liftId });
+}
+
+export async function wasDeleted(db: Database, liftId: string): Promise<boolean> {
+  return (await db.$count(deletedLifts, eq(deletedLifts.id, liftId))) > 0;
+}
+
+export async function gymExists(db: Database, gymId: string): Promise<boolean> {
+  return (await db.$count(gyms, eq(gyms.id, gymId))) > 0;
+}
+
+/** Whether another lift has the same video stream. */
+export async function isFingerprintTaken(
+  db: Database,
+  liftId: string,
+  fingerprint: string,
+): Promise<boolean> {
+  const sameVideo = and(eq(lifts.videoFingerprint, fingerprint), ne(lifts.id, liftId));
+  return (await db.$count(lifts, sameVideo)) > 0;
+}

@@ -1,0 +1,35 @@
+import { type LiftFailure, STATUSES_BEFORE, type Verdict } from "@sidejudge/core";
+
+import type { Context } from "../../context";
+import type { Transaction } from "../../db/types";
+import type { LiftEdit } from "../lifts/repository";
+import { storeVerdict } from "../lifts/verdict-repository";
+import { changeLift } from "./service";
+
+type VideoFacts = Pick<LiftEdit, "durationS" | "videoFingerprint" | "videoKey" | "thumbKey">;
+
+/** Scores a lift and tells its owner, once: false where it is gone or no longer being analysed. */
+export function recordVerdict(
+  ctx: Context,
+  tx: Transaction,
+  liftId: string,
+  { verdict, ...video }: VideoFacts & { verdict: Verdict },
+): Promise<boolean> {
+  return changeLift(ctx, tx, liftId, async (lift) => {
+    if (!STATUSES_BEFORE.scored.includes(lift.status)) return null;
+    const findings = await storeVerdict(tx, liftId, verdict);
+    return { ...video, ...findings, status: "scored", failure: null };
+  });
+}
+
+/** Fails a lift and tells its owner, once: false where it is gone, scored or failed already. */
+export function recordFailure(
+  ctx: Context,
+  tx: Transaction,
+  liftId: string,
+  failure: LiftFailure,
+): Promise<boolean> {
+  return changeLift(ctx, tx, liftId, async (lift) =>
+    STATUSES_BEFORE.failed.includes(lift.status) ? { status: "failed", failure } : null,
+  );
+}
