@@ -25,6 +25,8 @@ export * from "./countries";
 export * from "./dots";
 export * from "./lift-status";
 export * from "./limits";
+export * from "./one-rep-max";
+export * from "./one-rep-max";
 export * from "./records";
 export * from "./text";
 export * from "./typed-number";

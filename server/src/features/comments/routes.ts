@@ -1,3 +1,14 @@
-import type { Route } from "../../http/route";
+import { API } from "@sidejudge/core";
 
-export const commentRoutes: Route[] = [];
+import { type Route, route } from "../../http/route";
+import { addComment, deleteComment, listComments } from "./service";
+
+export const commentRoutes: Route[] = [
+  route(API.listComments, (ctx, { viewer, params, query }) =>
+    listComments(ctx, viewer, params.id, query.cursor),
+  ),
+  route(API.addComment, (ctx, { viewer, params, body }) =>
+    addComment(ctx, viewer, params.id, body),
+  ),
+  route(API.deleteComment, (ctx, { viewer, params }) => deleteComment(ctx, viewer, params.id)),
+];

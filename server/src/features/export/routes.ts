@@ -1,3 +1,9 @@
-import type { Route } from "../../http/route";
+import { API } from "@sidejudge/core";
 
-export const exportRoutes: Route[] = [];
+import { type Route, route } from "../../http/route";
+import { exportAccount, exportLifts } from "./service";
+
+export const exportRoutes: Route[] = [
+  route(API.exportAccount, (ctx, { viewer }) => exportAccount(ctx, viewer)),
+  route(API.exportLifts, (ctx, { viewer }) => exportLifts(ctx, viewer)),
+];

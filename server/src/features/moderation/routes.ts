@@ -1,3 +1,11 @@
-import type { Route } from "../../http/route";
+import { API } from "@sidejudge/core";
 
-export const moderationRoutes: Route[] = [];
+import { type Route, route } from "../../http/route";
+import { listCases } from "./queue";
+import { moderate, report } from "./service";
+
+export const moderationRoutes: Route[] = [
+  route(API.report, (ctx, { viewer, body }) => report(ctx, viewer, body)),
+  route(API.listModerationCases, (ctx, { viewer, query }) => listCases(ctx, viewer, query)),
+  route(API.moderate, (ctx, { viewer, body }) => moderate(ctx, viewer, body)),
+];

@@ -1,3 +1,9 @@
-import type { Route } from "../../http/route";
+import { API } from "@sidejudge/core";
 
-export const reactionRoutes: Route[] = [];
+import { type Route, route } from "../../http/route";
+import { react, unreact } from "./service";
+
+export const reactionRoutes: Route[] = [
+  route(API.react, (ctx, { viewer, params }) => react(ctx, viewer, params.id, params.kind)),
+  route(API.unreact, (ctx, { viewer, params }) => unreact(ctx, viewer, params.id, params.kind)),
+];

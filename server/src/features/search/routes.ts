@@ -1,3 +1,8 @@
-import type { Route } from "../../http/route";
+import { API } from "@sidejudge/core";
 
-export const searchRoutes: Route[] = [];
+import { type Route, route } from "../../http/route";
+import { search } from "./service";
+
+export const searchRoutes: Route[] = [
+  route(API.search, (ctx, { viewer, query }) => search(ctx, viewer, query)),
+];
