@@ -7,17 +7,18 @@ import {
   type SyncModel,
   trackFrameSync,
 } from "@sidejudge/pose";
-import type { TfliteModel } from "react-native-fast-tflite";
-import type { Frame } from "react-native-vision-camera";
 
 import type { TrackedFrame } from "./types";
 
-export type CameraFrame = Pick<
-  Frame,
-  "width" | "height" | "bytesPerRow" | "pixelFormat" | "timestamp" | "getPixelBuffer" | "dispose"
->;
+/** The part of vision-camera's `Frame` that is read here. */
+export type CameraFrame = Pick<PixelImage, "width" | "height" | "bytesPerRow"> & {
+  pixelFormat: string;
+  timestamp: number;
+  getPixelBuffer(): ArrayBuffer;
+  dispose(): void;
+};
 
-export type PhoneModel = Pick<TfliteModel, "runSync">;
+export type PhoneModel = { runSync(inputs: ArrayBuffer[]): ArrayBuffer[] };
 
 export type FrameResult = Pick<TrackedFrame, "pose" | "size"> & { busyMs: number };
 
