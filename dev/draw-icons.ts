@@ -1,8 +1,8 @@
 // Draws the mark into the app's icon, favicon and splash: `npx tsx dev/draw-icons.ts`.
 import sharp from "sharp";
 
-import tokens from "../app/src/lib/tokens.json";
 import { inProject } from "./paths";
+import tokens from "../app/src/lib/tokens.json";
 
 const { page, ink, lime } = tokens.colors;
 

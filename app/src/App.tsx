@@ -30,7 +30,7 @@ export function App({ pushService }: { pushService?: PushService }): ReactElemen
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="light" />
-        <CrashBoundary>
+        <CrashBoundary message="Your lifts are safe.">
           <PushServiceContext value={pushService}>
             <AccountCacheProvider>
               <Navigation />

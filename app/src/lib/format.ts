@@ -4,9 +4,13 @@ import { DateTime, Duration } from "luxon";
 /** The app's words are English, so its months are too. */
 const LOCALE = "en-US";
 
-/** The day in the instant's own UTC offset, so that a lift keeps the date it was lifted on. */
+/** The instant in its own UTC offset, so that a lift keeps the date it was lifted on. */
+export function localMoment(instant: string): DateTime {
+  return DateTime.fromISO(instant, { setZone: true, locale: LOCALE });
+}
+
 export function formatDay(instant: string): string {
-  return DateTime.fromISO(instant, { setZone: true, locale: LOCALE }).toFormat("ccc d LLL yyyy");
+  return localMoment(instant).toFormat("ccc d LLL yyyy");
 }
 
 /** How long ago, in a few letters. After a week, the date. */

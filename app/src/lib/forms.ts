@@ -29,16 +29,19 @@ export type FieldBinding<Values extends FieldValues, Output> = {
   name: FieldPath<Values>;
 };
 
-export type SavingForm<Schema extends z.ZodType<unknown, FieldValues>> = UseFormReturn<
-  z.input<Schema>,
-  unknown,
-  z.output<Schema>
-> & {
+export type Submission = {
   submit: () => Promise<void>;
   saving: boolean;
   /** Why the save failed, where no one field is at fault. */
   failure: string | undefined;
 };
+
+export type SavingForm<Schema extends z.ZodType<unknown, FieldValues>> = UseFormReturn<
+  z.input<Schema>,
+  unknown,
+  z.output<Schema>
+> &
+  Submission;
 
 /** A form that checks its values, saves them, and on a failure says why and keeps what was typed. */
 export function useSavingForm<Values extends FieldValues, Output>(

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 
 import type { Stage } from "@/features/auth/hooks/useStage";
+import { AboutYouScreen } from "@/screens/AboutYouScreen";
 import { AnalysisResultScreen } from "@/screens/AnalysisResultScreen";
 import { AthleteScreen } from "@/screens/AthleteScreen";
 import { BlockedScreen } from "@/screens/BlockedScreen";
@@ -12,8 +13,8 @@ import { LiftDetailScreen } from "@/screens/LiftDetailScreen";
 import { MagicLinkScreen } from "@/screens/MagicLinkScreen";
 import { ModerationScreen } from "@/screens/ModerationScreen";
 import { NewPasswordScreen } from "@/screens/NewPasswordScreen";
-import { OnboardingScreen } from "@/screens/OnboardingScreen";
 import { PasswordScreen } from "@/screens/PasswordScreen";
+import { PermissionsScreen } from "@/screens/PermissionsScreen";
 import { ProgressScreen } from "@/screens/ProgressScreen";
 import { RecordsScreen } from "@/screens/RecordsScreen";
 import { SearchScreen } from "@/screens/SearchScreen";
@@ -32,7 +33,8 @@ const NO_SWIPE_BACK = { gestureEnabled: false };
 const SCREENS: Record<Stage, ReactElement> = {
   signedOut: <Stack.Screen name="Welcome" component={WelcomeScreen} />,
   newPassword: <Stack.Screen name="NewPassword" component={NewPasswordScreen} />,
-  onboarding: <Stack.Screen name="Onboarding" component={OnboardingScreen} />,
+  onboarding: <Stack.Screen name="Onboarding" component={AboutYouScreen} />,
+  permissions: <Stack.Screen name="Permissions" component={PermissionsScreen} />,
   athlete: (
     <>
       <Stack.Screen name="Tabs" component={Tabs} />

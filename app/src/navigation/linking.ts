@@ -16,6 +16,7 @@ export const LINKING: LinkingOptions<StackParams> = {
       MagicLink: "magic",
       NewPassword: "new-password",
       Onboarding: "onboarding",
+      Permissions: "onboarding/permissions",
       Tabs: {
         screens: {
           Feed: "feed",

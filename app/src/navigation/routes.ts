@@ -15,12 +15,13 @@ export type StackParams = {
   MagicLink: { token?: string } | undefined;
   NewPassword: undefined;
   Onboarding: undefined;
+  Permissions: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Camera: undefined;
   TakePreview: { liftId: string };
   AnalysisResult: { liftId: string };
   SharePr: { liftId: string };
-  LiftDetail: { liftId: string };
+  LiftDetail: { liftId: string; section?: "comments" };
   Athlete: { userId: string };
   Connections: { userId: string; list: "followers" | "following" };
   Search: undefined;

@@ -1,7 +1,47 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
-import { Screen } from "@/components/common/Screen";
+import { Button } from "@/components/ui/button";
+import { EntryPage } from "@/features/auth/components/EntryPage";
+import { useMagicLink } from "@/features/auth/hooks/useMagicLink";
+import type { ScreenProps } from "@/navigation/routes";
+import { useGoBack } from "@/navigation/useGoBack";
+import { isWorthRetrying } from "@/services/api/errors";
 
-export function MagicLinkScreen(): ReactElement {
-  return <Screen title="MagicLink" />;
+export function MagicLinkScreen({ route, navigation }: ScreenProps<"MagicLink">): ReactElement {
+  const token = route.params?.token;
+  const leave = useGoBack();
+  // A change of account closes this screen by itself. A link to the same account does not.
+  const link = useMagicLink(token, () => navigation.isFocused() && leave());
+
+  if (!token || link.error) {
+    return (
+      <EntryPage
+        eyebrow="Sign-in link"
+        title="That link didn't work"
+        pitch={link.error?.message ?? "A part of it is missing. Open it from the email again."}
+      >
+        <View className="gap-2">
+          {isWorthRetrying(link.error) && <Button size="large" label="Retry" onPress={link.open} />}
+          <Button variant="outline" label="Go back" onPress={leave} />
+        </View>
+      </EntryPage>
+    );
+  }
+  return (
+    <EntryPage
+      eyebrow="Sign-in link"
+      title={link.signedInAs ? "Use this link?" : "Signing you in"}
+      pitch={
+        link.signedInAs
+          ? `You are signed in as ${link.signedInAs}. The link switches to the account that it was sent to.`
+          : "This takes a moment."
+      }
+    >
+      <View className="gap-2">
+        <Button size="large" label="Use the link" busy={link.opening} onPress={link.open} />
+        {!link.opening && <Button variant="ghost" label="Cancel" onPress={leave} />}
+      </View>
+    </EntryPage>
+  );
 }

@@ -1,7 +1,54 @@
-import type { ReactElement } from "react";
+import { type Discipline, DISCIPLINE_NAMES } from "@sidejudge/core";
+import { type ReactElement, useState } from "react";
 
+import { EmptyView } from "@/components/common/EmptyView";
+import { QueryView } from "@/components/common/QueryView";
 import { Screen } from "@/components/common/Screen";
+import { Segments } from "@/components/ui/segments";
+import { Skeleton } from "@/components/ui/skeleton";
+import { bestsByReps } from "@/features/progress/bests";
+import { BestsTable } from "@/features/progress/components/BestsTable";
+import { FrequentFault } from "@/features/progress/components/FrequentFault";
+import { TrendCard } from "@/features/progress/components/TrendCard";
+import { useProgress } from "@/features/progress/hooks/useProgress";
+import { DISCIPLINE_CHOICES } from "@/lib/choices";
+import type { ScreenProps } from "@/navigation/routes";
 
-export function ProgressScreen(): ReactElement {
-  return <Screen title="Progress" />;
+export function ProgressScreen({ navigation }: ScreenProps<"Progress">): ReactElement {
+  const [discipline, setDiscipline] = useState<Discipline>("squat");
+  const progress = useProgress(discipline);
+  return (
+    <Screen title="Progress">
+      <Segments
+        label="Lift"
+        options={DISCIPLINE_CHOICES}
+        value={discipline}
+        onChange={setDiscipline}
+      />
+      <QueryView
+        key={discipline}
+        query={progress}
+        skeleton={<Skeleton className="h-[420px] rounded-card" />}
+      >
+        {({ points, frequentFault }) =>
+          points.length > 0 ? (
+            <>
+              <TrendCard lifts={points} />
+              <FrequentFault fault={frequentFault} />
+              <BestsTable bests={bestsByReps(points, discipline)} />
+            </>
+          ) : (
+            <EmptyView
+              icon="trending-up"
+              message={`Your first judged ${DISCIPLINE_NAMES[discipline].toLowerCase()} starts this chart.`}
+              action={{
+                label: "Record a lift",
+                onPress: () => navigation.popTo("Tabs", { screen: "Record" }),
+              }}
+            />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
 }

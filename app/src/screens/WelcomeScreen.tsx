@@ -1,7 +1,40 @@
 import type { ReactElement } from "react";
 
-import { Screen } from "@/components/common/Screen";
+import { Button } from "@/components/ui/button";
+import { Text } from "@/components/ui/text";
+import { EntryPage } from "@/features/auth/components/EntryPage";
+import { SignInFields } from "@/features/auth/components/SignInFields";
+import { useSignInForm } from "@/features/auth/hooks/useSignInForm";
 
 export function WelcomeScreen(): ReactElement {
-  return <Screen title="Welcome" />;
+  const form = useSignInForm();
+
+  if (form.linkSentTo) {
+    return (
+      <EntryPage
+        eyebrow="Link sent"
+        title="Check your email"
+        pitch={`Open the link that we sent to ${form.linkSentTo}. It works once, within 10 minutes.`}
+      >
+        <Text tone="muted">
+          Forgot your password? Once you are in, choose a new one in Settings.
+        </Text>
+        <Button
+          variant="outline"
+          label="Send another link"
+          onPress={() => form.chooseWay("link")}
+        />
+      </EntryPage>
+    );
+  }
+  return (
+    <EntryPage
+      large
+      eyebrow="The referee in your pocket"
+      title="Sidejudge"
+      pitch="Film a set. Get depth and lockout called, a form score with coaching, and your place on the DOTS leaderboard."
+    >
+      <SignInFields form={form} />
+    </EntryPage>
+  );
 }

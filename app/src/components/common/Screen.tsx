@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode, Ref } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -6,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { cn } from "@/lib/cn";
+import { useGoBack } from "@/navigation/useGoBack";
 
 /** Keeps content at a readable width on tablets and desktops. */
 export const PAGE_COLUMN = "w-full max-w-page self-center";
@@ -86,11 +86,11 @@ function TabHeader({ title, action }: TitleBarProps): ReactElement {
 }
 
 function PushedHeader({ title, action }: TitleBarProps): ReactElement {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   return (
     <View className="border-b border-line">
       <View className={cn(PAGE_COLUMN, "min-h-14 flex-row items-center gap-1 pl-1 pr-2")}>
-        <IconButton icon="chevron-left" label="Back" onPress={navigation.goBack} />
+        <IconButton icon="chevron-left" label="Back" onPress={goBack} />
         <Text role="heading" aria-level={1} variant="panel" numberOfLines={1} className="flex-1">
           {title}
         </Text>

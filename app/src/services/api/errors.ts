@@ -50,3 +50,8 @@ export function isGone(error: unknown): boolean {
 export function messageOf(error: unknown): string {
   return error instanceof Error && error.message ? error.message : "That didn't work. Try again.";
 }
+
+/** Whether the same request could succeed later. */
+export function isWorthRetrying(error: unknown): boolean {
+  return error instanceof ApiError && (error.kind !== "refused" || error.status === 429);
+}

@@ -3,15 +3,26 @@ import { create } from "zustand";
 import { useSession } from "@/services/session/store";
 
 /** Steps that are offered once on the way in, and that the server knows nothing of. */
-export const useOfferedSteps = create(() => ({ newPassword: false, permissions: false }));
+type OfferedStep = "newPassword" | "permissions";
 
-export type Stage = "signedOut" | "newPassword" | "onboarding" | "athlete";
+export type Stage = "signedOut" | "onboarding" | OfferedStep | "athlete";
+
+const useOffer = create<{ step: OfferedStep; accountId: string } | null>(() => null);
+
+export function offerStep(step: OfferedStep, accountId: string): void {
+  useOffer.setState({ step, accountId });
+}
+
+export function finishOfferedStep(): void {
+  useOffer.setState(null);
+}
 
 /** How far the user is on the way in, which decides the screens that exist. */
 export function useStage(): Stage {
   const { accountId, lastUser } = useSession();
-  const offered = useOfferedSteps();
+  const offered = useOffer((offer) => offer?.accountId === accountId && offer.step);
   if (!accountId) return "signedOut";
-  if (offered.newPassword) return "newPassword";
-  return lastUser?.onboarded && !offered.permissions ? "athlete" : "onboarding";
+  if (offered === "newPassword") return offered;
+  if (!lastUser?.onboarded) return "onboarding";
+  return offered || "athlete";
 }

@@ -9,9 +9,9 @@ import { SearchBox } from "@/components/common/SearchBox";
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 
-import { useGymSearch } from "../hooks/useGymSearch";
 import { GymRow } from "./GymRow";
 import { NewGymForm } from "./NewGymForm";
+import { useGymSearch } from "../hooks/useGymSearch";
 
 type GymPickerProps = {
   value: Gym | null | undefined;

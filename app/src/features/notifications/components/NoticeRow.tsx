@@ -1,0 +1,47 @@
+import type { Notice } from "@sidejudge/core";
+import type { ReactElement } from "react";
+import { Pressable, View } from "react-native";
+
+import { Avatar } from "@/components/common/Avatar";
+import { IconDisc } from "@/components/common/IconDisc";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { useUnit } from "@/features/account/hooks/useUnit";
+import { cn } from "@/lib/cn";
+import { formatAgo, joinDetails } from "@/lib/format";
+
+import { useOpenNotice } from "../hooks/useOpenNotice";
+import { describeNotice, NOTICE_KINDS } from "../wording";
+
+export function NoticeRow({ notice }: { notice: Notice }): ReactElement {
+  const open = useOpenNotice();
+  const sentence = describeNotice(notice, useUnit());
+  const { actor, read } = notice;
+  const name = actor && sentence.startsWith(actor.displayName) ? actor.displayName : "";
+  const { icon } = NOTICE_KINDS[notice.type];
+
+  return (
+    <Pressable
+      role="button"
+      onPress={() => open(notice)}
+      className={cn(
+        "min-h-[68px] flex-row items-center gap-3 border-b border-divider px-4 py-3 active:bg-raised",
+        !read && "bg-card",
+      )}
+    >
+      {actor ? <Avatar athlete={actor} /> : <IconDisc icon={icon} tone="ink" />}
+      <View className="flex-1 gap-1">
+        <Text numberOfLines={3}>
+          <Text tone="ink" className="font-strong">
+            {name}
+          </Text>
+          {sentence.slice(name.length)}
+        </Text>
+        <Text variant="detail" tone={read ? "label" : "lime"}>
+          {joinDetails(!read && "New", formatAgo(notice.createdAt))}
+        </Text>
+      </View>
+      <Icon name="chevron-right" size={17} tone="label" />
+    </Pressable>
+  );
+}

@@ -1,0 +1,47 @@
+import { useIsFocused } from "@react-navigation/native";
+import type { Notice, Page } from "@sidejudge/core";
+import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { AppState } from "react-native";
+
+import { itemsOf, type PagedQuery, usePagedQuery } from "@/services/query/usePagedQuery";
+
+import { countUnread, listNotices, markRead } from "../repositories/notificationRepository";
+
+export const NOTICES_KEY = ["notifications"];
+const LIST_KEY = [...NOTICES_KEY, "list"];
+const UNREAD_KEY = [...NOTICES_KEY, "unread"];
+
+export function useUnreadCount(): number {
+  return useQuery({ queryKey: UNREAD_KEY, queryFn: countUnread }).data ?? 0;
+}
+
+export function useMarkRead(): (ids: string[] | undefined) => void {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: markRead,
+    // Nobody asked for this, and the next look at the list tries again.
+    meta: { silent: true },
+    onSuccess: () => client.invalidateQueries({ queryKey: UNREAD_KEY }),
+  }).mutate;
+}
+
+/** Seeing the list reads it. The new rows keep their mark until it is next fetched. */
+export function useNotices(): PagedQuery<Page<Notice>> {
+  const focused = useIsFocused();
+  const notices = usePagedQuery({
+    queryKey: LIST_KEY,
+    fetchPage: listNotices,
+    enabled: focused,
+    persist: true,
+  });
+  const markAsRead = useMarkRead();
+
+  const settled = focused && notices.isSuccess && !notices.isFetching;
+  const showsUnread = settled && itemsOf(notices.data).some(({ read }) => !read);
+  useEffect(() => {
+    if (showsUnread && AppState.currentState !== "background") markAsRead(undefined);
+  }, [showsUnread, markAsRead]);
+
+  return notices;
+}

@@ -1,0 +1,39 @@
+import { useNavigation } from "@react-navigation/native";
+import type { SearchHit } from "@sidejudge/core";
+import type { ReactElement } from "react";
+
+import { AthleteRow } from "@/components/common/AthleteRow";
+import { EmptyView } from "@/components/common/EmptyView";
+import { PagedList } from "@/components/common/PagedList";
+import { GymRow } from "@/features/gyms/components/GymRow";
+
+import { useSearch } from "../hooks/useSearch";
+
+export function SearchResults({ text }: { text: string }): ReactElement {
+  const navigation = useNavigation();
+  const hits = useSearch(text);
+
+  function open({ type, id }: SearchHit): void {
+    if (type === "athlete") navigation.navigate("Athlete", { userId: id });
+    else
+      navigation.navigate("Tabs", { screen: "Leaderboard", params: { gymId: id } }, { pop: true });
+  }
+
+  return (
+    <PagedList
+      query={hits}
+      keyOf={(hit) => hit.id}
+      getItemType={(hit) => hit.type}
+      renderItem={(hit) =>
+        hit.type === "athlete" ? (
+          <AthleteRow athlete={hit} onPress={() => open(hit)} />
+        ) : (
+          <GymRow gym={hit} onPress={() => open(hit)} />
+        )
+      }
+      empty={
+        <EmptyView icon="search" message="No athlete or gym has that name. Try fewer letters." />
+      }
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import type { AthleteSummary, Page } from "@sidejudge/core";
+import { useMutation, type UseMutationResult, useQueryClient } from "@tanstack/react-query";
+
+import { toast } from "@/components/ui/toast";
+import { type PagedQuery, usePagedQuery } from "@/services/query/usePagedQuery";
+
+import { listBlocked, unblock } from "../repositories/blockedRepository";
+
+export function useBlockedAthletes(): PagedQuery<Page<AthleteSummary>> {
+  return usePagedQuery({ queryKey: ["blocked"], fetchPage: listBlocked });
+}
+
+export function useUnblock(): UseMutationResult<void, Error, AthleteSummary> {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: ({ id }) => unblock(id),
+    async onSuccess(_nothing, { displayName }) {
+      toast.success(`${displayName} is unblocked`);
+      // Their lifts, comments and rows can now be in any list.
+      await client.invalidateQueries();
+    },
+  });
+}

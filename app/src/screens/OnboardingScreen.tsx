@@ -1,7 +1,0 @@
-import type { ReactElement } from "react";
-
-import { Screen } from "@/components/common/Screen";
-
-export function OnboardingScreen(): ReactElement {
-  return <Screen title="Onboarding" />;
-}

@@ -1,0 +1,2 @@
+/** On a phone, Skia is a part of the app. */
+export async function loadChartEngine(): Promise<void> {}
