@@ -2,6 +2,7 @@ import { type ChildProcess, spawn } from "node:child_process";
 import { once } from "node:events";
 import { text } from "node:stream/consumers";
 
+import { exclusively } from "./exclusively";
 import { inProject } from "./paths";
 
 const EXPO_CLI = inProject("node_modules/expo/bin/cli");
@@ -18,17 +19,19 @@ export function startExpo(args: string[], env: NodeJS.ProcessEnv = {}): ChildPro
   return spawn(process.execPath, [EXPO_CLI, ...args], { ...expoOptions(env), stdio: "inherit" });
 }
 
-/** Runs an Expo command for a release. Its output is shown only if it fails. */
-export async function runExpo(args: string[], env: NodeJS.ProcessEnv = {}): Promise<void> {
-  const expo = spawn(
-    process.execPath,
-    [EXPO_CLI, ...args],
-    expoOptions({ CI: "1", NODE_ENV: "production", ...env }),
-  );
-  const [out, errors, [code]] = await Promise.all([
-    text(expo.stdout),
-    text(expo.stderr),
-    once(expo, "exit"),
-  ]);
-  if (code !== 0) throw new Error(`expo ${args.join(" ")} failed:\n${out}${errors}`);
+/**
+ * Runs an Expo command for a release, and shows its output only if it fails. Commands take turns,
+ * since loading Metro's config empties NativeWind's style files.
+ */
+export function runExpo(args: string[]): Promise<void> {
+  return exclusively("expo", async () => {
+    const options = expoOptions({ CI: "1", NODE_ENV: "production" });
+    const expo = spawn(process.execPath, [EXPO_CLI, ...args], options);
+    const [out, errors, [code]] = await Promise.all([
+      text(expo.stdout),
+      text(expo.stderr),
+      once(expo, "exit"),
+    ]);
+    if (code !== 0) throw new Error(`expo ${args.join(" ")} failed:\n${out}${errors}`);
+  });
 }

@@ -1,17 +1,8 @@
 import { createHash } from "node:crypto";
-import {
-  existsSync,
-  mkdirSync,
-  readdirSync,
-  readFileSync,
-  rmSync,
-  statSync,
-  writeFileSync,
-} from "node:fs";
+import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
-import { lock } from "proper-lockfile";
-
+import { exclusively } from "../exclusively";
 import { CACHE_DIR, inProject } from "../paths";
 
 export type BuildStep = {
@@ -40,22 +31,14 @@ function digestOf(inputs: string[]): string {
 }
 
 /** Runs a step if its inputs changed or an output is gone. Two builds at once take turns. */
-export async function buildIfStale({ name, inputs, outputs, run }: BuildStep): Promise<void> {
-  const stampFile = path.join(CACHE_DIR, "build", name);
-  mkdirSync(path.dirname(stampFile), { recursive: true });
-  const release = await lock(stampFile, {
-    realpath: false,
-    stale: 30_000,
-    retries: { forever: true, minTimeout: 100, maxTimeout: 500 },
-  });
-  try {
+export function buildIfStale({ name, inputs, outputs, run }: BuildStep): Promise<void> {
+  return exclusively(name, async () => {
+    const stampFile = path.join(CACHE_DIR, `${name}.built`);
     const digest = digestOf(["package-lock.json", "dev/build", ...inputs]);
-    if ([stampFile, ...outputs].every(existsSync) && readFileSync(stampFile, "utf8") === digest)
-      return;
+    const built = [stampFile, ...outputs].every(existsSync);
+    if (built && readFileSync(stampFile, "utf8") === digest) return;
     rmSync(stampFile, { force: true });
     await run();
     writeFileSync(stampFile, digest);
-  } finally {
-    await release();
-  }
+  });
 }
