@@ -1,20 +1,12 @@
 import type { Lift } from "@sidejudge/core";
-import {
-  type QueryClient,
-  type QueryKey,
-  useQuery,
-  type UseQueryResult,
-} from "@tanstack/react-query";
+import { type QueryClient, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { useSocketConnected } from "@/services/socket/hooks";
 
+import { liftKey } from "../liftCache";
 import { fetchLift } from "../repositories/liftRepository";
 
 const POLL_MS = 3000;
-
-function liftKey(liftId: string): QueryKey {
-  return ["lift", liftId];
-}
 
 /** A changed lift can move records, boards and feeds, so all else is read again. */
 export function showChangedLift(queryClient: QueryClient, lift: Lift): void {

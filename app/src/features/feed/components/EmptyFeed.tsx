@@ -1,0 +1,41 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { EmptyView } from "@/components/common/EmptyView";
+import type { FilterProps } from "@/navigation/useRouteFilter";
+
+import { ANYWHERE, type FeedFilter } from "../feedFilter";
+
+export function EmptyFeed({ filter, onChange }: FilterProps<FeedFilter>): ReactElement {
+  const navigation = useNavigation();
+  const followed = filter.scope === "followed";
+
+  if (filter.country || filter.town) {
+    return (
+      <EmptyView
+        icon="map-pin"
+        message={`No one ${followed ? "you follow " : ""}has posted a lift from there yet.`}
+        action={{ label: "Clear filters", onPress: () => onChange(ANYWHERE) }}
+      />
+    );
+  }
+  if (followed) {
+    return (
+      <EmptyView
+        icon="users"
+        message="Follow athletes or switch to Discover."
+        action={{ label: "Find athletes", onPress: () => navigation.navigate("Search") }}
+      />
+    );
+  }
+  return (
+    <EmptyView
+      icon="video"
+      message="No one has posted a public lift yet. Be the first."
+      action={{
+        label: "Record a lift",
+        onPress: () => navigation.navigate("Tabs", { screen: "Record" }),
+      }}
+    />
+  );
+}

@@ -1,0 +1,89 @@
+import { type BoardRow, formatBodyweight, formatLoad, type Unit } from "@sidejudge/core";
+import type { ReactElement } from "react";
+import { Pressable, View } from "react-native";
+
+import { Avatar } from "@/components/common/Avatar";
+import { VerifiedBadge } from "@/components/common/VerifiedBadge";
+import { Text } from "@/components/ui/text";
+import { useAccount } from "@/features/account/hooks/useAccount";
+import { cn } from "@/lib/cn";
+import { formatDots, joinDetails } from "@/lib/format";
+
+import { classLabel } from "../boardChoice";
+
+const PODIUM_PLACES = 3;
+
+function spoken(row: BoardRow, unit: Unit): string {
+  return [
+    `Rank ${row.rank}`,
+    row.athlete.displayName,
+    formatLoad(row.weightKg, unit),
+    `bodyweight ${formatBodyweight(row.bodyweightKg, unit)}`,
+    `${row.sex} ${classLabel(row.weightClass)} class`,
+    `${formatDots(row.dots)} DOTS`,
+    row.verified ? "verified" : "no badge",
+  ].join(", ");
+}
+
+function Rank({ rank }: { rank: number }): ReactElement {
+  const onPodium = rank <= PODIUM_PLACES;
+  return (
+    <View
+      className={cn(
+        "min-h-7 min-w-7 items-center justify-center rounded-[8px] border",
+        onPodium ? "border-lime/30 bg-lime/10" : "border-transparent",
+      )}
+    >
+      <Text variant="number" tone={onPodium ? "lime" : "muted"} className="text-[14px]">
+        {rank}
+      </Text>
+    </View>
+  );
+}
+
+export function ColumnHeads(): ReactElement {
+  return (
+    <View aria-hidden className="flex-row justify-between border-b border-divider px-4 pb-2 pt-1">
+      <Text variant="label">Athlete</Text>
+      <Text variant="label">DOTS · Best</Text>
+    </View>
+  );
+}
+
+type RankRowProps = { row: BoardRow; onOpen: (row: BoardRow) => void };
+
+export function RankRow({ row, onOpen }: RankRowProps): ReactElement {
+  const { id, unit } = useAccount();
+  const tone = row.athlete.id === id ? "lime" : "ink";
+  const division = `${row.sex.charAt(0)}${row.weightClass}`;
+  return (
+    <Pressable
+      role="button"
+      aria-label={spoken(row, unit)}
+      onPress={() => onOpen(row)}
+      className="min-h-[68px] flex-row items-center gap-2.5 border-b border-divider px-4 py-2.5 active:bg-raised"
+    >
+      <Rank rank={row.rank} />
+      <Avatar athlete={row.athlete} size={38} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row items-center gap-1.5">
+          <Text variant="row" tone={tone} numberOfLines={1} className="shrink">
+            {row.athlete.displayName}
+          </Text>
+          {row.verified && <VerifiedBadge compact />}
+        </View>
+        <Text variant="detail" numberOfLines={1}>
+          {joinDetails(`BW ${formatBodyweight(row.bodyweightKg, unit)}`, division)}
+        </Text>
+      </View>
+      <View className="items-end gap-0.5">
+        <Text variant="number" tone={tone}>
+          {formatDots(row.dots)}
+        </Text>
+        <Text variant="detail" tone="body" className="font-figure">
+          {formatLoad(row.weightKg, unit)}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}

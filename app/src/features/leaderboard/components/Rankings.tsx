@@ -1,0 +1,52 @@
+import { useNavigation } from "@react-navigation/native";
+import type { BoardRow } from "@sidejudge/core";
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+
+import { OfflineBanner } from "@/components/common/OfflineBanner";
+import { PagedList } from "@/components/common/PagedList";
+import type { FilterProps } from "@/navigation/useRouteFilter";
+
+import type { BoardChoice } from "../boardChoice";
+import { useBoard } from "../hooks/useBoard";
+import { EmptyBoard } from "./EmptyBoard";
+import { ColumnHeads, RankRow } from "./RankRow";
+import { TotalSheet } from "./TotalSheet";
+
+/** One board's rows, with the viewer's own docked below them. */
+export function Rankings({ filter, onChange }: FilterProps<BoardChoice>): ReactElement {
+  const navigation = useNavigation();
+  const board = useBoard(filter);
+  const firstPage = board.data?.pages[0];
+  const [total, setTotal] = useState<BoardRow | null>(null);
+
+  function openLift(liftId: string): void {
+    setTotal(null);
+    navigation.navigate("LiftDetail", { liftId });
+  }
+
+  function openRow(row: BoardRow): void {
+    const [first, second] = row.lifts;
+    if (first && !second) openLift(first.id);
+    else setTotal(row);
+  }
+
+  return (
+    <>
+      {firstPage && <OfflineBanner unreachable={board.isRefetchError} />}
+      <PagedList
+        query={board}
+        keyOf={(row) => `${row.rank}:${row.athlete.id}`}
+        renderItem={(row) => <RankRow row={row} onOpen={openRow} />}
+        header={firstPage?.items.length ? <ColumnHeads /> : undefined}
+        empty={<EmptyBoard filter={filter} onChange={onChange} />}
+      />
+      {firstPage?.own && (
+        <View role="group" aria-label="Your rank" className="border-t border-lime/30 bg-lime/10">
+          <RankRow row={firstPage.own} onOpen={openRow} />
+        </View>
+      )}
+      {total && <TotalSheet total={total} onOpenLift={openLift} onClose={() => setTotal(null)} />}
+    </>
+  );
+}

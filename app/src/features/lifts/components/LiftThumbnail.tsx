@@ -1,0 +1,29 @@
+import type { LiftSummary } from "@sidejudge/core";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { ServerImage } from "@/components/common/ServerImage";
+import { Icon } from "@/components/ui/icon";
+import { cn } from "@/lib/cn";
+
+type LiftThumbnailProps = {
+  lift: Pick<LiftSummary, "thumbUrl">;
+  className: string;
+  /** Lies over the picture. */
+  children?: ReactNode;
+};
+
+export function LiftThumbnail({ lift, className, children }: LiftThumbnailProps): ReactElement {
+  return (
+    <View
+      className={cn(
+        "items-center justify-center overflow-hidden rounded-inner bg-raised",
+        className,
+      )}
+    >
+      <Icon name="video" tone="label" />
+      {lift.thumbUrl ? <ServerImage path={lift.thumbUrl} style={StyleSheet.absoluteFill} /> : null}
+      {children}
+    </View>
+  );
+}
