@@ -1,4 +1,5 @@
 import { useAccountRefresh } from "@/features/account/hooks/useAccountRefresh";
+import { useLiveLifts } from "@/features/lifts/hooks/useLiveLifts";
 import { useLiveNotices } from "@/features/notifications/hooks/useLiveNotices";
 import { usePush } from "@/features/notifications/hooks/usePush";
 import { useQueueRunner } from "@/features/queue/hooks/useQueueRunner";
@@ -9,6 +10,7 @@ export function AthleteServices(): null {
   useAccountRefresh();
   useSocketConnection();
   useQueueRunner();
+  useLiveLifts();
   useLiveNotices();
   usePush();
   return null;

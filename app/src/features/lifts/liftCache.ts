@@ -1,6 +1,8 @@
 import type { Lift, LiftSummary, Page } from "@sidejudge/core";
 import type { InfiniteData, QueryClient, QueryKey } from "@tanstack/react-query";
 
+import { itemsOf } from "@/services/query/usePagedQuery";
+
 export function liftKey(liftId: string): QueryKey {
   return ["lift", liftId];
 }
@@ -10,15 +12,20 @@ export function liftListKey(...list: unknown[]): QueryKey {
   return ["lift-list", ...list];
 }
 
-function reviseLists(client: QueryClient, revise: (lifts: LiftSummary[]) => LiftSummary[]): void {
-  client.setQueriesData<InfiniteData<Page<LiftSummary>>>(
-    { queryKey: liftListKey() },
-    (list) =>
-      list && {
-        ...list,
-        pages: list.pages.map((page) => ({ ...page, items: revise(page.items) })),
-      },
-  );
+/** Replaces or drops the matching lifts. A list without any is left untouched. */
+function reviseListed(
+  client: QueryClient,
+  matches: (lift: LiftSummary) => boolean,
+  revise: (lift: LiftSummary) => LiftSummary[],
+): void {
+  client.setQueriesData<InfiniteData<Page<LiftSummary>>>({ queryKey: liftListKey() }, (list) => {
+    if (!list || !itemsOf(list).some(matches)) return undefined;
+    const pages = list.pages.map((page) => ({
+      ...page,
+      items: page.items.flatMap((lift) => (matches(lift) ? revise(lift) : lift)),
+    }));
+    return { ...list, pages };
+  });
 }
 
 /** Applies a change that the server has made to a lift wherever that lift is cached. */
@@ -27,14 +34,37 @@ export function patchCachedLift(
   liftId: string,
   changesTo: (lift: LiftSummary) => Partial<LiftSummary>,
 ): void {
-  function patch<T extends LiftSummary>(lift: T): T {
-    return lift.id === liftId ? { ...lift, ...changesTo(lift) } : lift;
-  }
-  client.setQueryData<Lift>(liftKey(liftId), (lift) => lift && patch(lift));
-  reviseLists(client, (lifts) => lifts.map(patch));
+  client.setQueryData<Lift>(liftKey(liftId), (lift) => lift && { ...lift, ...changesTo(lift) });
+  reviseListed(
+    client,
+    ({ id }) => id === liftId,
+    (lift) => [{ ...lift, ...changesTo(lift) }],
+  );
 
   // An answer already on its way may be older than the change.
   for (const queryKey of [liftKey(liftId), liftListKey()]) {
     void client.invalidateQueries({ queryKey, fetchStatus: "fetching" });
   }
+}
+
+/** Gives a lift's cards the counts and the badge that were just read with the lift itself. */
+export function refreshCards(client: QueryClient, fresh: Lift): void {
+  const { reactionCounts, ownReactions, commentCount, verified, verifiedRevoked } = fresh;
+  const latest = { reactionCounts, ownReactions, commentCount, verified, verifiedRevoked };
+  reviseListed(
+    client,
+    ({ id }) => id === fresh.id,
+    (lift) => [{ ...lift, ...latest }],
+  );
+}
+
+/** Drops what is cached of a deleted lift or a blocked athlete, and reads all else again. */
+export function forgetCached(client: QueryClient, goneId: string): void {
+  client.removeQueries({ predicate: ({ queryKey }) => queryKey.includes(goneId) });
+  reviseListed(
+    client,
+    ({ id, userId }) => id === goneId || userId === goneId,
+    () => [],
+  );
+  void client.invalidateQueries();
 }

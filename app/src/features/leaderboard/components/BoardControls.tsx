@@ -8,8 +8,8 @@ import { DISCIPLINE_CHOICES } from "@/lib/choices";
 import type { FilterProps } from "@/navigation/useRouteFilter";
 
 import { type BoardChoice, narrowingsOf } from "../boardChoice";
-import { useBoardGym } from "../hooks/useBoardGym";
 import { BoardFilterSheet } from "./BoardFilterSheet";
+import { useBoardGym } from "../hooks/useBoardGym";
 
 const BOARD_OPTIONS: { value: Board; label: string }[] = [
   ...DISCIPLINE_CHOICES,

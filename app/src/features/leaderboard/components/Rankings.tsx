@@ -8,10 +8,10 @@ import { PagedList } from "@/components/common/PagedList";
 import type { FilterProps } from "@/navigation/useRouteFilter";
 
 import type { BoardChoice } from "../boardChoice";
-import { useBoard } from "../hooks/useBoard";
 import { EmptyBoard } from "./EmptyBoard";
 import { ColumnHeads, RankRow } from "./RankRow";
 import { TotalSheet } from "./TotalSheet";
+import { useBoard } from "../hooks/useBoard";
 
 /** One board's rows, with the viewer's own docked below them. */
 export function Rankings({ filter, onChange }: FilterProps<BoardChoice>): ReactElement {

@@ -1,9 +1,14 @@
 import type { Lift } from "@sidejudge/core";
-import { type QueryClient, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import {
+  type QueryClient,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from "@tanstack/react-query";
 
 import { useSocketConnected } from "@/services/socket/hooks";
 
-import { liftKey } from "../liftCache";
+import { liftKey, refreshCards } from "../liftCache";
 import { fetchLift } from "../repositories/liftRepository";
 
 const POLL_MS = 3000;
@@ -16,10 +21,15 @@ export function showChangedLift(queryClient: QueryClient, lift: Lift): void {
 
 /** One lift with its verdict. While the socket is down, one in analysis is polled. */
 export function useLift(liftId: string, { enabled = true } = {}): UseQueryResult<Lift> {
+  const client = useQueryClient();
   const socketOpen = useSocketConnected();
   return useQuery({
     queryKey: liftKey(liftId),
-    queryFn: ({ signal }) => fetchLift(liftId, signal),
+    async queryFn({ signal }) {
+      const lift = await fetchLift(liftId, signal);
+      refreshCards(client, lift);
+      return lift;
+    },
     refetchInterval: ({ state }) => !socketOpen && state.data?.status === "analysing" && POLL_MS,
     enabled,
     meta: { persist: true },

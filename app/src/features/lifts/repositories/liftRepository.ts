@@ -9,3 +9,7 @@ export function fetchLift(id: string, signal?: AbortSignal): Promise<Lift> {
 export function saveLiftChanges(id: string, changes: LiftChanges): Promise<Lift> {
   return callApi(API.updateLift, { params: { id }, body: changes });
 }
+
+export function deleteLift(id: string): Promise<void> {
+  return callApi(API.deleteLift, { params: { id } });
+}

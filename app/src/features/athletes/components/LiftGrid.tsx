@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+
+import { OfflineBanner } from "@/components/common/OfflineBanner";
+import { PagedList } from "@/components/common/PagedList";
+import { Skeleton } from "@/components/ui/skeleton";
+import { Text } from "@/components/ui/text";
+import { useTakes } from "@/features/queue/hooks/useTakes";
+
+import { LiftTile } from "./LiftTile";
+import { useAthleteLifts } from "../hooks/useAthleteLifts";
+
+const COLUMNS = 3;
+
+/** With each tile's own padding of 3, this makes the screen's gutter. */
+const GRID_INSET = { paddingHorizontal: 13 };
+
+const SKELETON = (
+  <View role="progressbar" aria-label="Loading lifts" className="flex-row gap-1.5 p-[3px]">
+    {Array.from({ length: COLUMNS }, (_, column) => (
+      <Skeleton key={column} className="h-44 flex-1" />
+    ))}
+  </View>
+);
+
+type LiftGridProps = {
+  userId: string;
+  empty: ReactElement;
+  /** Reads again what stands above the grid, when the grid is pulled down or retried. */
+  onRefresh: () => void;
+  /** The rest of the profile, which scrolls above the grid. */
+  children: ReactNode;
+};
+
+export function LiftGrid({ userId, empty, onRefresh, children }: LiftGridProps): ReactElement {
+  const lifts = useAthleteLifts(userId);
+  const takes = useTakes();
+  return (
+    <>
+      {lifts.data && <OfflineBanner unreachable={lifts.isRefetchError} />}
+      <PagedList
+        query={lifts}
+        numColumns={COLUMNS}
+        contentContainerStyle={GRID_INSET}
+        keyOf={(lift) => lift.id}
+        renderItem={(lift) => <LiftTile lift={lift} />}
+        header={
+          <View className="gap-6 px-[3px] pb-2 pt-3">
+            {children}
+            <Text role="heading" aria-level={2} variant="label">
+              Lifts
+            </Text>
+          </View>
+        }
+        skeleton={SKELETON}
+        empty={empty}
+      />
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import type { LiftComment, Page } from "@sidejudge/core";
+import {
+  type QueryKey,
+  useMutation,
+  type UseMutationResult,
+  useQueryClient,
+} from "@tanstack/react-query";
+
+import { liftKey } from "@/features/lifts/liftCache";
+import { type PagedQuery, usePagedQuery } from "@/services/query/usePagedQuery";
+
+import { deleteComment, fetchComments } from "../repositories/commentRepository";
+
+/** Under the lift's key, so that its comments and their count are read again together. */
+function commentsKey(liftId: string): QueryKey {
+  return [...liftKey(liftId), "comments"];
+}
+
+export function useComments(liftId: string): PagedQuery<Page<LiftComment>> {
+  return usePagedQuery({
+    queryKey: commentsKey(liftId),
+    fetchPage: (cursor, signal) => fetchComments(liftId, cursor, signal),
+  });
+}
+
+export function useDeleteComment({
+  id,
+  liftId,
+}: LiftComment): UseMutationResult<void, Error, void> {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: () => deleteComment(id),
+    onSuccess: () => client.invalidateQueries({ queryKey: liftKey(liftId) }),
+  });
+}

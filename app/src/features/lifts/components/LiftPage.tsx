@@ -1,0 +1,104 @@
+import type { Lift } from "@sidejudge/core";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { Screen } from "@/components/common/Screen";
+import { Text } from "@/components/ui/text";
+import { useAccount } from "@/features/account/hooks/useAccount";
+import { LiftFigures } from "@/features/analysis/components/LiftFigures";
+import { Remark } from "@/features/analysis/components/Remark";
+import { RepCorrection } from "@/features/analysis/components/RepCorrection";
+import { UnscoredStatus } from "@/features/analysis/components/UnscoredStatus";
+import { VerdictReport } from "@/features/analysis/components/VerdictReport";
+import { CommentComposer } from "@/features/comments/components/CommentComposer";
+import { CommentThread } from "@/features/comments/components/CommentThread";
+import { ModeratorMenu } from "@/features/moderation/components/ModeratorMenu";
+import { ReportButton } from "@/features/moderation/components/ReportButton";
+import { liftUnderReview } from "@/features/moderation/rulings";
+import { LiftPlayer } from "@/features/playback/components/LiftPlayer";
+import { useEvidence } from "@/features/playback/hooks/useEvidence";
+import { ReactionBar } from "@/features/reactions/components/ReactionBar";
+import { useScrollTarget } from "@/lib/useScrollTarget";
+
+import { liftTitle } from "../wording";
+import { Byline } from "./Byline";
+import { LiftTags } from "./LiftTags";
+import { OwnerActions } from "./OwnerActions";
+import { OwnerMenu } from "./OwnerMenu";
+
+function LiftMenus({ lift }: { lift: Lift }): ReactElement {
+  const { id, isModerator } = useAccount();
+  return (
+    <>
+      {isModerator && <ModeratorMenu item={liftUnderReview(lift)} />}
+      {lift.userId === id ? (
+        <OwnerMenu lift={lift} />
+      ) : (
+        <ReportButton targetType="lift" targetId={lift.id} />
+      )}
+    </>
+  );
+}
+
+function HiddenRemark({ own }: { own: boolean }): ReactElement {
+  return (
+    <Remark
+      icon="eye-off"
+      tone="red"
+      title="This lift is hidden"
+      text={`Reports or a moderator took it off the feed and the leaderboard. Only ${own ? "you" : "its owner"} and moderators see it.`}
+    />
+  );
+}
+
+type LiftPageProps = { lift: Lift; startAtComments: boolean };
+
+export function LiftPage({ lift, startAtComments }: LiftPageProps): ReactElement {
+  const { id, unit } = useAccount();
+  const own = lift.userId === id;
+  const { focus, onFocus, scrollRef, contentRef, playerRef } = useEvidence();
+  const [commentsRef, showComments] = useScrollTarget(scrollRef, contentRef);
+
+  return (
+    <Screen
+      title={liftTitle(lift, unit)}
+      action={<LiftMenus lift={lift} />}
+      footer={<CommentComposer liftId={lift.id} onSent={showComments} />}
+      scrollRef={scrollRef}
+    >
+      <View ref={contentRef} collapsable={false} className="gap-6">
+        <View className="gap-3">
+          <View className="-mx-4 -my-3">
+            <Byline lift={lift} />
+          </View>
+          {lift.hidden && <HiddenRemark own={own} />}
+          <View ref={playerRef} collapsable={false}>
+            {lift.status === "scored" ? (
+              <LiftPlayer lift={lift} focus={focus} />
+            ) : (
+              <UnscoredStatus lift={lift} />
+            )}
+          </View>
+          <ReactionBar lift={lift} onComments={showComments} />
+          {lift.caption ? (
+            <Text selectable className="text-[15px]">
+              {lift.caption}
+            </Text>
+          ) : null}
+          {own && <OwnerActions lift={lift} />}
+          <LiftFigures lift={lift} />
+          <LiftTags lift={lift} />
+        </View>
+        <VerdictReport
+          lift={lift}
+          focus={focus}
+          onFocus={onFocus}
+          afterScore={own && <RepCorrection lift={lift} />}
+        />
+        <View ref={commentsRef} collapsable={false}>
+          <CommentThread lift={lift} onLoaded={startAtComments ? showComments : undefined} />
+        </View>
+      </View>
+    </Screen>
+  );
+}

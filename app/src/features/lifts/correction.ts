@@ -1,0 +1,39 @@
+import {
+  type LiftChanges,
+  type LiftSummary,
+  RAISED_AFTER_POSTING,
+  raisedFields,
+  repsField,
+  shownLoad,
+  toKilograms,
+  typedLoad,
+  typedNumber,
+  type Unit,
+} from "@sidejudge/core";
+import { z } from "zod";
+
+type Logged = Pick<LiftSummary, "weightKg" | "reps" | "postedAt">;
+
+/** The fields are named as the API names them, but `weightKg` is typed in the lifter's unit. */
+type TypedClaim = { weightKg: string; reps: string };
+
+export function typedClaim(lift: Logged, unit: Unit): TypedClaim {
+  return { weightKg: String(shownLoad(lift.weightKg, unit)), reps: String(lift.reps) };
+}
+
+/** Reads a correction. A weight left as it was shown keeps its exact value, not the rounded one. */
+export function correctionSchema(lift: Logged, unit: Unit): z.ZodType<LiftChanges, TypedClaim> {
+  const asShownKg = toKilograms(shownLoad(lift.weightKg, unit), unit);
+  return z
+    .object({
+      weightKg: typedLoad(unit).transform((typedKg) =>
+        typedKg === asShownKg ? lift.weightKg : typedKg,
+      ),
+      reps: typedNumber("Reps").pipe(repsField),
+    })
+    .superRefine((claim, context) => {
+      for (const field of lift.postedAt ? raisedFields(lift, claim) : []) {
+        context.addIssue({ code: "custom", path: [field], message: RAISED_AFTER_POSTING });
+      }
+    });
+}
