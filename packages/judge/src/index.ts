@@ -1,10 +1,6 @@
-export {
-  decidingSpans,
-  judgeLift,
-  type JudgeOptions,
-  type TimeSpan,
-  withClaimedReps,
-  withConditions,
-} from "./judge-lift";
+export { decidingSpans } from "./deciding-spans";
+export { judgeLift, type JudgeOptions } from "./judge-lift";
 export { barPoint, type EvidenceLine, evidenceLines, SKELETON_BONES } from "./overlay";
+export type { TimeSpan } from "./reps/timing";
 export { speedLoss } from "./speed-loss";
+export { withClaimedReps, withConditions } from "./verdict/conditions";

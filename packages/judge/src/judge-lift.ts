@@ -1,84 +1,101 @@
-import type { BadgeCondition, Discipline, PoseTrack, RepResult, Verdict } from "@sidejudge/core";
+import {
+  type Discipline,
+  DISCIPLINE_NAMES,
+  type Feedback,
+  type PoseTrack,
+  type RepResult,
+  type Verdict,
+} from "@sidejudge/core";
 
-import { type Posture, readPosture } from "./body/posture";
+import { type Hinge, HIP, jointDeg, KNEE } from "./body/measures";
+import { LIFTS } from "./lifts";
+import type { LiftRules } from "./lifts/rules";
+import { quantile, sum } from "./numbers";
+import { makeCall } from "./reps/calls";
+import { findReps } from "./reps/find-reps";
+import type { Rep } from "./reps/rep";
+import { timeRep } from "./reps/timing";
+import {
+  barCondition,
+  callCondition,
+  repsCondition,
+  scoreCondition,
+  visibleCondition,
+} from "./verdict/conditions";
+import { writeFeedback } from "./verdict/feedback";
+import { findFaults, FULL_SCORE } from "./verdict/findings";
 
-export type JudgeOptions = { discipline: Discipline; claimedReps?: number };
-export type TimeSpan = { fromMs: number; toMs: number };
+/** Stored with each verdict. Raise it when a rule changes. */
+const JUDGE_VERSION = 1;
 
-function judgeRep(repIndex: number, start: Posture, bottom: Posture, end: Posture): RepResult {
-  const margin = (0.15 - bottom.hipAboveKnee) / 4;
-  const ascentS = (end.tMs - bottom.tMs) / 1000;
-  return {
-    repIndex,
-    depth: margin > 0 ? "pass" : "fail",
-    lockout: end.kneeDeg > 140 ? "pass" : "fail",
-    depthOk: margin > 0,
-    lockoutOk: end.kneeDeg > 140,
-    minKneeAngle: bottom.kneeDeg,
-    minHipAngle: bottom.hipDeg,
-    evidence: {
-      depth: { tMs: bottom.tMs, margin, unit: "height" },
-      lockout: { tMs: end.tMs, margin: end.kneeDeg - 140, unit: "deg" },
-    },
-    timing: {
-      startMs: start.tMs,
-      endMs: end.tMs,
-      descentS: (bottom.tMs - start.tMs) / 1000,
-      pauseS: null,
-      ascentS,
-      ascentSpeed: (end.hipAboveKnee - bottom.hipAboveKnee) / 4 / ascentS,
-    },
-  };
-}
+export type JudgeOptions = {
+  discipline: Discipline;
+  /** Only decides the badge: reps are found without it. */
+  claimedReps?: number;
+};
 
-function findReps(track: PoseTrack): RepResult[] {
-  const reps: RepResult[] = [];
-  let start: Posture | undefined;
-  let bottom: Posture | undefined;
-  for (const posture of track.frames.flatMap(
-    (frame) => readPosture(frame, track.width / track.height) ?? [],
-  )) {
-    if (posture.hipAboveKnee < (bottom?.hipAboveKnee ?? 0.6)) bottom = posture;
-    if (posture.hipAboveKnee < 0.85 || posture.kneeDeg < 155) continue;
-    if (bottom) reps.push(judgeRep(reps.length, start ?? bottom, bottom, posture));
-    start = posture;
-    bottom = undefined;
-  }
-  return reps;
-}
-
-/** The verdict with more badge conditions. One with the same id is replaced. */
-export function withConditions(verdict: Verdict, more: BadgeCondition[]): Verdict {
-  const kept = verdict.conditions.filter(({ id }) => !more.some((added) => added.id === id));
-  const conditions = [...kept, ...more];
-  return { ...verdict, conditions, verified: conditions.every(({ met }) => met) };
-}
-
-export function judgeLift(track: PoseTrack, { claimedReps = 1 }: JudgeOptions): Verdict {
-  const reps = findReps(track);
-  const deep = reps.length > 0 && reps.every((rep) => rep.depthOk);
-  const score = reps.length === 0 ? 0 : deep ? 100 : 65;
-  return withConditions(
-    { judgeVersion: 1, score, verified: false, reps, feedback: [], deductions: [], conditions: [] },
-    [
-      { id: "depth", met: deep, detail: deep ? "Every rep reached depth." : "Depth was missed." },
-      { id: "reps", met: reps.length >= claimedReps, detail: `${reps.length} found.` },
-    ],
+function smallestDeg({ low }: Rep, hinge: Hinge): number {
+  return Math.round(
+    quantile(
+      low.samples.map((sample) => jointDeg(sample, hinge)),
+      0.1,
+    ),
   );
 }
 
-/** The stretches of a coarse track in which calls are made, in order and without overlap. */
-export function decidingSpans(track: PoseTrack, discipline: Discipline): TimeSpan[] {
-  return judgeLift(track, { discipline }).reps.map(({ evidence }) => ({
-    fromMs: evidence.depth.tMs - 200,
-    toMs: evidence.depth.tMs + 200,
-  }));
+function judgeReps(reps: Rep[], rules: LiftRules): RepResult[] {
+  return reps.map((rep, repIndex) => {
+    const depth = makeCall(rep.low, rules.depth);
+    const lockout = makeCall(rep.high, rules.lockout);
+    return {
+      repIndex,
+      depth: depth.call,
+      lockout: lockout.call,
+      depthOk: depth.call === "pass",
+      lockoutOk: lockout.call === "pass",
+      minKneeAngle: smallestDeg(rep, KNEE),
+      minHipAngle: smallestDeg(rep, HIP),
+      evidence: { depth: depth.evidence, lockout: lockout.evidence },
+      timing: timeRep(rep, reps[repIndex - 1], rules),
+    };
+  });
 }
 
-/** The verdict as it stands once the lifter has corrected the number of reps. */
-export function withClaimedReps(verdict: Verdict, claimedReps: number): Verdict {
-  const found = verdict.reps.length;
-  return withConditions(verdict, [
-    { id: "reps", met: found >= claimedReps, detail: `${found} found.` },
-  ]);
+function whyNoRep(track: PoseTrack, discipline: Discipline): Feedback {
+  const missing =
+    track.frames.length === 0 ? "Nobody" : `No ${DISCIPLINE_NAMES[discipline].toLowerCase()}`;
+  return {
+    severity: "fault",
+    text: `${missing} was found in this video. ${LIFTS[discipline].cameraAdvice}`,
+  };
+}
+
+/** Judges one person's track. Frames may come at any uneven rate; unreadable ones are left out. */
+export function judgeLift(track: PoseTrack, { discipline, claimedReps }: JudgeOptions): Verdict {
+  const rules = LIFTS[discipline];
+  const found = findReps(track, rules);
+  const reps = judgeReps(found, rules);
+  const findings = findFaults(found, reps, rules);
+  const deductions = findings.map(({ deduction }) => deduction);
+  const score = reps.length === 0 ? 0 : FULL_SCORE - sum(deductions.map(({ points }) => points));
+  const conditions = [
+    scoreCondition(score),
+    callCondition("depth", reps),
+    callCondition("lockout", reps),
+    repsCondition(reps.length, claimedReps),
+    barCondition(found),
+    visibleCondition(track, found, reps),
+  ];
+  return {
+    judgeVersion: JUDGE_VERSION,
+    score,
+    verified: conditions.every(({ met }) => met),
+    reps,
+    feedback:
+      reps.length === 0
+        ? [whyNoRep(track, discipline)]
+        : writeFeedback(reps, findings, conditions, rules),
+    deductions,
+    conditions,
+  };
 }

@@ -3,15 +3,20 @@
 import type { Discipline } from "@sidejudge/core";
 import type { PoseFrame } from "@sidejudge/core/body";
 
-import { readPosture } from "./body/posture";
+import { ELBOW, type Hinge, HIP, inPicture, jointDeg, KNEE, VISIBLE } from "./body/measures";
+import { isInPicture, type Posture, readPosture } from "./body/posture";
+import { LIFTS } from "./lifts";
+import type { LiftRules } from "./lifts/rules";
+import { countFrame, isInRep, type RepCounter, startRepCounter } from "./reps/counter";
 
 export type DepthLight = "red" | "amber" | "green";
 
 export type LiveReading = {
+  /** Each angle is null while its joints are out of the picture. */
   kneeDeg: number | null;
   hipDeg: number | null;
   elbowDeg: number | null;
-  /** Null while nobody is tracked. */
+  /** Green at depth, amber near it. Null while depth can't be seen. */
   light: DepthLight | null;
   inFrame: boolean;
   /** Reps finished since `startLiveJudge`. It never goes down. */
@@ -21,40 +26,60 @@ export type LiveReading = {
 };
 
 /** Plain data, which `readLiveFrame` changes in place. */
-export type LiveJudge = { discipline: Discipline; reps: number; moving: boolean };
+export type LiveJudge = {
+  discipline: Discipline;
+  counter: RepCounter;
+  lastSeenMs: number;
+  /** A frame without a body has no time, so these are counted instead. */
+  emptyFrames: number;
+};
 
 const MIN_VISIBLE_LANDMARKS = 20;
+const LOST_AFTER_FRAMES = 10;
+const NEAR_DEPTH = { height: 0.06, deg: 25 };
 
 export function startLiveJudge(discipline: Discipline): LiveJudge {
-  return { discipline, reps: 0, moving: false };
+  return { discipline, counter: startRepCounter(), lastSeenMs: 0, emptyFrames: 0 };
 }
 
-/** `aspect` is the upright frame's width over its height. */
+function shownDeg(posture: Posture | null, hinge: Hinge): number | null {
+  return posture && inPicture(posture, hinge) ? jointDeg(posture, hinge) : null;
+}
+
+function depthLight(
+  posture: Posture | null,
+  { depth, isInPosition }: LiftRules,
+): DepthLight | null {
+  if (!posture || !inPicture(posture, depth.joints)) return null;
+  const margin = depth.margin(posture);
+  if (!isInPosition(posture) || margin < -NEAR_DEPTH[depth.unit]) return "red";
+  return margin >= 0 ? "green" : "amber";
+}
+
+/** Takes in the next frame, or null for one without a body. `aspect` is its width over its height. */
 export function readLiveFrame(
   state: LiveJudge,
   frame: PoseFrame | null,
   aspect: number,
 ): LiveReading {
+  const rules = LIFTS[state.discipline];
   const posture = frame && readPosture(frame, aspect);
-  if (!posture) {
-    return {
-      kneeDeg: null,
-      hipDeg: null,
-      elbowDeg: null,
-      light: null,
-      inFrame: false,
-      reps: state.reps,
-      moving: state.moving,
-    };
+  state.emptyFrames = posture ? 0 : state.emptyFrames + 1;
+  if (posture) {
+    state.lastSeenMs = posture.tMs;
+    countFrame(state.counter, posture, rules);
   }
-  const { kneeDeg, hipDeg, elbowDeg, hipAboveKnee } = posture;
-  if (hipAboveKnee < 0.6) state.moving = true;
-  if (state.moving && hipAboveKnee > 0.85) {
-    state.moving = false;
-    state.reps += 1;
-  }
-  const light = hipAboveKnee < 0.15 ? "green" : hipAboveKnee < 0.45 ? "amber" : "red";
-  const inFrame =
-    frame.landmarks.filter((mark) => mark.visibility >= 0.5).length >= MIN_VISIBLE_LANDMARKS;
-  return { kneeDeg, hipDeg, elbowDeg, light, inFrame, reps: state.reps, moving: state.moving };
+  const visible = (frame?.landmarks ?? []).filter(
+    (mark) => mark.visibility >= VISIBLE && isInPicture(mark),
+  );
+  return {
+    kneeDeg: shownDeg(posture, KNEE),
+    hipDeg: shownDeg(posture, HIP),
+    elbowDeg: shownDeg(posture, ELBOW),
+    light: depthLight(posture, rules),
+    inFrame: visible.length >= MIN_VISIBLE_LANDMARKS,
+    reps: state.counter.reps,
+    moving:
+      state.emptyFrames < LOST_AFTER_FRAMES && isInRep(state.counter, state.lastSeenMs, rules),
+  };
 }

@@ -1,0 +1,37 @@
+"worklet";
+
+import { median } from "../numbers";
+import { angleDeg, leanDeg } from "./geometry";
+import { bothSides, ELBOW, seenOnBothSides, spread, straightestDeg, VISIBLE } from "./measures";
+import type { Posture, Side } from "./posture";
+
+const MAX_FOREARM_LEAN_DEG = 50;
+/** Perspective alone widens a grip by a little as the bar nears the camera. */
+const MAX_GRIP_CHANGE = 0.09;
+
+function pressingElbowOf({ shoulder, elbow, wrist }: Side): number {
+  const trusted = wrist.visibility >= VISIBLE && leanDeg(elbow, wrist) < MAX_FOREARM_LEAN_DEG;
+  return angleDeg(shoulder, elbow, trusted ? wrist : { x: elbow.x, y: elbow.y - 1, z: 0 });
+}
+
+/** A forearm under a bar stands upright, which gives the angle even where a plate hides the hand. */
+export function pressingElbowDeg(posture: Posture): number {
+  return bothSides(posture, ["shoulder", "elbow"], pressingElbowOf);
+}
+
+export function pressedOutDeg(posture: Posture): number {
+  return Math.min(pressingElbowDeg(posture), straightestDeg(posture, ELBOW));
+}
+
+function gripWidth(postures: Posture[]): number | null {
+  const seen = postures.filter((posture) => seenOnBothSides(posture, ["wrist"]));
+  if (seen.length * 2 <= postures.length) return null;
+  return median(seen.map((posture) => spread(posture, "wrist")));
+}
+
+/** Hands on one bar stay as far apart as they are. With one of them hidden, that is assumed. */
+export function keepsGrip(bottom: Posture[], top: Posture[]): boolean {
+  const low = gripWidth(bottom);
+  const high = gripWidth(top);
+  return low === null || high === null || Math.abs(high - low) < MAX_GRIP_CHANGE;
+}

@@ -1,0 +1,20 @@
+import type { Evidence } from "@sidejudge/core";
+
+import type { LiftRules } from "../lifts/rules";
+import type { Rep } from "../reps/rep";
+
+export type Fault = {
+  title: string;
+  /** What the rep did, to be followed by the amount. */
+  did: string;
+  cue: string;
+  /** Whether a referee would turn the lift down. Any other fault is one of style. */
+  noLift?: true;
+  /** The only view that can show it. The front stands for the rear too. */
+  view?: "side" | "front";
+  /** How much of it a rep has; 0 where that can't be seen. */
+  measure: (rep: Rep, rules: LiftRules) => number;
+  unit: Evidence["unit"];
+  /** The most that is no fault. */
+  limit: number;
+};

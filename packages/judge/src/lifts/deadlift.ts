@@ -1,0 +1,88 @@
+"worklet";
+
+import { keepsGrip } from "../body/arms";
+import { leanDeg } from "../body/geometry";
+import {
+  above,
+  backwardLeanDeg,
+  centre,
+  ELBOW,
+  extensionDeg,
+  HIP,
+  KNEE,
+  pictureDeg,
+} from "../body/measures";
+import type { Posture } from "../body/posture";
+import { mostly } from "../numbers";
+import type { LiftRules } from "./rules";
+
+const ARM = 0.31;
+/** A loaded bar lies about 0.1 below the knees. The rest is the model's error behind a plate. */
+const MIN_HANDS_BELOW_KNEES = 0.03;
+const LOCKED_KNEE_DEG = 155;
+const LOCKED_HIP_DEG = 160;
+const HANGING_ELBOW_DEG = 145;
+const HANGING_HEAD_DEG = 45;
+
+/** The arms hang straight, so the shoulders tell where the hands are when a plate hides them. */
+function handsBelowKnees(posture: Posture): number {
+  return Math.max(above(posture, "knee", "wrist"), ARM - above(posture, "shoulder", "knee"));
+}
+
+function armsHang(posture: Posture): boolean {
+  return (
+    pictureDeg(posture, ELBOW) > HANGING_ELBOW_DEG && above(posture, "shoulder", "wrist") > ARM / 2
+  );
+}
+
+/** Leaning back closes the angle again from the other side, and is still locked. */
+function hipExtensionDeg(posture: Posture): number {
+  return backwardLeanDeg(posture) > 5 ? 180 : extensionDeg(posture, HIP);
+}
+
+export const DEADLIFT: LiftRules = {
+  startsAt: "bottom",
+  // Not the ankles: behind a plate the model puts them on top of it.
+  height: (posture) => above(posture, "shoulder", "knee"),
+  minTravel: 0.1,
+  isInPosition: (posture) => above(posture, "shoulder", "wrist") > 0.1,
+  isBottom: (posture) => handsBelowKnees(posture) > -0.1,
+  // Nobody pulls a bar with the hips down at the knees: that is a squat with hanging arms.
+  holdsBar: (bottom, top) =>
+    keepsGrip(bottom, top) &&
+    mostly(top, armsHang) &&
+    mostly(bottom, (posture) => above(posture, "hip", "knee") > 0.04),
+  endsEmptyHanded: true,
+  bar: "wrist",
+  depth: {
+    margin: (posture) => handsBelowKnees(posture) - MIN_HANDS_BELOW_KNEES,
+    unit: "height",
+    doubt: 0.02,
+    joints: ELBOW,
+    drawn: ELBOW,
+    level: "knee",
+    title: "Not from the floor",
+    did: "the bar started too high",
+    cue: "Set the bar down between reps.",
+  },
+  lockout: {
+    margin: (posture) =>
+      Math.min(
+        extensionDeg(posture, KNEE) - LOCKED_KNEE_DEG,
+        hipExtensionDeg(posture) - LOCKED_HIP_DEG,
+      ),
+    unit: "deg",
+    doubt: 10,
+    // Landmarks don't show a slumped upper back, but a head that hangs forward goes with one.
+    isDoubtful: (posture) =>
+      leanDeg(centre(posture, "shoulder"), centre(posture, "ear")) > HANGING_HEAD_DEG,
+    joints: HIP,
+    drawn: ["shoulder", "hip", "knee", "ankle"],
+    title: "No lockout",
+    did: "the hips or knees stayed short of straight",
+    cue: "Finish tall, with hips through and shoulders back.",
+  },
+  faults: ["barSinks", "hitch", "hipsRiseFirst", "barDrift", "leanBack", "kneesCave", "unevenBar"],
+  cameraAdvice:
+    "Film from 45° off the front at hip height, so that no plate hides your knees, and finish with your head up.",
+};

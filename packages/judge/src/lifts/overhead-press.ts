@@ -1,0 +1,46 @@
+"worklet";
+
+import type { LiftRules } from "./rules";
+import { keepsGrip, pressedOutDeg } from "../body/arms";
+import { above, ELBOW, trunkLeanDeg } from "../body/measures";
+
+/** The chin is below the mouth, and the bar above the wrists. */
+const WRISTS_BELOW_MOUTH = 0.03;
+const LOCKED_ELBOW_DEG = 155;
+/** Lower hands are not yet holding a bar at the shoulders. */
+const MAX_WRISTS_BELOW_SHOULDERS = 0.12;
+
+export const OVERHEAD_PRESS: LiftRules = {
+  startsAt: "bottom",
+  height: (posture) => above(posture, "wrist", "shoulder"),
+  minTravel: 0.1,
+  isInPosition: (posture) =>
+    trunkLeanDeg(posture) < 40 && above(posture, "shoulder", "wrist") < MAX_WRISTS_BELOW_SHOULDERS,
+  isBottom: (posture) => above(posture, "wrist", "elbow") > 0.02,
+  holdsBar: keepsGrip,
+  bar: "wrist",
+  depth: {
+    margin: (posture) => above(posture, "mouth", "wrist") - WRISTS_BELOW_MOUTH,
+    unit: "height",
+    doubt: 0.012,
+    joints: ELBOW,
+    drawn: ELBOW,
+    level: "mouth",
+    title: "Press started too high",
+    did: "the bar stayed above the chin",
+    cue: "Start every rep with the bar at your collarbones.",
+  },
+  lockout: {
+    margin: (posture) => pressedOutDeg(posture) - LOCKED_ELBOW_DEG,
+    unit: "deg",
+    doubt: 8,
+    joints: ELBOW,
+    drawn: ELBOW,
+    title: "No lockout",
+    did: "the elbows stayed short of straight",
+    cue: "Press until your arms are straight overhead.",
+  },
+  faults: ["legDrive", "notStanding", "leanBack", "barDrift", "unevenBar"],
+  cameraAdvice:
+    "Film from 45° off the front, far enough away to show your feet and the bar overhead.",
+};

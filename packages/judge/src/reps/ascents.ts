@@ -1,0 +1,106 @@
+import { between, highest, lowest, partWay, type Sample } from "./samples";
+import { followSwing, startSwing } from "./swing";
+import type { LiftRules } from "../lifts/rules";
+
+/** One way up. `before` is the top that it came down from, `after` the bottom that it went on to. */
+export type Ascent = { before?: Sample; bottom: Sample; top: Sample; after?: Sample };
+
+/** Beside a full rep, a swing smaller than this share of it is a wobble. */
+const WOBBLE_SHARE = 0.4;
+const SETTLE_MS = 1000;
+const LIFT_OFF_MS = 2500;
+
+function findTurns(samples: Sample[], minTravel: number): Sample[] {
+  const [first] = samples;
+  if (!first) return [];
+  const swing = startSwing(first);
+  const turns = samples.flatMap((sample) => followSwing(swing, sample, minTravel) ?? []);
+  return turns.length === 0 ? [] : [...turns, swing.direction === "up" ? swing.high : swing.low];
+}
+
+function ascentsAlong(turns: Sample[]): Ascent[] {
+  return turns.flatMap((bottom, index) => {
+    const top = turns[index + 1];
+    if (!top || top.height < bottom.height) return [];
+    return { before: turns[index - 1], bottom, top, after: turns[index + 2] };
+  });
+}
+
+export function travelOf({ bottom, top }: Ascent): number {
+  return top.height - bottom.height;
+}
+
+/** Whether `next` only takes up again where the bar sank, short of both lockout and depth. */
+function resumes(first: Ascent, next: Ascent, rules: LiftRules): boolean {
+  const stalled =
+    rules.lockout.margin(first.top) < 0 && next.top.height > partWay(first.bottom, first.top, 1.15);
+  const stayedUp =
+    next.bottom.height > partWay(first.bottom, first.top, 0.3) ||
+    (rules.depth.margin(first.bottom) >= 0 && rules.depth.margin(next.bottom) < 0);
+  return stalled && stayedUp;
+}
+
+function joinResumed(ascents: Ascent[], rules: LiftRules): Ascent[] {
+  const joined: Ascent[] = [];
+  for (const next of ascents) {
+    const first = joined.at(-1);
+    if (first && resumes(first, next, rules))
+      Object.assign(first, { top: next.top, after: next.after });
+    else joined.push({ ...next });
+  }
+  return joined;
+}
+
+/** Ends the ascent at its lockout, whatever the lifter rose to when racking or walking off. */
+function endAtLockout(ascent: Ascent, samples: Sample[], rules: LiftRules): Ascent {
+  const rising = between(samples, ascent.bottom, ascent.top);
+  const high = partWay(ascent.bottom, ascent.top, 0.7);
+  const locked = rising.find(
+    (sample) => sample.plausible && sample.height >= high && rules.lockout.margin(sample) >= 0,
+  );
+  if (!locked) return ascent;
+  const settling = rising.filter(({ tMs }) => tMs >= locked.tMs && tMs <= locked.tMs + SETTLE_MS);
+  return { ...ascent, top: highest(locked, settling) };
+}
+
+/** Starts the ascent where the bar last rested, however long the set-up before it. */
+function startAtLiftOff(ascent: Ascent, samples: Sample[], rules: LiftRules): Ascent {
+  const low = between(samples, ascent.bottom, ascent.top).filter(
+    ({ height }) => height <= partWay(ascent.bottom, ascent.top, WOBBLE_SHARE),
+  );
+  const liftOff =
+    low.findLast((sample) => rules.depth.margin(sample) >= 0) ?? low.at(-1) ?? ascent.bottom;
+  const resting = low.filter(({ tMs }) => tMs <= liftOff.tMs && tMs >= liftOff.tMs - LIFT_OFF_MS);
+  return {
+    ...ascent,
+    bottom: lowest(
+      liftOff,
+      resting.filter(({ plausible }) => plausible),
+    ),
+  };
+}
+
+/** The try at coming up from a last descent that never made it. */
+function lastStruggle(turns: Sample[], samples: Sample[]): Ascent[] {
+  const [before, end] = turns.slice(-2);
+  if (!before || !end || end.height > before.height) return [];
+  const struggle = findTurns(samples.slice(before.index), 0.15 * (before.height - end.height));
+  const [bottom, top, after] = struggle.slice(1);
+  return bottom && top && after
+    ? [{ before, bottom, top, after: lowest(after, struggle.slice(3)) }]
+    : [];
+}
+
+/** Every way up that is long enough to be a rep. */
+export function findAscents(samples: Sample[], rules: LiftRules): Ascent[] {
+  const travels = ascentsAlong(findTurns(samples, rules.minTravel))
+    .filter(({ bottom }) => rules.isBottom(bottom))
+    .map((ascent) => travelOf(endAtLockout(ascent, samples, rules)));
+  const turns = findTurns(samples, Math.max(rules.minTravel, WOBBLE_SHARE * Math.max(...travels)));
+  const ascents = joinResumed(ascentsAlong(turns), rules).map((ascent) =>
+    endAtLockout(ascent, samples, rules),
+  );
+  return rules.startsAt === "top"
+    ? [...ascents, ...lastStruggle(turns, samples)]
+    : ascents.map((ascent) => startAtLiftOff(ascent, samples, rules));
+}

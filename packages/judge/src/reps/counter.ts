@@ -1,0 +1,88 @@
+"worklet";
+
+import type { Posture } from "../body/posture";
+import type { LiftRules } from "../lifts/rules";
+import { median, mostly } from "../numbers";
+import { followSwing, startSwing, type Swing } from "./swing";
+
+/** A height, with the frames that it was smoothed over. */
+type Moment = { height: number; tMs: number; postures: Posture[] };
+
+/** Counts reps as they happen. It can't look ahead or take one back, so in doubt it doesn't count. */
+export type RepCounter = {
+  reps: number;
+  recent: Posture[];
+  swing: Swing<Moment> | null;
+  /** The bottom of the ascent under way, until that is counted. */
+  bottom: Moment | null;
+  longest: number;
+  /** Where the bar was when it last moved. */
+  moved: Moment | null;
+};
+
+const SMOOTHING_MS = 450;
+/** Out of position or out of sight for this long, the lifter is no longer in a rep. */
+const AWAY_MS = 1500;
+const STILL_MS = 1200;
+/** The longest pause at the bottom of a squat or a bench press that still belongs to the rep. */
+const PAUSE_MS = 10_000;
+const FULL_SHARE = 0.55;
+
+export function startRepCounter(): RepCounter {
+  return { reps: 0, recent: [], swing: null, bottom: null, longest: 0, moved: null };
+}
+
+function isAway({ recent }: RepCounter, tMs: number): boolean {
+  const last = recent[recent.length - 1];
+  return !last || Math.abs(tMs - last.tMs) > AWAY_MS;
+}
+
+/** The median of the last three frames. Slow frames are too far apart for that. */
+function smoothed(recent: Posture[], latest: Posture, rules: LiftRules): Moment {
+  const close = recent.filter(({ tMs }) => latest.tMs - tMs <= SMOOTHING_MS);
+  const postures = close.length === 3 ? close : [latest];
+  return { height: median(postures.map(rules.height)), tMs: latest.tMs, postures };
+}
+
+function completes(counter: RepCounter, bottom: Moment, now: Moment, rules: LiftRules): boolean {
+  const { lockout } = rules;
+  const isUp = mostly(now.postures, (posture) => lockout.margin(posture) > -lockout.doubt);
+  return (
+    isUp &&
+    now.height - bottom.height >= Math.max(1.4 * rules.minTravel, FULL_SHARE * counter.longest) &&
+    mostly(bottom.postures, rules.isBottom) &&
+    rules.holdsBar(bottom.postures, now.postures)
+  );
+}
+
+export function countFrame(counter: RepCounter, posture: Posture, rules: LiftRules): void {
+  if (!rules.isInPosition(posture)) return;
+  if (isAway(counter, posture.tMs))
+    Object.assign(counter, { recent: [], swing: null, bottom: null, moved: null });
+  counter.recent = counter.recent.slice(-2).concat(posture);
+  const now = smoothed(counter.recent, posture, rules);
+  const swing = counter.swing ?? startSwing(now);
+  counter.swing = swing;
+  if (!counter.moved || Math.abs(now.height - counter.moved.height) > rules.minTravel / 2)
+    counter.moved = now;
+
+  const mayRise = swing.direction === "down" || rules.startsAt === "bottom";
+  const turn = followSwing(swing, now, Math.max(rules.minTravel, 0.4 * counter.longest));
+  if (turn) counter.bottom = swing.direction === "up" && mayRise ? turn : null;
+  if (counter.bottom && completes(counter, counter.bottom, now, rules)) {
+    counter.reps += 1;
+    counter.longest = Math.max(counter.longest, now.height - counter.bottom.height);
+    counter.bottom = null;
+  }
+}
+
+/** Whether the bar is moving, or waits at the bottom of a rep that has yet to come up. */
+export function isInRep(counter: RepCounter, tMs: number, rules: LiftRules): boolean {
+  const { swing, moved } = counter;
+  if (!swing || !moved || swing.direction === "unknown" || isAway(counter, tMs)) return false;
+  const isDown =
+    rules.startsAt === "top" &&
+    swing.direction === "down" &&
+    mostly(counter.recent, rules.isBottom);
+  return tMs - moved.tMs < (isDown ? PAUSE_MS : STILL_MS);
+}

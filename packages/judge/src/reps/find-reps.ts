@@ -1,0 +1,92 @@
+import type { PoseTrack } from "@sidejudge/core";
+
+import { above, beside, centre, spread } from "../body/measures";
+import type { Posture } from "../body/posture";
+import type { LiftRules } from "../lifts/rules";
+import { medianOf, mostly } from "../numbers";
+import { findAscents, travelOf } from "./ascents";
+import { makeCall } from "./calls";
+import { describeRep, type Rep } from "./rep";
+import { readSamples, type Sample } from "./samples";
+import { phaseOf } from "./timing";
+import { readPostures } from "../body/postures";
+
+/** A swing smaller than this share of the longest rep, before or after the set, is not part of it. */
+const SET_UP_SHARE = 0.5;
+/** A last ascent that the take's end cuts off below this share is not counted. */
+const CUT_OFF_SHARE = 0.7;
+/** Further than this, in standing heights, the lifter has walked. */
+const STEP = 0.3;
+const SAME_HANDS = 0.035;
+const MAX_HOLD_MS = 8000;
+
+function staysPut(from: Sample, to: Sample): boolean {
+  return Math.abs(centre(from, "knee").x - centre(to, "knee").x) < STEP * from.stature;
+}
+
+function isAttempt({ bottom, top, low, high, rising, falling }: Rep, rules: LiftRules): boolean {
+  const keptPosition = rising.length * 2 > top.frameIndex - bottom.frameIndex;
+  return (
+    (rules.startsAt === "bottom" || falling.length > 0) &&
+    keptPosition &&
+    high.samples.some(({ plausible }) => plausible) &&
+    mostly(low.samples, rules.isBottom)
+  );
+}
+
+function isLowered({ bottom, top, after, falling }: Rep): boolean {
+  const descent = phaseOf(falling);
+  return !!after && !!descent && descent.fromMs - top.tMs < MAX_HOLD_MS && staysPut(bottom, after);
+}
+
+function ascentMs({ rising }: Rep): number {
+  const ascent = phaseOf(rising);
+  return ascent ? ascent.toMs - ascent.fromMs : 0;
+}
+
+/** A last rep that is dropped ends with the hands where they were before, and is no quicker. */
+function repeats(rep: Rep, previous: Rep, rules: LiftRules): boolean {
+  const hands = [
+    (posture: Posture) => spread(posture, "wrist"),
+    (posture: Posture) => beside(posture, "wrist", "hip"),
+    (posture: Posture) => above(posture, "wrist", "hip"),
+  ].map((place) => medianOf(rep.high.samples, place) - medianOf(previous.high.samples, place));
+  return (
+    hands.every((change) => Math.abs(change) < SAME_HANDS) &&
+    ascentMs(rep) > 0.85 * ascentMs(previous) &&
+    makeCall(rep.high, rules.lockout).call === "pass"
+  );
+}
+
+/** The set is over when the lifter stands up and no bar comes down again. */
+function untilStandingUp(reps: Rep[], rules: LiftRules): Rep[] {
+  const end = reps.findIndex((rep, index) => {
+    const previous = reps[index - 1];
+    return previous && !isLowered(rep) && !repeats(rep, previous, rules);
+  });
+  return end < 0 ? reps : reps.filter((rep, index) => index < end || isLowered(rep));
+}
+
+/** Drops what comes before and after the set: unracking, and moving about with empty hands. */
+function trimToSet(attempts: Rep[], rules: LiftRules): Rep[] {
+  const barred = attempts.filter((rep) => rep.holdsBar);
+  const candidates = new Set(barred.length > 0 ? barred : attempts);
+  const longest = Math.max(...Array.from(candidates, travelOf));
+  const isFull = (rep: Rep): boolean =>
+    travelOf(rep) >= longest * (rep.after || rep.high.whole ? SET_UP_SHARE : CUT_OFF_SHARE);
+  const isMiss = (rep: Rep): boolean =>
+    !!rep.after && makeCall(rep.low, rules.depth).call === "pass";
+  return attempts.slice(
+    attempts.findIndex((rep) => candidates.has(rep) && isFull(rep)),
+    attempts.findLastIndex((rep) => candidates.has(rep) && (isFull(rep) || isMiss(rep))) + 1,
+  );
+}
+
+export function findReps(track: PoseTrack, rules: LiftRules): Rep[] {
+  const samples = readSamples(readPostures(track, rules.lockout.joints), rules);
+  const attempts = findAscents(samples, rules)
+    .map((ascent) => describeRep(ascent, samples, rules))
+    .filter((rep) => isAttempt(rep, rules));
+  const set = trimToSet(attempts, rules);
+  return rules.endsEmptyHanded ? untilStandingUp(set, rules) : set;
+}

@@ -1,0 +1,77 @@
+import type { Ascent } from "./ascents";
+import { between, type Sample, shareOfWay } from "./samples";
+import type { LiftRules } from "../lifts/rules";
+
+/** One end of a rep. */
+export type Turn = {
+  extreme: Sample;
+  /** The frames at about the extreme's height. */
+  samples: Sample[];
+  /** False where the track has a gap, or ends, so that the true extreme may not have been seen. */
+  whole: boolean;
+};
+
+export type Rep = Ascent & {
+  low: Turn;
+  high: Turn;
+  /** The last moments before `rising`. */
+  leadIn: Sample[];
+  rising: Sample[];
+  /** The way down: before the ascent or after it, as the lift goes. Empty if it wasn't filmed. */
+  falling: Sample[];
+  holdsBar: boolean;
+};
+
+/** Frames within this share of the travel from an extreme are at that end of the rep. */
+const TURN_SHARE = 0.12;
+const TURN_MS = 1500;
+/** A little more than lies between the frames of the slowest phone. */
+const MAX_GAP_MS = 450;
+
+/** The unbroken run of samples around `centre` that pass the test. */
+function runAround(samples: Sample[], centre: Sample, test: (sample: Sample) => boolean): Sample[] {
+  const passes = (sample?: Sample): boolean =>
+    sample !== undefined && Math.abs(sample.tMs - centre.tMs) <= TURN_MS && test(sample);
+  let [from, to] = [centre.index, centre.index];
+  while (passes(samples[from - 1])) from -= 1;
+  while (passes(samples[to + 1])) to += 1;
+  return samples.slice(from, to + 1);
+}
+
+function turnAt(samples: Sample[], extreme: Sample, opposite: Sample): Turn {
+  const share = (sample: Sample): number => shareOfWay(sample, extreme, opposite);
+  const nearerHalf = runAround(samples, extreme, (sample) => share(sample) < 0.5);
+  const isClose = (sample: Sample): boolean => Math.abs(sample.tMs - extreme.tMs) <= MAX_GAP_MS;
+  const isThere = (sample: Sample): boolean => Math.abs(share(sample)) <= TURN_SHARE;
+  const neighbours = samples.slice(Math.max(0, extreme.index - 1), extreme.index + 2);
+  const there = nearerHalf.filter(isThere);
+  const cutOff =
+    there.every(isClose) && there.some(({ index }) => index === 0 || index === samples.length - 1);
+  return { extreme, samples: there, whole: neighbours.every(isClose) && !cutOff };
+}
+
+function fallingOf(
+  { before, bottom, top, after }: Ascent,
+  samples: Sample[],
+  rules: LiftRules,
+): Sample[] {
+  if (rules.startsAt === "top") return before ? between(samples, before, bottom) : [];
+  return after ? between(samples, top, after) : [];
+}
+
+export function describeRep(ascent: Ascent, samples: Sample[], rules: LiftRules): Rep {
+  const { bottom, top } = ascent;
+  const low = turnAt(samples, bottom, top);
+  const high = turnAt(samples, top, bottom);
+  // Once up, the lifter is free to rack the bar or let go of it.
+  const arriving = high.samples.filter(({ index }) => index <= top.index);
+  return {
+    ...ascent,
+    low,
+    high,
+    leadIn: runAround(samples, bottom, ({ index }) => index < bottom.index).slice(0, -1),
+    rising: between(samples, bottom, top),
+    falling: fallingOf(ascent, samples, rules),
+    holdsBar: rules.holdsBar(low.samples, arriving),
+  };
+}
