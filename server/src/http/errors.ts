@@ -35,3 +35,8 @@ export function invalid(problem: string | Record<string, string>): HttpError {
   if (typeof problem === "string") return new HttpError(422, "invalid", problem);
   return new HttpError(422, "invalid", Object.values(problem).join(" "), { fields: problem });
 }
+
+/** Something that the server depends on is away for now. */
+export function unavailable(message: string): HttpError {
+  return new HttpError(503, "unavailable", message);
+}

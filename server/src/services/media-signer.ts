@@ -2,6 +2,7 @@ import { createHmac, timingSafeEqual } from "node:crypto";
 
 /** A URL stays the same for one window, so that it can be cached, and works through the next. */
 const WINDOW_S = 30 * 60;
+export const URL_LIFETIME_S = 2 * WINDOW_S;
 
 export type MediaSigner = {
   /** The path at which this viewer can read a stored file for a while. No key gives no path. */
@@ -22,7 +23,7 @@ export function createMediaSigner(secret: string, now: () => Date): MediaSigner 
       if (key === null) return null;
       // Proxies rewrite or refuse an encoded slash.
       const segment = key.replaceAll("/", "~");
-      const expiresS = (Math.floor(now().getTime() / 1000 / WINDOW_S) + 2) * WINDOW_S;
+      const expiresS = Math.floor(now().getTime() / 1000 / WINDOW_S) * WINDOW_S + URL_LIFETIME_S;
       return `/media/${segment}?token=${token(segment, viewerId, expiresS)}`;
     },
     verify(segment, given) {

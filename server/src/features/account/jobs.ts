@@ -1,3 +1,8 @@
-import type { Job } from "../../services/jobs/job";
+import { type Job, job } from "../../services/jobs/job";
+import { SWEEP_AVATAR, sweepAvatar } from "./avatar";
+import { PURGE_ACCOUNT, purgeAccount } from "./deletion";
 
-export const accountJobs: Job[] = [];
+export const accountJobs: Job[] = [
+  job(SWEEP_AVATAR, sweepAvatar),
+  job(PURGE_ACCOUNT, purgeAccount),
+];

@@ -1,3 +1,9 @@
-import type { Job } from "../../services/jobs/job";
+import { type Job, job } from "../../services/jobs/job";
+import { MAKE_PLAYABLE, makePlayable } from "./playback";
+import { analyseLift } from "./service";
+import { ANALYSE_LIFT } from "./start";
 
-export const analysisJobs: Job[] = [];
+export const analysisJobs: Job[] = [
+  job(ANALYSE_LIFT, analyseLift),
+  job(MAKE_PLAYABLE, makePlayable),
+];

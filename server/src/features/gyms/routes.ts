@@ -1,3 +1,10 @@
-import type { Route } from "../../http/route";
+import { API } from "@sidejudge/core";
 
-export const gymRoutes: Route[] = [];
+import { type Route, route } from "../../http/route";
+import { createGym, listGyms, readGym } from "./service";
+
+export const gymRoutes: Route[] = [
+  route(API.listGyms, (ctx, { query }) => listGyms(ctx, query)),
+  route(API.getGym, (ctx, { params }) => readGym(ctx, params.id)),
+  route(API.createGym, (ctx, { viewer, body }) => createGym(ctx, viewer.id, body)),
+];

@@ -8,3 +8,15 @@ export const PURGE_LIFT_FILES = jobKind({
   lane: "chores",
   payload: z.object({ liftId: z.uuid() }),
 });
+
+export const PURGE_CHUNKS = jobKind({
+  name: "purge_chunks",
+  lane: "chores",
+  payload: z.object({ uploadId: z.uuid() }),
+});
+
+export const PURGE_FILE = jobKind({
+  name: "purge_file",
+  lane: "chores",
+  payload: z.object({ key: z.string() }),
+});

@@ -1,3 +1,10 @@
-import type { Route } from "../../http/route";
+import { API } from "@sidejudge/core";
 
-export const mediaRoutes: Route[] = [];
+import { type Route, route } from "../../http/route";
+import { readMedia } from "./service";
+
+export const mediaRoutes: Route[] = [
+  route(API.getMedia, (ctx, { params, query, request }) =>
+    readMedia(ctx, { segment: params.key, token: query.token }, request),
+  ),
+];

@@ -1,3 +1,19 @@
-import type { Route } from "../../http/route";
+import { API } from "@sidejudge/core";
+import { sql } from "drizzle-orm";
 
-export const systemRoutes: Route[] = [];
+import { unavailable } from "../../http/errors";
+import { type Route, route } from "../../http/route";
+import { describeApi } from "./openapi";
+
+let description: string | undefined;
+
+export const systemRoutes: Route[] = [
+  route(API.getHealth, async ({ db, log }) => {
+    await db.execute(sql`select 1`).catch((err: unknown) => {
+      log.error({ err }, "The health check failed");
+      throw unavailable("The database does not answer.");
+    });
+    return { status: "ok" as const };
+  }),
+  route(API.getOpenApi, () => ({ body: (description ??= JSON.stringify(describeApi())) })),
+];

@@ -1,3 +1,14 @@
-import type { Route } from "../../http/route";
+import { API } from "@sidejudge/core";
 
-export const uploadRoutes: Route[] = [];
+import { type Route, route } from "../../http/route";
+import { checkedChunk } from "./chunks";
+import { receiveChunk } from "./service";
+
+export const uploadRoutes: Route[] = [
+  route(
+    API.uploadChunk,
+    (ctx, { viewer, params, fields, file }) =>
+      receiveChunk(ctx, { viewer, liftId: params.id, sizes: fields }, checkedChunk(fields, file)),
+    { status: (reply) => ("missing" in reply ? 202 : 200) },
+  ),
+];

@@ -1,4 +1,4 @@
-import { sql } from "drizzle-orm";
+import { type SQL, sql } from "drizzle-orm";
 import type { z } from "zod";
 
 import type { Database } from "../../db/types";
@@ -11,8 +11,6 @@ export type JobKind<Payload> = {
   name: string;
   lane: Lane;
   payload: z.ZodType<Payload>;
-  /** A crontab pattern, in UTC, for a job that recurs by itself. */
-  cron?: string;
 };
 
 export function jobKind<Payload>(kind: JobKind<Payload>): JobKind<Payload> {
@@ -22,20 +20,38 @@ export function jobKind<Payload>(kind: JobKind<Payload>): JobKind<Payload> {
 /** Enough for a job to outlast an outage of days. */
 const MAX_ATTEMPTS = 10_000;
 
+/** The key holds the whole job, since the queue's public view shows no payloads. */
+async function addJob(
+  db: Database,
+  name: string,
+  json: string,
+  runAt: SQL | string,
+): Promise<void> {
+  await db.execute(sql`
+    select 1 from graphile_worker.add_job(
+      ${name}, ${json}, job_key => ${name + json}, run_at => ${runAt}, max_attempts => ${MAX_ATTEMPTS}
+    )`);
+}
+
 /** In a transaction, the job exists only if that commits. An equal job that waits is replaced. */
-export async function enqueueJob<Payload>(
+export function enqueueJob<Payload>(
   db: Database,
   kind: JobKind<Payload>,
   payload: Payload,
   { delayS = 0 }: { delayS?: number } = {},
 ): Promise<void> {
-  const json = JSON.stringify(payload);
-  await db.execute(sql`
-    select 1 from graphile_worker.add_job(
-      ${kind.name}::text,
-      ${json}::text::json,
-      job_key => ${`${kind.name}:${json}`}::text,
-      run_at => now() + make_interval(secs => ${delayS}::float8),
-      max_attempts => ${MAX_ATTEMPTS}::int
-    )`);
+  return addJob(
+    db,
+    kind.name,
+    JSON.stringify(payload),
+    sql`now() + make_interval(secs => ${delayS})`,
+  );
+}
+
+/** Queues in one database what was queued in another. Recurring jobs come round by themselves. */
+export async function copyJobs(from: Database, to: Database): Promise<void> {
+  const { rows } = await from.execute<{ name: string; key: string; run_at: string }>(
+    "select task_identifier as name, key, run_at from graphile_worker.jobs where key <> task_identifier",
+  );
+  for (const { name, key, run_at } of rows) await addJob(to, name, key.slice(name.length), run_at);
 }

@@ -1,6 +1,7 @@
-/** Every file lies in the folder of a lift or a user, and is shown and purged with its owner. */
-export const OWNER_KINDS = ["lifts", "users"] as const;
-export type OwnerKind = (typeof OWNER_KINDS)[number];
+import type { UploadPart } from "@sidejudge/core";
+
+/** Every file lies in the folder of the row that it belongs to, and is shown and purged with it. */
+export type OwnerKind = "lifts" | "users" | "uploads";
 
 export function ownerFolder(kind: OwnerKind, id: string): string {
   return `${kind}/${id}`;
@@ -17,4 +18,8 @@ export function liftKeys(liftId: string): { videoKey: string; thumbKey: string; 
     thumbKey: liftFileKey(liftId, "thumb.jpg"),
     trackKey: liftFileKey(liftId, "track.json"),
   };
+}
+
+export function chunkKey(uploadId: string, part: UploadPart, index: number): string {
+  return `${ownerFolder("uploads", uploadId)}/${part}-${index}`;
 }

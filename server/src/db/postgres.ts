@@ -1,0 +1,31 @@
+import { Pool } from "pg";
+import type { Logger } from "pino";
+
+import { OperatorError } from "../operator-error";
+import { type Connection, connectionOver } from "./connection";
+
+export async function openPostgres(url: string, size: number, log: Logger): Promise<Connection> {
+  const pool = new Pool({
+    connectionString: url,
+    max: size,
+    application_name: "sidejudge",
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 30_000,
+    connectionTimeoutMillis: 10_000,
+    // Frees the row locks of a machine that vanished in mid-transaction.
+    idle_in_transaction_session_timeout: 60_000,
+  });
+  // Without both listeners a dropped connection would end the process.
+  pool.on("error", (err) => log.debug({ err }, "Dropped an idle database connection"));
+  pool.on("connect", (client) =>
+    client.on("error", (err) => log.warn({ err }, "Lost a database connection")),
+  );
+
+  try {
+    await pool.query("select 1");
+  } catch (error) {
+    await pool.end();
+    throw OperatorError.from(error, "Cannot connect to the database at DATABASE_URL");
+  }
+  return connectionOver(pool, () => pool.end());
+}

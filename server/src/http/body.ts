@@ -1,0 +1,73 @@
+import { promisify } from "node:util";
+
+import type { Endpoint } from "@sidejudge/core";
+import busboy from "busboy";
+import { json, raw, type Request, type RequestHandler, type Response } from "express";
+
+import { HttpError, invalid } from "./errors";
+
+const JSON_BYTES = 64 * 1024;
+/** Room for a form's boundaries, headers and text fields. */
+const FORM_OVERHEAD_BYTES = 16 * 1024;
+
+type FormRules = NonNullable<Endpoint["form"]>;
+type Form = { fields: Record<string, string>; file: Buffer | null };
+
+function tooLarge(what: string, maxBytes: number): HttpError {
+  const size = maxBytes < 2 ** 20 ? `${maxBytes / 2 ** 10} KB` : `${maxBytes / 2 ** 20} MB`;
+  return new HttpError(413, "too_large", `The ${what} can be at most ${size}.`);
+}
+
+/** Reads a body only once its route has admitted the caller, and never past `limit` bytes. */
+async function readBody(
+  request: Request,
+  parser: (options: { limit: number; type: () => true; inflate: false }) => RequestHandler,
+  { limit, refusal }: { limit: number; refusal: () => HttpError },
+): Promise<unknown> {
+  if (Number(request.headers["content-length"]) > limit) throw refusal();
+  const read = promisify(parser({ limit, type: () => true, inflate: false }));
+  try {
+    await read(request, request.res as Response);
+  } catch (error) {
+    const { type } = error as { type?: string };
+    if (type === "entity.parse.failed") throw invalid("The request's body is not a JSON object.");
+    throw type === "entity.too.large" ? refusal() : error;
+  }
+  return request.body;
+}
+
+export async function readJson(request: Request): Promise<unknown> {
+  const refusal = (): HttpError => tooLarge("request", JSON_BYTES);
+  return (await readBody(request, json, { limit: JSON_BYTES, refusal })) ?? {};
+}
+
+function splitForm(request: Request, body: unknown, fileField: string): Promise<Form> {
+  return new Promise((resolve, reject) => {
+    const fields = new Map<string, string>();
+    let pieces: Buffer[] | null = null;
+    busboy({ headers: request.headers, limits: { parts: 32 } })
+      .on("field", (name, value) => fields.set(name, value))
+      .on("file", (name, file) => {
+        if (name !== fileField || pieces) reject(invalid(`Send one file, named "${fileField}".`));
+        pieces = [];
+        file.on("data", (piece: Buffer) => pieces?.push(piece)).on("error", reject);
+      })
+      .on("partsLimit", () => reject(invalid("The form has too many fields.")))
+      .on("error", reject)
+      .on("close", () =>
+        resolve({ fields: Object.fromEntries(fields), file: pieces && Buffer.concat(pieces) }),
+      )
+      .end(body);
+  });
+}
+
+export async function readForm(request: Request, { file, maxBytes }: FormRules): Promise<Form> {
+  const refusal = (): HttpError => tooLarge(file, maxBytes);
+  const body = await readBody(request, raw, { limit: maxBytes + FORM_OVERHEAD_BYTES, refusal });
+  const form = await splitForm(request, body, file).catch((error: unknown) => {
+    if (error instanceof HttpError) throw error;
+    throw invalid("The request's body is not a whole multipart form.");
+  });
+  if (form.file && form.file.length > maxBytes) throw refusal();
+  return form;
+}

@@ -1,0 +1,64 @@
+import { type ChildProcess, execFile } from "node:child_process";
+import { once } from "node:events";
+import { existsSync } from "node:fs";
+import { type AddressInfo, createServer } from "node:net";
+import path from "node:path";
+import { setTimeout as sleep } from "node:timers/promises";
+import { promisify } from "node:util";
+
+import { CACHE_DIR } from "../../dev/paths";
+import { findProgram } from "../../dev/setup/programs.mjs";
+
+export const runProgram = promisify(execFile);
+
+export async function freePorts(count: number): Promise<number[]> {
+  const servers = Array.from({ length: count }, () => createServer().listen(0, "127.0.0.1"));
+  await Promise.all(servers.map((server) => once(server, "listening")));
+  const ports = servers.map((server) => (server.address() as AddressInfo).port);
+  await Promise.all(servers.map((server) => once(server.close(), "close")));
+  return ports;
+}
+
+/** Asks until the answer is truthy, for what announces itself with no event. */
+export async function eventually<T>(
+  ask: () => Promise<T> | T,
+  { withinMs = 90_000, everyMs = 25 } = {},
+): Promise<NonNullable<T>> {
+  const deadline = Date.now() + withinMs;
+  let cause: unknown;
+  while (Date.now() < deadline) {
+    try {
+      const answer = await ask();
+      if (answer) return answer;
+    } catch (error) {
+      cause = error;
+    }
+    await sleep(everyMs);
+  }
+  throw new Error(`Gave up waiting for ${ask}`, { cause });
+}
+
+/** Resolves to the exit code, which is null for a process that a signal killed. */
+export async function endProcess(
+  child: ChildProcess,
+  signal: NodeJS.Signals,
+): Promise<number | null> {
+  if (child.kill(signal)) await once(child, "exit");
+  return child.exitCode;
+}
+
+/** A program from the PATH, or else from conda-forge where micromamba can install it. */
+export async function findOrFetch(
+  program: string,
+  condaPackage: string,
+): Promise<string | undefined> {
+  const prefix = path.join(CACHE_DIR, condaPackage);
+  const fetched = path.join(prefix, "bin", program);
+  const found = findProgram(program) ?? (existsSync(fetched) ? fetched : undefined);
+  if (found) return found;
+  const args = ["create", "--yes", "--prefix", prefix, "--channel", "conda-forge", condaPackage];
+  return runProgram("micromamba", args, { timeout: 180_000 }).then(
+    () => fetched,
+    () => undefined,
+  );
+}
