@@ -26,7 +26,6 @@ export * from "./dots";
 export * from "./lift-status";
 export * from "./limits";
 export * from "./one-rep-max";
-export * from "./one-rep-max";
 export * from "./records";
 export * from "./text";
 export * from "./typed-number";

@@ -23,6 +23,10 @@ type PagedListProps<T> = Pick<
   skeleton?: ReactElement;
   /** Scrolls with the list, and stays while the list is loading, empty or failed. */
   header?: ReactElement;
+  /** Leaves out items that stand elsewhere on the screen. */
+  omit?: (item: T) => boolean;
+  /** Refreshes what the header shows, along with the list. */
+  onRefresh?: () => void;
 };
 
 export function PagedList<T>({
@@ -32,21 +36,29 @@ export function PagedList<T>({
   empty,
   skeleton,
   header,
+  omit,
+  onRefresh,
   ...props
 }: PagedListProps<T>): ReactElement {
   const { data, error } = query;
-  const items = useMemo(() => (isGone(error) ? [] : itemsOf(data)), [data, error]);
+  const items = useMemo(
+    () => (isGone(error) ? [] : itemsOf(data).filter((item) => !omit?.(item))),
+    [data, error, omit],
+  );
   const [pulled, setPulled] = useState(false);
 
   async function refresh(): Promise<void> {
     setPulled(true);
-    const result = await query.refetch();
+    onRefresh?.();
+    const result = await query.refetchFromStart();
     setPulled(false);
     if (result.isRefetchError) toastError(result.error);
   }
 
-  function loadMore(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  async function loadMore(): Promise<void> {
+    // Fetching the next page would cancel a refresh, and leave the stale pages standing.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    if (query.hasNextPage) await query.fetchNextPage({ cancelRefetch: false });
   }
 
   return (
@@ -57,7 +69,7 @@ export function PagedList<T>({
       keyboardShouldPersistTaps="handled"
       // New items belong in view at the top, not above it.
       maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={loadMore}
+      onEndReached={() => void loadMore()}
       onEndReachedThreshold={1.5}
       refreshControl={
         <RefreshControl
@@ -70,7 +82,7 @@ export function PagedList<T>({
       }
       ListHeaderComponent={header}
       ListEmptyComponent={
-        <QueryView query={query} skeleton={skeleton}>
+        <QueryView query={{ ...query, refetch: refresh }} skeleton={skeleton}>
           {() => empty}
         </QueryView>
       }

@@ -23,12 +23,12 @@ export function StatTiles({ tiles }: { tiles: readonly StatTile[] }): ReactEleme
           accessible
           accent={accent}
           onPress={onPress}
-          className="min-h-[76px] flex-1 justify-between gap-2 p-3"
+          className="min-h-[76px] flex-1 justify-between gap-2 p-3 pr-1"
         >
           <Text variant="label" tone={accent ? "lime" : "label"} className="tracking-[0.66px]">
             {label}
           </Text>
-          <Text variant="number" className="text-[20px]">
+          <Text variant="number" className="text-[19px]">
             {value}
             {unit ? <Text variant="detail">{` ${unit}`}</Text> : null}
           </Text>

@@ -25,6 +25,7 @@ type IconButtonProps = Omit<PressableProps, "children" | "onPress"> &
     label: string;
     onPress: () => unknown;
     tone?: Tone;
+    iconSize?: number;
   };
 
 export function IconButton({
@@ -33,6 +34,7 @@ export function IconButton({
   onPress,
   variant,
   tone = "ink",
+  iconSize = 21,
   className,
   ...props
 }: IconButtonProps): ReactElement {
@@ -44,7 +46,7 @@ export function IconButton({
       className={cn(frame({ variant }), props.disabled && "opacity-40", className)}
       {...props}
     >
-      <Icon name={icon} size={21} tone={tone} />
+      <Icon name={icon} size={iconSize} tone={tone} />
     </Pressable>
   );
 }

@@ -6,11 +6,12 @@ import { persistQueryClient } from "@tanstack/react-query-persist-client";
 import { isGone } from "@/services/api/errors";
 import { useSession } from "@/services/session/store";
 
+import { firstPageOf } from "./usePagedQuery";
+
 const KEPT_MS = 14 * 24 * 60 * 60 * 1000;
 
-/** Android reads at most 2 MB from one AsyncStorage key, so only this much is kept. */
+/** Android reads at most 2 MB from one AsyncStorage key, so only the latest queries are kept. */
 const KEPT_QUERIES = 30;
-const KEPT_PAGES = 1;
 
 function isWanted({ meta, state }: Query): boolean {
   return meta?.persist === true && state.data !== undefined && !isGone(state.error);
@@ -25,14 +26,6 @@ function isAmongLatest(client: QueryClient, { state }: Query): boolean {
 
 function isPaged(data: unknown): data is InfiniteData<unknown> {
   return typeof data === "object" && data !== null && "pageParams" in data;
-}
-
-function firstPages(data: unknown): unknown {
-  if (!isPaged(data)) return data;
-  return {
-    pages: data.pages.slice(0, KEPT_PAGES),
-    pageParams: data.pageParams.slice(0, KEPT_PAGES),
-  };
 }
 
 /**
@@ -55,7 +48,7 @@ export function keepCacheOnDevice(client: QueryClient, accountId: string): () =>
     persister,
     maxAge: KEPT_MS,
     dehydrateOptions: {
-      serializeData: firstPages,
+      serializeData: (data) => (isPaged(data) ? firstPageOf(data) : data),
       shouldDehydrateQuery: (query) =>
         isWanted(query) && (query.isActive() || isAmongLatest(client, query)),
       shouldDehydrateMutation: () => false,

@@ -5,9 +5,15 @@ import {
   type QueryKey,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
+  useQueryClient,
 } from "@tanstack/react-query";
 
-export type PagedQuery<P> = UseInfiniteQueryResult<InfiniteData<P>>;
+type InfiniteQuery<P> = UseInfiniteQueryResult<InfiniteData<P>>;
+
+export type PagedQuery<P> = InfiniteQuery<P> & {
+  /** Fetches the first page anew and drops the others, which `refetch` would fetch one by one. */
+  refetchFromStart: InfiniteQuery<P>["refetch"];
+};
 
 type PagedQueryOptions<P> = {
   queryKey: QueryKey;
@@ -27,7 +33,8 @@ export function usePagedQuery<P extends Page<unknown>>({
   persist = false,
   keepPrevious = false,
 }: PagedQueryOptions<P>): PagedQuery<P> {
-  return useInfiniteQuery({
+  const client = useQueryClient();
+  const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam, signal }) => fetchPage(pageParam ?? undefined, signal),
     initialPageParam: null as string | null,
@@ -36,6 +43,17 @@ export function usePagedQuery<P extends Page<unknown>>({
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     ...(persist && { meta: { persist }, gcTime: Infinity }),
   });
+  return {
+    ...query,
+    refetchFromStart() {
+      client.setQueryData<InfiniteData<P>>(queryKey, (data) => data && firstPageOf(data));
+      return query.refetch();
+    },
+  };
+}
+
+export function firstPageOf<P>({ pages, pageParams }: InfiniteData<P>): InfiniteData<P> {
+  return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
 }
 
 export function itemsOf<T>(data: InfiniteData<Page<T>> | undefined): T[] {

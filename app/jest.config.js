@@ -1,0 +1,27 @@
+/** Packages that ship ES modules or JSX, by the start of their names. */
+const UNTRANSPILED = [
+  "(jest-)?react-native",
+  "@react-native",
+  "@?expo",
+  "@react-navigation",
+  "@rn-primitives",
+  "@shopify/flash-list",
+  "sonner-native",
+  "standard-navigation",
+];
+
+/** @type {import("jest").Config} */
+module.exports = {
+  testTimeout: 120_000,
+  projects: ["ios", "android"].map((platform) => ({
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/src/**/*.native.test.{ts,tsx}"],
+    resolver: "react-native-worklets/jest/resolver",
+    setupFilesAfterEnv: ["<rootDir>/../test/native/setup.ts"],
+    moduleNameMapper: {
+      "\\.css$": "<rootDir>/../test/native/stylesheet.ts",
+      "^@/(.*)$": "<rootDir>/src/$1",
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join("|")})`],
+  })),
+};

@@ -1,0 +1,24 @@
+// The doubles that every native test shares.
+import "react-native-gesture-handler/jestSetup";
+
+import { configure } from "@testing-library/react-native";
+
+process.env.EXPO_PUBLIC_API_URL = "https://sidejudge.test";
+
+configure({ asyncUtilTimeout: 30_000 });
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@react-native-community/netinfo", () => jest.requireActual("./netinfo"));
+jest.mock("expo-secure-store", () => jest.requireActual("./secure-store"));
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("expo-crypto", () => jest.requireActual("./expo-crypto"));
+jest.mock("expo-file-system", () => jest.requireActual("./expo-file-system"));
+jest.mock("expo-media-library", () => jest.requireActual("./expo-media-library"));
+jest.mock("expo-sharing", () => jest.requireActual("./expo-sharing"));
+jest.mock("expo-video", () => jest.requireActual("./expo-video"));
+jest.mock("react-native-view-shot", () => jest.requireActual("./react-native-view-shot"));

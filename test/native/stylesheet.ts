@@ -1,0 +1,2 @@
+// Stands in for the CSS files, which only Metro compiles.
+export {};
