@@ -38,32 +38,35 @@ const migrations: BuildStep = {
   },
 };
 
+const SERVER_DIR = path.dirname(CLI_FILE);
+
 /** The workspace's packages go into the bundle; what the root package depends on stays outside. */
-function bundle(entry: string, outfile: string): BuildStep {
-  return {
-    name: path.basename(outfile, ".js"),
-    inputs: ["server/src", "packages"],
-    outputs: [outfile],
-    async run() {
-      await build({
-        entryPoints: [inProject(entry)],
-        outfile,
-        bundle: true,
-        platform: "node",
-        format: "esm",
-        target: "node20",
-        external: Object.keys(manifest.dependencies),
-      });
-    },
-  };
-}
+const bundle: BuildStep = {
+  name: "server",
+  inputs: ["server/src", "packages", "package.json"],
+  outputs: [CLI_FILE, JUDGE_WORKER_FILE],
+  async run() {
+    const { metafile } = await build({
+      entryPoints: {
+        [path.parse(CLI_FILE).name]: inProject("server/src/cli.ts"),
+        [path.parse(JUDGE_WORKER_FILE).name]: inProject("server/src/services/judging/worker.ts"),
+      },
+      outdir: SERVER_DIR,
+      bundle: true,
+      splitting: true,
+      metafile: true,
+      platform: "node",
+      format: "esm",
+      target: "node20",
+      external: Object.keys(manifest.dependencies),
+    });
+    const written = Object.keys(metafile.outputs).map((file) => path.basename(file));
+    for (const name of await readdir(SERVER_DIR)) {
+      if (!written.includes(name)) await rm(path.join(SERVER_DIR, name));
+    }
+  },
+};
 
 export async function buildServer(): Promise<void> {
-  const steps = [
-    models,
-    migrations,
-    bundle("server/src/services/judging/worker.ts", JUDGE_WORKER_FILE),
-    bundle("server/src/cli.ts", CLI_FILE),
-  ];
-  for (const step of steps) await buildIfStale(step);
+  await Promise.all([models, migrations, bundle].map(buildIfStale));
 }

@@ -14,9 +14,13 @@ import { findProgram } from "./programs.mjs";
 /** @type {PackageManager[]} */
 const MANAGERS = [
   { program: "apt-get", steps: ["apt-get update", "apt-get install -y"], needsRoot: true },
-  { program: "dnf", steps: ["dnf install -y"], needsRoot: true },
+  {
+    program: "dnf",
+    steps: ["dnf install -y"],
+    needsRoot: true,
+    packages: { postgresql: "postgresql-server postgresql-contrib" },
+  },
   { program: "pacman", steps: ["pacman -S --needed --noconfirm"], needsRoot: true },
-  { program: "apk", steps: ["apk add"], needsRoot: true },
   {
     program: "brew",
     steps: ["brew install"],

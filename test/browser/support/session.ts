@@ -7,7 +7,11 @@ export async function openAs(
   { accessToken, refreshToken, user }: Session,
   screen = "feed",
 ): Promise<void> {
-  await page.goto("/app/favicon.ico");
+  // An empty page on the app's origin. Its icon keeps Chromium from asking the server for one.
+  const body = '<link rel="icon" href="data:,">';
+  await page.route("/empty", (route) => route.fulfill({ contentType: "text/html", body }));
+  await page.goto("/empty");
+  await page.unroute("/empty");
   await page.evaluate(
     (session) => localStorage.setItem("sidejudge.session", session),
     JSON.stringify({ accessToken, refreshToken, user }),
