@@ -58,7 +58,7 @@ export function ascentKeys(movement: Movement, rep: TrueRep, bottom: number): Ke
   if (rep.faults.includes("missed")) return [start, key(0.5, 0.55 * bottom), ...ending(bottom)];
   if (rep.faults.includes("barSinks"))
     return [start, key(0.35, 0.45 * bottom), key(0.6, 0.65 * bottom), ...top];
-  if (rep.faults.includes("hitch")) return [start, key(0.4, 0.47), key(0.7, 0.45), ...top];
+  if (rep.faults.includes("hitch")) return [start, key(0.4, 0.22), key(0.7, 0.2), ...top];
   return [start, ...top];
 }
 

@@ -20,7 +20,9 @@ const CONVENTIONAL = { halfStanceM: 0.14, halfGripM: 0.26, toesDeg: 10, kneeDeg:
 const SUMO = { halfStanceM: 0.42, halfGripM: 0.185, toesDeg: 40, kneeDeg: 85, pitchDeg: 50 };
 
 function posture(moment: Moment, script: FullScript): Posture {
-  const { drop, shown } = moment;
+  const { shown } = moment;
+  // The bar falls with the square of the angles, and it is the bar that keeps the script's time.
+  const drop = Math.sqrt(Math.max(0, moment.drop));
   const style = script.sumo ? SUMO : CONVENTIONAL;
 
   function hinged(kneeBendDeg: number, pitchDeg: number): Part {
@@ -33,7 +35,8 @@ function posture(moment: Moment, script: FullScript): Posture {
   const cleanBendDeg = style.kneeDeg * drop ** 1.2;
   const cleanY = shoulderOf(hinged(cleanBendDeg, style.pitchDeg * drop), 1).y;
   const bendDeg =
-    cleanBendDeg * (1 - 0.7 * shown("hipsRiseFirst")) + 0.35 * style.pitchDeg * shown("hitch");
+    cleanBendDeg * (1 - Math.min(0.9, 1.6 * shown("hipsRiseFirst"))) +
+    0.35 * style.pitchDeg * shown("hitch");
   const hingeDeg =
     bendDeg === cleanBendDeg
       ? style.pitchDeg * drop
@@ -57,7 +60,7 @@ function posture(moment: Moment, script: FullScript): Posture {
 
 export const DEADLIFT: Movement = {
   startsAt: "bottom",
-  softDrop: 0.42,
+  softDrop: 0.18,
   maxDepthCm: 0,
   posture,
   depthM: (figure) => PLATE_RADIUS_M - barCentre(figure).y,

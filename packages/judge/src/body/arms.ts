@@ -1,8 +1,8 @@
 "worklet";
 
-import { median } from "../numbers";
+import { medianOf } from "../numbers";
 import { angleDeg, leanDeg } from "./geometry";
-import { bothSides, ELBOW, seenOnBothSides, spread, straightestDeg, VISIBLE } from "./measures";
+import { bothSides, ELBOW, seenOnBothSides, straightestDeg, VISIBLE } from "./measures";
 import type { Posture, Side } from "./posture";
 
 const MAX_FOREARM_LEAN_DEG = 50;
@@ -26,7 +26,10 @@ export function pressedOutDeg(posture: Posture): number {
 function gripWidth(postures: Posture[]): number | null {
   const seen = postures.filter((posture) => seenOnBothSides(posture, ["wrist"]));
   if (seen.length * 2 <= postures.length) return null;
-  return median(seen.map((posture) => spread(posture, "wrist")));
+  return medianOf(
+    seen,
+    ({ left, right, stature }) => Math.abs(left.wrist.x - right.wrist.x) / stature,
+  );
 }
 
 /** Hands on one bar stay as far apart as they are. With one of them hidden, that is assumed. */

@@ -3,8 +3,10 @@
 // Lengths are fractions of the lifter's standing height. Heights in the picture are preferred to
 // angles, since they stay the same as the camera goes round the lifter.
 
+import type { Point3 } from "@sidejudge/core/body";
+
 import { angleDeg, distance, leanDeg, midpoint, type Point } from "./geometry";
-import { foreshortening, type JointName, type Posture, type Side } from "./posture";
+import { foreshortening, type Joint, type JointName, type Posture, type Side } from "./posture";
 
 export type Hinge = readonly [JointName, JointName, JointName];
 
@@ -14,7 +16,7 @@ export const ELBOW: Hinge = ["shoulder", "elbow", "wrist"];
 
 export const VISIBLE = 0.5;
 /** In three dimensions the model reads a straight limb as bent by up to this much. */
-const BIAS_IN_SPACE_DEG = 22;
+const BIAS_IN_SPACE_DEG = 19;
 
 function visibilityOf(side: Side, joints: readonly JointName[]): number {
   return joints.reduce((least, name) => Math.min(least, side[name].visibility), 1);
@@ -100,6 +102,21 @@ export function straightestDeg(posture: Posture, hinge: Hinge): number {
 /** The angle of a joint that is nearly straight. */
 export function extensionDeg(posture: Posture, hinge: Hinge): number {
   return Math.min(pictureDeg(posture, hinge), straightestDeg(posture, hinge));
+}
+
+function midlineDeg({ left, right }: Posture, place: (joint: Joint) => Point3): number {
+  const middle = (name: JointName): Point3 => {
+    const [a, b] = [place(left[name]), place(right[name])];
+    return { ...midpoint(a, b), z: (a.z + b.z) / 2 };
+  };
+  return angleDeg(middle("shoulder"), middle("hip"), middle("knee"));
+}
+
+/** Also measured down the body's middle, where legs that are wide apart don't count as bent. */
+export function hipExtensionDeg(posture: Posture): number {
+  const seen = midlineDeg(posture, (joint) => joint);
+  const inSpace = midlineDeg(posture, (joint) => joint.inSpace);
+  return Math.max(extensionDeg(posture, HIP), Math.min(seen, inSpace + BIAS_IN_SPACE_DEG));
 }
 
 /** 1 for a lifter who faces the picture's right, -1 for its left, and 0 for neither. */

@@ -1,6 +1,6 @@
 import type { PoseTrack } from "@sidejudge/core/body";
 
-import { median } from "../numbers";
+import { median, quantile } from "../numbers";
 import { reach } from "./measures";
 import { type Bone, BONES, type JointName, type Posture, readPosture } from "./posture";
 
@@ -8,8 +8,9 @@ import { type Bone, BONES, type JointName, type Posture, readPosture } from "./p
 const MIN_FRAME_GAP_MS = 25;
 const STATURE_STEP_MS = 500;
 const STATURE_STEPS_AROUND = 8;
-/** How far a body or a bone may stray from its size in the frames around, as a share of that size. */
+/** How far a body, and a bone, may stray from its size in the frames around, as a share of that size. */
 const MAX_STRAY = 0.3;
+const MAX_BONE_STRAY = 0.25;
 
 function inTimeOrder({ frames, width, height }: PoseTrack): Posture[] {
   const read = frames.flatMap((frame) => readPosture(frame, width / height) ?? []);
@@ -35,13 +36,14 @@ function steadyStatures(postures: Posture[]): number[] {
   });
 }
 
-/** For each posture, whether the bone's length jumps. Turning to the camera changes it smoothly. */
+/** For each posture, whether the bone's length jumps. Turning to the camera only shortens it, and smoothly. */
 function lengthJumps(postures: Posture[], { from, to, share }: Bone): boolean[] {
   const lengths = postures.map((posture) => reach(posture, from, to));
+  const longest = quantile(lengths, 0.9) + MAX_BONE_STRAY * share;
   return lengths.map((length, index) => {
     const around = Math.min(2, index, lengths.length - 1 - index);
     const usual = median(lengths.slice(index - around, index + around + 1));
-    return Math.abs(length - usual) > MAX_STRAY * share;
+    return length > longest || Math.abs(length - usual) > MAX_BONE_STRAY * share;
   });
 }
 
@@ -50,8 +52,10 @@ export function readPostures(track: PoseTrack, joints: readonly JointName[]): Po
   const read = inTimeOrder(track);
   const statures = steadyStatures(read);
   const postures = read.map((posture, index) => {
-    const stature = statures[index] ?? posture.stature;
-    return { ...posture, stature, plausible: Math.abs(posture.stature / stature - 1) < MAX_STRAY };
+    const steady = statures[index] ?? posture.stature;
+    // Someone who walks up to the phone outgrows the median.
+    const stature = Math.max(steady, posture.stature / (1 + MAX_STRAY / 2));
+    return { ...posture, stature, plausible: Math.abs(posture.stature / steady - 1) < MAX_STRAY };
   });
   const bones = BONES.filter(({ from, to }) => joints.includes(from) && joints.includes(to));
   const jumps = bones.map((bone) => lengthJumps(postures, bone));

@@ -10,6 +10,7 @@ import { barHeight, phaseOf } from "../reps/timing";
 const SPIKE_MS = 110;
 /** Noise alone makes setbacks of up to this many times its usual size. */
 const JITTER_FACTOR = 4;
+const MAX_SINK = 0.02;
 const DIP_MS = 1000;
 const STANDING_THIGH = 0.24;
 
@@ -68,7 +69,10 @@ function legDriveDeg(rep: Rep): number {
   return kneeDipDeg([...rep.leadIn, ...rep.rising].filter(({ tMs }) => tMs >= fromMs));
 }
 
-function hitchDeg({ rising, bottom, top }: Rep): number {
+/** The knees also bend under a sinking bar, which is a fault of its own. */
+function hitchDeg(rep: Rep, rules: LiftRules): number {
+  if (sinking(rep, rules) > MAX_SINK) return 0;
+  const { rising, bottom, top } = rep;
   return kneeDipDeg(
     rising.slice(rising.findIndex((sample) => shareOfWay(sample, bottom, top) > 0.35)),
   );
@@ -82,7 +86,7 @@ export const NO_LIFT_FAULTS = {
     noLift: true,
     measure: sinking,
     unit: "height",
-    limit: 0.02,
+    limit: MAX_SINK,
   },
   hitch: {
     title: "Hitching",
@@ -91,7 +95,7 @@ export const NO_LIFT_FAULTS = {
     noLift: true,
     measure: hitchDeg,
     unit: "deg",
-    limit: 15,
+    limit: 12,
   },
   legDrive: {
     title: "Leg drive",

@@ -10,7 +10,7 @@ import {
 } from "../body/measures";
 import type { JointName, Posture } from "../body/posture";
 import type { LiftRules } from "../lifts/rules";
-import { medianOf } from "../numbers";
+import { medianOf, quantile } from "../numbers";
 import type { Fault } from "./fault";
 import type { Rep } from "../reps/rep";
 import { type Sample, shareOfWay } from "../reps/samples";
@@ -91,9 +91,9 @@ export const STYLE_FAULTS = {
     did: "the hips rose first and tipped the chest forward",
     cue: "Raise your chest and hips together.",
     view: "side",
-    measure: (rep) => change(rep.low.samples.slice(-3), stickingPart(rep), trunkLeanDeg),
+    measure: (rep) => change(rep.low.samples, partOfAscent(rep, 0.12, 0.4), trunkLeanDeg),
     unit: "deg",
-    limit: 12,
+    limit: 10,
   },
   heelsLift: {
     title: "Heels lift",
@@ -140,8 +140,8 @@ export const STYLE_FAULTS = {
     unit: "deg",
     limit: 85,
   },
-  unevenBar: {
-    title: "Uneven bar",
+  unevenLockout: {
+    title: "Uneven lockout",
     did: "one hand lagged behind the other",
     cue: "Centre your grip and finish with both sides together.",
     view: "front",
@@ -161,7 +161,7 @@ export const STYLE_FAULTS = {
     did: "the trunk leaned back",
     cue: "Squeeze your glutes and keep your ribs over your hips.",
     view: "side",
-    measure: ({ high }) => medianOf(high.samples, backwardLeanDeg),
+    measure: ({ high }) => quantile(high.samples.map(backwardLeanDeg), 0.7),
     unit: "deg",
     limit: 16,
   },

@@ -9,6 +9,7 @@ import {
   ELBOW,
   extensionDeg,
   HIP,
+  hipExtensionDeg,
   KNEE,
   pictureDeg,
 } from "../body/measures";
@@ -36,8 +37,8 @@ function armsHang(posture: Posture): boolean {
 }
 
 /** Leaning back closes the angle again from the other side, and is still locked. */
-function hipExtensionDeg(posture: Posture): number {
-  return backwardLeanDeg(posture) > 5 ? 180 : extensionDeg(posture, HIP);
+function hipsThroughDeg(posture: Posture): number {
+  return backwardLeanDeg(posture) > 5 ? 180 : hipExtensionDeg(posture);
 }
 
 export const DEADLIFT: LiftRules = {
@@ -51,7 +52,7 @@ export const DEADLIFT: LiftRules = {
   holdsBar: (bottom, top) =>
     keepsGrip(bottom, top) &&
     mostly(top, armsHang) &&
-    mostly(bottom, (posture) => above(posture, "hip", "knee") > 0.04),
+    mostly(bottom, (posture) => above(posture, "hip", "knee") > 0),
   endsEmptyHanded: true,
   bar: "wrist",
   depth: {
@@ -69,7 +70,7 @@ export const DEADLIFT: LiftRules = {
     margin: (posture) =>
       Math.min(
         extensionDeg(posture, KNEE) - LOCKED_KNEE_DEG,
-        hipExtensionDeg(posture) - LOCKED_HIP_DEG,
+        hipsThroughDeg(posture) - LOCKED_HIP_DEG,
       ),
     unit: "deg",
     doubt: 10,
@@ -82,7 +83,15 @@ export const DEADLIFT: LiftRules = {
     did: "the hips or knees stayed short of straight",
     cue: "Finish tall, with hips through and shoulders back.",
   },
-  faults: ["barSinks", "hitch", "hipsRiseFirst", "barDrift", "leanBack", "kneesCave", "unevenBar"],
+  faults: [
+    "barSinks",
+    "hitch",
+    "hipsRiseFirst",
+    "barDrift",
+    "leanBack",
+    "kneesCave",
+    "unevenLockout",
+  ],
   cameraAdvice:
     "Film from 45° off the front at hip height, so that no plate hides your knees, and finish with your head up.",
 };

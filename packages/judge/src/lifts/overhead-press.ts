@@ -40,7 +40,7 @@ export const OVERHEAD_PRESS: LiftRules = {
     did: "the elbows stayed short of straight",
     cue: "Press until your arms are straight overhead.",
   },
-  faults: ["legDrive", "notStanding", "leanBack", "barDrift", "unevenBar"],
+  faults: ["legDrive", "notStanding", "leanBack", "barDrift", "unevenLockout"],
   cameraAdvice:
     "Film from 45° off the front, far enough away to show your feet and the bar overhead.",
 };

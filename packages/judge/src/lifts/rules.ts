@@ -36,7 +36,7 @@ export type FaultId =
   | "barDrift"
   | "hipsLift"
   | "elbowFlare"
-  | "unevenBar"
+  | "unevenLockout"
   | "leanBack";
 
 /** All that is particular to one lift. The live light and the verdict both go by it. */

@@ -4,10 +4,12 @@ import {
   above,
   extensionDeg,
   frontality,
-  HIP,
+  hipExtensionDeg,
+  inPicture,
   KNEE,
   reach,
   seenOnBothSides,
+  seenOnOneSide,
   spaceDeg,
   spread,
   trunkLeanDeg,
@@ -18,14 +20,23 @@ import type { LiftRules } from "./rules";
 
 /** With the hip crease level with the top of the knee, the hip landmark is this far above the knee's. */
 const CREASE_ALLOWANCE = 0.024;
-/** From the front the thighs hide the hips, and the model places them higher still. */
-const FRONT_ALLOWANCE = 0.008;
+/** How far the knee is above the ankle at the bottom of a squat. */
+const KNEE_HEIGHT = 0.18;
 const LOCKED_KNEE_DEG = 160;
 /** A bar on the back keeps even an upright lifter leaning a little. */
 const UPRIGHT_HIP_DEG = 148;
 const BENT_KNEE_DEG = 135;
 const MAX_HAND_TO_SHOULDER = 0.22;
 const MAX_HAND_BELOW_SHOULDER = 0.13;
+
+/**
+ * From the front or the rear the knee is not as far away as the hip, so a high or a low phone moves
+ * it in the picture. The shin then looks too short or too long, which tells by about how much.
+ */
+function kneeShift(posture: Posture): number {
+  if (!inPicture(posture, ["ankle"])) return 0;
+  return (frontality(posture) ** 4 * (above(posture, "knee", "ankle") - KNEE_HEIGHT)) / 2;
+}
 
 function handsAreTogether(posture: Posture): boolean {
   if (frontality(posture) < 0.9 || !seenOnBothSides(posture, ["wrist"])) return false;
@@ -37,6 +48,8 @@ function handsAreTogether(posture: Posture): boolean {
 }
 
 function handsAreAtShoulders(posture: Posture): boolean {
+  // Hands that can't be seen are behind a plate.
+  if (!seenOnOneSide(posture, ["wrist"])) return true;
   // A wide grip shows only from the front.
   const furthest = MAX_HAND_TO_SHOULDER + 0.08 * frontality(posture);
   return (
@@ -57,10 +70,9 @@ export const SQUAT: LiftRules = {
     mostly(bottom.concat(top), handsAreAtShoulders) && mostly(top, handsAreAtShoulders),
   bar: "shoulder",
   depth: {
-    margin: (posture) =>
-      above(posture, "knee", "hip") + CREASE_ALLOWANCE + FRONT_ALLOWANCE * frontality(posture),
+    margin: (posture) => above(posture, "knee", "hip") + CREASE_ALLOWANCE - kneeShift(posture),
     unit: "height",
-    doubt: 0.012,
+    doubt: 0.015,
     joints: ["hip", "knee"],
     drawn: ["hip", "knee"],
     level: "knee",
@@ -72,7 +84,7 @@ export const SQUAT: LiftRules = {
     margin: (posture) =>
       Math.min(
         extensionDeg(posture, KNEE) - LOCKED_KNEE_DEG,
-        extensionDeg(posture, HIP) - UPRIGHT_HIP_DEG,
+        hipExtensionDeg(posture) - UPRIGHT_HIP_DEG,
       ),
     unit: "deg",
     doubt: 8,

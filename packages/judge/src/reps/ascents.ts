@@ -7,6 +7,7 @@ export type Ascent = { before?: Sample; bottom: Sample; top: Sample; after?: Sam
 
 /** Beside a full rep, a swing smaller than this share of it is a wobble. */
 const WOBBLE_SHARE = 0.4;
+const QUICKEST_REP_MS = 700;
 const SETTLE_MS = 1000;
 const LIFT_OFF_MS = 2500;
 
@@ -37,7 +38,7 @@ function resumes(first: Ascent, next: Ascent, rules: LiftRules): boolean {
   const stayedUp =
     next.bottom.height > partWay(first.bottom, first.top, 0.3) ||
     (rules.depth.margin(first.bottom) >= 0 && rules.depth.margin(next.bottom) < 0);
-  return stalled && stayedUp;
+  return (stalled && stayedUp) || next.bottom.tMs - first.bottom.tMs < QUICKEST_REP_MS;
 }
 
 function joinResumed(ascents: Ascent[], rules: LiftRules): Ascent[] {
@@ -94,7 +95,7 @@ function lastStruggle(turns: Sample[], samples: Sample[]): Ascent[] {
 /** Every way up that is long enough to be a rep. */
 export function findAscents(samples: Sample[], rules: LiftRules): Ascent[] {
   const travels = ascentsAlong(findTurns(samples, rules.minTravel))
-    .filter(({ bottom }) => rules.isBottom(bottom))
+    .filter(({ bottom }) => bottom.plausible && rules.isBottom(bottom))
     .map((ascent) => travelOf(endAtLockout(ascent, samples, rules)));
   const turns = findTurns(samples, Math.max(rules.minTravel, WOBBLE_SHARE * Math.max(...travels)));
   const ascents = joinResumed(ascentsAlong(turns), rules).map((ascent) =>

@@ -11,7 +11,7 @@ import { readSamples, type Sample } from "./samples";
 import { phaseOf } from "./timing";
 import { readPostures } from "../body/postures";
 
-/** A swing smaller than this share of the longest rep, before or after the set, is not part of it. */
+/** Until a swing has this share of the longest, the lifter is still setting up. */
 const SET_UP_SHARE = 0.5;
 /** A last ascent that the take's end cuts off below this share is not counted. */
 const CUT_OFF_SHARE = 0.7;
@@ -68,17 +68,15 @@ function untilStandingUp(reps: Rep[], rules: LiftRules): Rep[] {
 }
 
 /** Drops what comes before and after the set: unracking, and moving about with empty hands. */
-function trimToSet(attempts: Rep[], rules: LiftRules): Rep[] {
+function trimToSet(attempts: Rep[]): Rep[] {
   const barred = attempts.filter((rep) => rep.holdsBar);
   const candidates = new Set(barred.length > 0 ? barred : attempts);
   const longest = Math.max(...Array.from(candidates, travelOf));
-  const isFull = (rep: Rep): boolean =>
-    travelOf(rep) >= longest * (rep.after || rep.high.whole ? SET_UP_SHARE : CUT_OFF_SHARE);
-  const isMiss = (rep: Rep): boolean =>
-    !!rep.after && makeCall(rep.low, rules.depth).call === "pass";
+  const isCutOff = (rep: Rep): boolean =>
+    !rep.after && !rep.high.whole && travelOf(rep) < CUT_OFF_SHARE * longest;
   return attempts.slice(
-    attempts.findIndex((rep) => candidates.has(rep) && isFull(rep)),
-    attempts.findLastIndex((rep) => candidates.has(rep) && (isFull(rep) || isMiss(rep))) + 1,
+    attempts.findIndex((rep) => candidates.has(rep) && travelOf(rep) >= SET_UP_SHARE * longest),
+    attempts.findLastIndex((rep) => candidates.has(rep) && !isCutOff(rep)) + 1,
   );
 }
 
@@ -87,6 +85,6 @@ export function findReps(track: PoseTrack, rules: LiftRules): Rep[] {
   const attempts = findAscents(samples, rules)
     .map((ascent) => describeRep(ascent, samples, rules))
     .filter((rep) => isAttempt(rep, rules));
-  const set = trimToSet(attempts, rules);
+  const set = trimToSet(attempts);
   return rules.endsEmptyHanded ? untilStandingUp(set, rules) : set;
 }

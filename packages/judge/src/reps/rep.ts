@@ -72,6 +72,6 @@ export function describeRep(ascent: Ascent, samples: Sample[], rules: LiftRules)
     leadIn: runAround(samples, bottom, ({ index }) => index < bottom.index).slice(0, -1),
     rising: between(samples, bottom, top),
     falling: fallingOf(ascent, samples, rules),
-    holdsBar: rules.holdsBar(low.samples, arriving),
+    holdsBar: [arriving, high.samples].some((atTop) => rules.holdsBar(low.samples, atTop)),
   };
 }

@@ -1,6 +1,6 @@
 import type { Posture } from "../body/posture";
 import type { LiftRules } from "../lifts/rules";
-import { median } from "../numbers";
+import { median, medianOf } from "../numbers";
 
 /** A frame in which the lifter is in position, with the lift's height freed of spikes. */
 export type Sample = Posture & {
@@ -21,15 +21,27 @@ export function around<T extends Posture>(items: T[], index: number, withinMs: n
   return items.slice(index - count, index + count + 1);
 }
 
+/** A median, except that among sparse frames it spares a peak which both sides lead up to. */
+function withoutSpike(raw: Sample[], sample: Sample): number {
+  const nearby = around(raw, sample.index, SPIKE_MS);
+  const usual = medianOf(nearby, ({ height }) => height);
+  const ledUpTo = (way: number): number => {
+    const [near, far] = [raw[sample.index + way], raw[sample.index + 2 * way]];
+    if (!near || !far) return usual;
+    return (
+      near.height + ((near.height - far.height) * (sample.tMs - near.tMs)) / (near.tMs - far.tMs)
+    );
+  };
+  const isSparse = nearby.length <= 3;
+  return isSparse ? median([usual, usual, sample.height, ledUpTo(-1), ledUpTo(1)]) : usual;
+}
+
 export function readSamples(postures: Posture[], rules: LiftRules): Sample[] {
   const raw = postures
     .map((posture, frameIndex) => ({ ...posture, frameIndex }))
     .filter(rules.isInPosition)
     .map((posture, index) => ({ ...posture, index, height: rules.height(posture) }));
-  return raw.map((sample) => ({
-    ...sample,
-    height: median(around(raw, sample.index, SPIKE_MS).map(({ height }) => height)),
-  }));
+  return raw.map((sample) => ({ ...sample, height: withoutSpike(raw, sample) }));
 }
 
 /** From one sample to another, both included. */

@@ -1,10 +1,4 @@
-import {
-  BADGE_MIN_SCORE,
-  type Deduction,
-  type Evidence,
-  type Feedback,
-  type RepResult,
-} from "@sidejudge/core";
+import { BADGE_MIN_SCORE, type Deduction, type Feedback, type RepResult } from "@sidejudge/core";
 
 import { amountText, CALL_NAMES, repsText } from "./wording";
 import { frontality } from "../body/measures";
@@ -81,8 +75,9 @@ export function findFaults(reps: Rep[], results: RepResult[], rules: LiftRules):
     ...rules.faults.flatMap((id) => measuredFaults(id, reps, rules)),
   ].sort((a, b) => b.deduction.points - a.deduction.points);
   let left = FULL_SCORE - 1;
-  for (const { deduction } of findings) {
-    deduction.points = Math.min(deduction.points, left);
+  for (const [index, { deduction }] of findings.entries()) {
+    // A lift is turned down only once, so a further reason costs no more than gross style.
+    deduction.points = Math.min(deduction.points, index === 0 ? left : MAX_STYLE_POINTS, left);
     left -= deduction.points;
   }
   return findings;

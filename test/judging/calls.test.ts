@@ -1,0 +1,163 @@
+import { DISCIPLINES, verdictSchema } from "@sidejudge/core";
+import { decidingSpans, judgeLift, withClaimedReps, withConditions } from "@sidejudge/judge";
+import { describe, expect, it } from "vitest";
+
+import { lifterTimeline } from "../lifter";
+import {
+  callsOf,
+  faultsOf,
+  framesWhere,
+  inSuccession,
+  trackOf,
+  unmetOf,
+  verdictOf,
+  VIEWS,
+} from "./tracks";
+
+const SHORT_CM = { squat: -10, bench: -23, deadlift: -25, ohp: -10 };
+
+describe.each(DISCIPLINES)("%s", (discipline) => {
+  describe.each(VIEWS)("from the %s", (view) => {
+    it("verifies a clean triple, and says what went well", () => {
+      const verdict = verdictOf({ discipline, view, reps: 3 });
+      expect(callsOf(verdict)).toEqual(["pass pass", "pass pass", "pass pass"]);
+      expect(verdictSchema.parse(verdict)).toMatchObject({ score: 100, verified: true });
+      expect(verdict.feedback[0]).toEqual({
+        severity: "info",
+        text: "Good depth and lockout on every rep.",
+      });
+    });
+
+    it("fails the one short rep", () => {
+      const verdict = verdictOf({
+        discipline,
+        view,
+        reps: [{}, { depthCm: SHORT_CM[discipline] }, {}],
+      });
+      expect(callsOf(verdict)).toEqual(["pass pass", "fail pass", "pass pass"]);
+      expect(verdict.deductions).toMatchObject([{ fault: "depth", repIndices: [1] }]);
+      expect(verdict.feedback[0]?.text).toMatch(/^At rep 2 .* by about \d/);
+      expect(unmetOf(verdict)).toEqual(["score", "depth"]);
+    });
+
+    it("does not pass a rep without lockout", () => {
+      const verdict = verdictOf({ discipline, view, reps: [{ lockout: false }, {}] });
+      expect(verdict.reps.map(({ lockoutOk }) => lockoutOk)).toEqual([false, true]);
+      // Only the side shows a knee's angle well enough to take points for it.
+      expect(faultsOf(verdict).includes("lockout")).toBe(discipline !== "squat" || view === "side");
+    });
+
+    it("counts a missed rep as a failed one", () => {
+      const verdict = verdictOf({
+        discipline,
+        view,
+        reps: [{}, { faults: ["missed"], ascentS: 2 }],
+      });
+      expect(callsOf(verdict)).toEqual(["pass pass", "pass fail"]);
+    });
+
+    it("is not verified as another lift", () => {
+      const track = trackOf({ discipline, view, reps: 2 });
+      const verified = DISCIPLINES.filter(
+        (other) => judgeLift(track, { discipline: other }).verified,
+      );
+      expect(verified).toEqual([discipline]);
+    });
+  });
+
+  it("scores empty hands, but gives them no badge", () => {
+    const verdict = verdictOf({ discipline, view: "diagonal", reps: 2, bar: false });
+    expect(verdict.reps).toHaveLength(2);
+    expect(unmetOf(verdict)).toEqual(["bar"]);
+  });
+
+  it("finds no fault in a slow grind", () => {
+    expect(verdictOf({ discipline, reps: [{ ascentS: 7 }] })).toMatchObject({
+      score: 100,
+      verified: true,
+    });
+  });
+
+  it("scores 0, with the reason, where nothing is lifted", () => {
+    const still = framesWhere(trackOf({ discipline, reps: 1, stillBeforeS: 4 }), (tS) => tS < 4);
+    const verdict = judgeLift(still, { discipline });
+    expect(verdict).toMatchObject({ score: 0, verified: false, reps: [] });
+    expect(verdict.feedback[0]?.text).toMatch(/^No .* was found in this video\. Film from/);
+  });
+});
+
+it.each(VIEWS)("verifies a sumo deadlift from the %s", (view) => {
+  expect(verdictOf({ discipline: "deadlift", sumo: true, view, reps: 2 })).toMatchObject({
+    score: 100,
+    verified: true,
+  });
+});
+
+it.each(VIEWS.flatMap((view) => [0.15, 1.5].map((cameraHeightM) => ({ view, cameraHeightM }))))(
+  "tells a deep squat from a high one from the $view, with the phone at $cameraHeightM m",
+  (camera) => {
+    const { reps } = verdictOf({
+      discipline: "squat",
+      reps: [{ depthCm: 10 }, { depthCm: -15 }],
+      ...camera,
+    });
+    expect(reps.map(({ depthOk }) => depthOk)).toEqual([true, false]);
+  },
+);
+
+describe("what is not a rep", () => {
+  it("leaves out the dips of unracking and racking a squat", () => {
+    const dip = { depthCm: -33 };
+    expect(callsOf(verdictOf({ discipline: "squat", reps: [dip, {}, {}, dip] }))).toEqual([
+      "pass pass",
+      "pass pass",
+    ]);
+  });
+
+  it("leaves out standing up after a deadlift, but not a last rep that is dropped", () => {
+    const countWithLast = (ascentS: number) => {
+      const script = { discipline: "deadlift", reps: [{ ascentS: 1.6 }, { ascentS }] } as const;
+      const endS = lifterTimeline(script).reps[1]!.ascentEndS + 0.6;
+      return verdictOf(
+        script,
+        framesWhere(trackOf(script), (tS) => tS < endS),
+      ).reps.length;
+    };
+    expect([countWithLast(0.8), countWithLast(1.9)]).toEqual([1, 2]);
+  });
+
+  it("leaves out a warm-up with empty hands before the set", () => {
+    const set = { discipline: "squat", reps: 2 } as const;
+    const verdict = verdictOf(set, inSuccession(trackOf({ ...set, bar: false }), trackOf(set)));
+    expect(verdict.reps).toHaveLength(2);
+    expect(verdict.verified).toBe(true);
+  });
+});
+
+describe("the badge's conditions", () => {
+  const track = trackOf({ discipline: "squat", reps: 2 });
+  const claiming = (claimedReps: number) => judgeLift(track, { discipline: "squat", claimedReps });
+
+  it("needs as many reps as were claimed, and judges any more", () => {
+    expect(unmetOf(claiming(3))).toEqual(["reps"]);
+    expect(claiming(1)).toMatchObject({ verified: true, reps: { length: 2 } });
+  });
+
+  it("follows a corrected count as if it had been claimed at first", () => {
+    expect(withClaimedReps(claiming(3), 2)).toEqual(claiming(2));
+    expect(withClaimedReps(claiming(2), 3)).toEqual(claiming(3));
+  });
+
+  it("keeps the server's own conditions through a correction", () => {
+    const cut = withConditions(claiming(3), [{ id: "uncut", met: false, detail: "It has a cut." }]);
+    expect(unmetOf(withClaimedReps(cut, 2))).toEqual(["uncut"]);
+    expect(withClaimedReps(cut, 2).verified).toBe(false);
+  });
+});
+
+it("asks for a closer look only at the bottom of a borderline squat", () => {
+  const script = { discipline: "squat", fps: 5, reps: [{}, { depthCm: -3 }] } as const;
+  const bottomMs = 1000 * (lifterTimeline(script).reps[1]!.ascentStartS - 0.1);
+  const spans = decidingSpans(trackOf(script), "squat");
+  expect(spans.map(({ fromMs, toMs }) => fromMs < bottomMs && bottomMs < toMs)).toEqual([true]);
+});
