@@ -33,7 +33,7 @@ export function TabButton({ name, active, unread = 0, onPress }: TabButtonProps)
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={name}
       onPress={onPress}
-      className="min-w-11 grow items-center justify-center gap-1 active:opacity-60"
+      className="flex-1 items-center justify-center gap-1 active:opacity-60"
     >
       <View>
         <Icon name={ICONS[name]} size={22} tone={tone} />
@@ -50,7 +50,13 @@ export function TabButton({ name, active, unread = 0, onPress }: TabButtonProps)
           </View>
         )}
       </View>
-      <Text variant="label" tone={tone} maxFontSizeMultiplier={1.1} className="tracking-normal">
+      {/* The longest name reaches a little into its neighbours' spare room, so it cannot scale. */}
+      <Text
+        variant="label"
+        tone={tone}
+        allowFontScaling={false}
+        className="pointer-events-none w-[90px] text-center tracking-[-0.3px]"
+      >
         {name}
       </Text>
     </Pressable>

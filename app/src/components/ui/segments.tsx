@@ -15,6 +15,7 @@ export function Segments<T>({
 }: ChoiceProps<T>): ReactElement {
   // Many segments only fit a small phone when each is as wide as its word.
   const width = options.length > 3 ? "shrink grow" : "flex-1";
+  const unanswered = !options.some((option) => option.value === value);
   return (
     <View
       role="radiogroup"
@@ -35,6 +36,7 @@ export function Segments<T>({
               className={cn(
                 "grow items-center justify-center rounded-[9px] border px-1",
                 chosen ? "border-label/40 bg-selected" : "border-transparent",
+                unanswered && "border-firm",
               )}
             >
               <Text tone={chosen ? "ink" : "muted"} className="text-center font-strong">

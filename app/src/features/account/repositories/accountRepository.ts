@@ -31,14 +31,15 @@ export function deleteAccount(): Promise<void> {
 }
 
 const EXPORTS = {
-  everything: { endpoint: API.exportAccount, name: "sidejudge-data.json" },
-  lifts: { endpoint: API.exportLifts, name: "sidejudge-lifts.csv" },
+  everything: { endpoint: API.exportAccount, name: "sidejudge-data.json", mark: "" },
+  // Reading the answer as text drops its byte order mark, without which Excel garbles accents.
+  lifts: { endpoint: API.exportLifts, name: "sidejudge-lifts.csv", mark: "\uFEFF" },
 };
 export type ExportKind = keyof typeof EXPORTS;
 
 export async function downloadExport(
   kind: ExportKind,
 ): Promise<{ name: string; mimeType: string; text: string }> {
-  const { endpoint, name } = EXPORTS[kind];
-  return { name, mimeType: endpoint.produces, text: await downloadText(endpoint) };
+  const { endpoint, name, mark } = EXPORTS[kind];
+  return { name, mimeType: endpoint.produces, text: mark + (await downloadText(endpoint)) };
 }
