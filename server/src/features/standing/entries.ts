@@ -41,7 +41,7 @@ function candidateOf(lift: RankedLift): Candidate {
 function groupsBy(candidates: Candidate[], fields: (keyof Candidate)[]): Candidate[][] {
   const groups = new Map<string, Candidate[]>();
   for (const candidate of candidates) {
-    const key = JSON.stringify(fields.map((field) => candidate[field]));
+    const key = fields.map((field) => candidate[field]).join("\n");
     const group = groups.get(key) ?? [];
     group.push(candidate);
     groups.set(key, group);

@@ -1,4 +1,5 @@
 import { type LiftFailure, STATUSES_BEFORE, type Verdict } from "@sidejudge/core";
+import { withClaimedReps } from "@sidejudge/judge";
 
 import type { Context } from "../../context";
 import type { Transaction } from "../../db/types";
@@ -17,7 +18,8 @@ export function recordVerdict(
 ): Promise<boolean> {
   return changeLift(ctx, tx, liftId, async (lift) => {
     if (!STATUSES_BEFORE.scored.includes(lift.status)) return null;
-    const findings = await storeVerdict(tx, liftId, verdict);
+    // The rep count may have been corrected while the video was being judged.
+    const findings = await storeVerdict(tx, liftId, withClaimedReps(verdict, lift.reps));
     return { ...video, ...findings, status: "scored", failure: null };
   });
 }
