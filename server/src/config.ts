@@ -39,7 +39,9 @@ const settingsSchema = z
     S3_REGION: z.string().default("us-east-1"),
     S3_ACCESS_KEY_ID: z.string().default(""),
     S3_SECRET_ACCESS_KEY: z.string().default(""),
-    ANALYSIS_THREADS: wholeNumber(1, 64).default(Math.min(availableParallelism(), 4)),
+    ANALYSIS_THREADS: wholeNumber(1, 64).default(
+      Math.min(Math.ceil(availableParallelism() / 2), 4),
+    ),
     LOG_LEVEL: choice("", LOG_LEVELS).default("info"),
   })
   .superRefine((settings, check) => {

@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from "node:crypto";
+import { createHash, randomBytes, randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
 import path from "node:path";
 
@@ -40,6 +40,14 @@ export function tinyVideo(output = ["-pix_fmt", "yuv420p", "-f", "mp4"]): Promis
     await runProgram("ffmpeg", ["-f", "lavfi", "-i", "testsrc=s=72x128:r=10:d=1", ...output, file]);
     return readFile(file);
   });
+}
+
+/** The same MP4 in a larger file: readers skip a box named "free". */
+export function padded(video: Buffer, extraBytes: number): Buffer {
+  const box = randomBytes(extraBytes);
+  box.writeUInt32BE(extraBytes);
+  box.write("free", 4);
+  return Buffer.concat([video, box]);
 }
 
 export function sizesOf({ video, thumbnail, landmarks }: TakeFiles): UploadSizes {

@@ -1,15 +1,15 @@
 import { type ChildProcess, spawn } from "node:child_process";
 import { randomUUID } from "node:crypto";
-import { existsSync, readdirSync, realpathSync } from "node:fs";
+import { realpathSync } from "node:fs";
 import { chown, mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
 import { Client } from "pg";
 
-import { endProcess, eventually, findOrFetch, freePorts, runProgram } from "./processes";
+import { findProgram } from "../../dev/setup/programs.mjs";
+import { endProcess, eventually, freePorts, runProgram } from "./processes";
 
-const DEBIAN_VERSIONS = "/usr/lib/postgresql";
 /** PostgreSQL refuses to run as root. */
 const RUN_AS = process.getuid?.() === 0 ? { uid: 65534, gid: 65534 } : null;
 
@@ -23,16 +23,9 @@ export type Postgres = {
   stop(): Promise<void>;
 };
 
-export async function postgresProgram(name: string): Promise<string> {
-  const versions = existsSync(DEBIAN_VERSIONS) ? readdirSync(DEBIAN_VERSIONS) : [];
-  const initdb =
-    versions
-      .map((version) => path.join(DEBIAN_VERSIONS, version, "bin/initdb"))
-      .findLast(existsSync) ?? (await findOrFetch("initdb", "postgresql"));
-  if (!initdb)
-    throw new Error(
-      "These tests need PostgreSQL 15 or later. Install it, with initdb on the PATH.",
-    );
+export function postgresProgram(name: string): string {
+  const initdb = findProgram("postgresql");
+  if (!initdb) throw new Error("PostgreSQL is not installed. `npm test` installs it.");
   return path.join(path.dirname(realpathSync(initdb)), name);
 }
 
@@ -56,7 +49,7 @@ export async function startPostgres(settings: Record<string, string> = {}): Prom
   const options = { ...RUN_AS, cwd: dir, env: { ...process.env, LC_ALL: "C" } };
   const locale = process.platform === "linux" ? "C.UTF-8" : "en_US.UTF-8";
   const initArgs = ["-D", dir, "-U", "postgres", "--auth=trust", "--no-sync", `--locale=${locale}`];
-  await runProgram(await postgresProgram("initdb"), initArgs, options);
+  await runProgram(postgresProgram("initdb"), initArgs, options);
 
   const [port] = await freePorts(1);
   const url = `postgres://postgres@127.0.0.1:${port}/postgres`;
@@ -65,7 +58,7 @@ export async function startPostgres(settings: Record<string, string> = {}): Prom
   let server: ChildProcess;
 
   async function restart(): Promise<void> {
-    server = spawn(await postgresProgram("postgres"), args, { ...options, stdio: "ignore" });
+    server = spawn(postgresProgram("postgres"), args, { ...options, stdio: "ignore" });
     await eventually(() => queryOnce(url, "select 1"));
   }
   async function crash(): Promise<void> {

@@ -1,13 +1,8 @@
 import { type ChildProcess, execFile } from "node:child_process";
 import { once } from "node:events";
-import { existsSync } from "node:fs";
 import { type AddressInfo, createServer } from "node:net";
-import path from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import { promisify } from "node:util";
-
-import { CACHE_DIR } from "../../dev/paths";
-import { findProgram } from "../../dev/setup/programs.mjs";
 
 export const runProgram = promisify(execFile);
 
@@ -45,20 +40,4 @@ export async function endProcess(
 ): Promise<number | null> {
   if (child.kill(signal)) await once(child, "exit");
   return child.exitCode;
-}
-
-/** A program from the PATH, or else from conda-forge where micromamba can install it. */
-export async function findOrFetch(
-  program: string,
-  condaPackage: string,
-): Promise<string | undefined> {
-  const prefix = path.join(CACHE_DIR, condaPackage);
-  const fetched = path.join(prefix, "bin", program);
-  const found = findProgram(program) ?? (existsSync(fetched) ? fetched : undefined);
-  if (found) return found;
-  const args = ["create", "--yes", "--prefix", prefix, "--channel", "conda-forge", condaPackage];
-  return runProgram("micromamba", args, { timeout: 180_000 }).then(
-    () => fetched,
-    () => undefined,
-  );
 }

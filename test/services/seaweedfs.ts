@@ -6,7 +6,9 @@ import path from "node:path";
 
 import { S3mini } from "s3mini";
 
-import { endProcess, eventually, findOrFetch, freePorts } from "./processes";
+import { CACHE_DIR } from "../../dev/paths";
+import { findProgram } from "../../dev/setup/programs.mjs";
+import { endProcess, eventually, freePorts, runProgram } from "./processes";
 
 const PORT_FLAGS = ["s3", "master", "volume", "filer"].flatMap((part) => [
   `-${part}.port`,
@@ -22,9 +24,12 @@ export type ObjectStore = {
   stop(): Promise<void>;
 };
 
-/** Undefined where SeaweedFS is not installed and cannot be. */
-export function findSeaweedFs(): Promise<string | undefined> {
-  return findOrFetch("weed", "seaweedfs");
+/** From the PATH, or else from conda-forge. Undefined where micromamba cannot install it. */
+export async function findSeaweedFs(): Promise<string | undefined> {
+  const prefix = path.join(CACHE_DIR, "seaweedfs");
+  const find = () => findProgram("weed") ?? findProgram(path.join(prefix, "bin/weed"));
+  const args = ["create", "--yes", "--prefix", prefix, "--channel", "conda-forge", "seaweedfs"];
+  return find() ?? runProgram("micromamba", args, { timeout: 180_000 }).then(find, find);
 }
 
 /** A new S3-compatible store on loopback ports, with its data in a temporary folder. */

@@ -58,6 +58,8 @@ function splitForm(request: Request, body: unknown, fileField: string): Promise<
         resolve({ fields: Object.fromEntries(fields), file: pieces && Buffer.concat(pieces) }),
       )
       .end(body);
+    // busboy never finishes some malformed forms. With no input to wait for, it is done by now.
+    setImmediate(reject);
   });
 }
 

@@ -47,7 +47,7 @@ test("it is good for one file, one viewer and at most an hour", async () => {
   const altered = [
     url.replace("video.mp4", "thumb.jpg"),
     url.replace(viewer.id, owner.id),
-    url.replace(/\.(\d+)\./, ".9$1."),
+    url.replace(`${viewer.id}.`, `${viewer.id}.9`),
   ];
   for (const other of altered) expect((await fetch(other)).status).toBe(404);
 

@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from "node:crypto";
+import { createHash } from "node:crypto";
 
 import { API, LIMITS } from "@sidejudge/core";
 import fc from "fast-check";
@@ -6,7 +6,7 @@ import { describe, expect, test } from "vitest";
 
 import { newLift, tinyVideo } from "../../../../test/server";
 import { serverForFile } from "../../../../test/server/suite";
-import { type ChunkForm, chunkForms, sizesOf } from "../../../../test/server/takes";
+import { type ChunkForm, chunkForms, padded, sizesOf } from "../../../../test/server/takes";
 import { findLift } from "../lifts/repository";
 import { UNFINISHED_UPLOADS_PER_USER } from "./service";
 
@@ -16,15 +16,9 @@ const clip = await tinyVideo();
 const storedChunks = () =>
   [...server.storage.files.keys()].filter((key) => key.startsWith("uploads/"));
 
-/** A video of three chunks: MP4 readers skip a box named "free". */
-function paddedVideo() {
-  const box = randomBytes(2 * LIMITS.chunkBytes);
-  box.writeUInt32BE(box.length);
-  box.write("free", 4);
-  return Buffer.concat([clip, box]);
-}
-
-async function beginLift(video = paddedVideo()) {
+/** A lift whose video takes three chunks. */
+async function beginLift() {
+  const video = padded(clip, 2 * LIMITS.chunkBytes);
   const athlete = await server.athlete();
   const { id } = await athlete.call(API.createLift, { body: newLift() });
   const send = (form: object) => athlete.send(API.uploadChunk, { params: { id }, form });

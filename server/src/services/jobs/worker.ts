@@ -7,8 +7,6 @@ import type { Job } from "./job";
 import type { Lane } from "./queue";
 import { recordHeartbeats, recoverJobs, WATCH_EVERY_MS } from "./watchdog";
 
-const JOBS_AT_ONCE: Record<Lane, number> = { analysis: 2, render: 1, chores: 2 };
-
 /** On shutdown, a job that is not done by then is aborted and left to another worker. */
 const FINISH_WITHIN_MS = 8000;
 
@@ -61,8 +59,13 @@ function startLane(
 
 export async function startWorker(ctx: Context, pool: Pool, allJobs: Job[]): Promise<Worker> {
   const running = new Set<string>();
+  const atOnce: Record<Lane, number> = {
+    analysis: ctx.config.ANALYSIS_THREADS,
+    render: 1,
+    chores: 2,
+  };
   const lanes: Runner[] = [];
-  for (const [lane, concurrency] of Object.entries(JOBS_AT_ONCE)) {
+  for (const [lane, concurrency] of Object.entries(atOnce)) {
     const jobs = allJobs.filter((job) => job.lane === lane);
     lanes.push(await startLane(ctx, pool, { jobs, concurrency, running }));
   }
