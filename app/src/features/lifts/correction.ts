@@ -5,7 +5,6 @@ import {
   raisedFields,
   repsField,
   shownLoad,
-  toKilograms,
   typedLoad,
   typedNumber,
   type Unit,
@@ -23,14 +22,14 @@ export function typedClaim(lift: Logged, unit: Unit): TypedClaim {
 
 /** Reads a correction. A weight left as it was shown keeps its exact value, not the rounded one. */
 export function correctionSchema(lift: Logged, unit: Unit): z.ZodType<LiftChanges, TypedClaim> {
-  const asShownKg = toKilograms(shownLoad(lift.weightKg, unit), unit);
+  const asShown = typedClaim(lift, unit).weightKg;
+  const weightKg = z
+    .string()
+    .transform((text) => (text.trim() === asShown ? null : text))
+    .pipe(typedLoad(unit).nullable())
+    .transform((typedKg) => typedKg ?? lift.weightKg);
   return z
-    .object({
-      weightKg: typedLoad(unit).transform((typedKg) =>
-        typedKg === asShownKg ? lift.weightKg : typedKg,
-      ),
-      reps: typedNumber("Reps").pipe(repsField),
-    })
+    .object({ weightKg, reps: typedNumber("Reps").pipe(repsField) })
     .superRefine((claim, context) => {
       for (const field of lift.postedAt ? raisedFields(lift, claim) : []) {
         context.addIssue({ code: "custom", path: [field], message: RAISED_AFTER_POSTING });

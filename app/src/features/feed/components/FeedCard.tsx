@@ -46,10 +46,12 @@ function Scoreline({ lift }: FeedCardProps): ReactElement {
         <Text variant="label" tone="body">
           {DISCIPLINE_NAMES[lift.discipline]}
         </Text>
-        <Text variant="headline" className="mb-1 text-[36px] tracking-[-1.4px]">
-          {shownLoad(lift.weightKg, unit)}
-          <Text variant="row" tone="muted">{` ${unit}\u00a0×\u00a0${lift.reps}`}</Text>
-        </Text>
+        <View className="mb-1 w-full flex-row flex-wrap items-baseline gap-x-1.5">
+          <Text variant="headline" className="text-[36px] tracking-[-1.4px]">
+            {shownLoad(lift.weightKg, unit)}
+          </Text>
+          <Text variant="row" tone="muted">{`${unit} × ${lift.reps}`}</Text>
+        </View>
         {wearsBadge(lift) && <VerifiedBadge />}
       </View>
       <View className="flex-row flex-wrap gap-x-4 border-t border-line pt-2.5">

@@ -13,16 +13,11 @@ import { GymPicker } from "@/features/gyms/components/GymPicker";
 import { SEX_CHOICES } from "@/lib/choices";
 import type { FilterProps } from "@/navigation/useRouteFilter";
 
-import {
-  type BoardChoice,
-  boardChoiceSchema,
-  classLabel,
-  EVERYONE,
-  isClassOf,
-} from "../boardChoice";
+import { type BoardChoice, boardChoiceSchema, EVERYONE, isClassOf } from "../boardChoice";
 import { useBoardGym } from "../hooks/useBoardGym";
 
 const CATEGORIES = [{ value: null, label: "All" }, ...SEX_CHOICES];
+const ANY_CLASS = { value: null, label: "Any" };
 
 function VerifiedField({ total }: { total: boolean }): ReactElement {
   const { value, onChange } = useController<BoardChoice, "verifiedOnly">({
@@ -61,19 +56,17 @@ function CategoryFields(): ReactElement {
         />
       </Field>
       {offered.map(({ value: category, label: name }) => {
-        const label = `${name} weight class`;
+        const label = `${name} weight class · kg`;
         return (
           <Field key={category} label={label}>
             <ChipGroup
               label={label}
-              options={CLASSES_BY_SEX[category].map((value) => ({
-                value,
-                label: classLabel(value),
-              }))}
-              value={weightClass.value}
-              onChange={(chosen) =>
-                weightClass.onChange(chosen === weightClass.value ? null : chosen)
-              }
+              options={[
+                ANY_CLASS,
+                ...CLASSES_BY_SEX[category].map((value) => ({ value, label: value })),
+              ]}
+              value={weightClass.value ?? null}
+              onChange={weightClass.onChange}
             />
           </Field>
         );

@@ -1,8 +1,7 @@
-import { type LiftSummary, wearsBadge } from "@sidejudge/core";
+import type { LiftSummary } from "@sidejudge/core";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { VerifiedBadge } from "@/components/common/VerifiedBadge";
 import { Tag } from "@/components/ui/tag";
 import { formatDay } from "@/lib/format";
 
@@ -12,7 +11,6 @@ export function LiftTags({ lift }: { lift: LiftSummary }): ReactElement {
   const restriction = restrictionOf(lift);
   return (
     <View className="flex-row flex-wrap gap-1.5">
-      {wearsBadge(lift) && <VerifiedBadge />}
       {lift.isPR && <Tag label="PR" tone="lime" icon="award" />}
       {restriction && <Tag {...restriction} />}
       <Tag label={`${lift.sex} ${lift.weightClass} kg class`} />

@@ -44,6 +44,7 @@ export function OwnerMenu({ lift }: { lift: Lift }): ReactElement {
         </View>
       </Sheet>
       <PostSheet
+        editing
         key={`${lift.visibility}:${lift.caption}`}
         lift={lift}
         open={step === "edit"}
