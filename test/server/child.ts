@@ -1,8 +1,14 @@
-// Runs a test server for the process that forked this one, and answers each message with an athlete.
+// Runs a test server for the process that forked this one, and answers its requests.
 import { startTestServer, tinyVideo } from ".";
 
 const [server, video] = await Promise.all([startTestServer(), tinyVideo()]);
 
-process.on("message", async () => process.send?.(await server.athlete()));
+const ANSWERS = {
+  athlete: () => server.athlete(),
+  postedLift: async () => server.scoredLift(await server.athlete()),
+  lastMail: async () => server.mailbox.at(-1)?.text,
+};
+
+process.on("message", async (name: keyof typeof ANSWERS) => process.send?.(await ANSWERS[name]()));
 process.on("disconnect", () => void server.close());
 process.send?.({ url: server.url, video: video.toString("base64") });

@@ -7,11 +7,11 @@ function worst(calls: Call[]): Call | null {
   return WORST_FIRST.find((call) => calls.includes(call)) ?? null;
 }
 
-/** The video's light stays off until the server has checked all that only it can. */
+/** The video's light stays off until the server has made the checks that only it can. */
 function videoLight({ conditions }: Verdict): Call | null {
   const checked = conditions.filter(({ id }) => ABOUT_THE_VIDEO.includes(id));
   if (checked.some(({ met }) => !met)) return "fail";
-  return checked.length === ABOUT_THE_VIDEO.length ? "pass" : null;
+  return checked.some(({ id }) => id !== "visible") ? "pass" : null;
 }
 
 /** A verdict as three lights. Depth and lockout each show the set's worst rep. */

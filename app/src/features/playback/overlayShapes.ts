@@ -1,5 +1,7 @@
 import type { PoseFrame, PoseTrack } from "@sidejudge/core";
-import { barPoint, type EvidenceLine, evidenceLines, SKELETON_BONES } from "@sidejudge/judge";
+import { barPoint, type EvidenceLine, evidenceLines } from "@sidejudge/judge";
+
+import { bonesOf, strokesPath } from "@/lib/pose-paths";
 
 import { framesBetween, poseAt } from "./trackTime";
 import type { CallName, JudgedSet } from "./types";
@@ -8,21 +10,6 @@ type Point = { x: number; y: number };
 
 /** SVG path data, in the video's own pixels. */
 export type OverlayShapes = Record<"skeleton" | "barPath" | EvidenceLine["kind"], string>;
-
-/** The model places hidden joints too, and those would be drawn as guesses. */
-const MIN_VISIBILITY = 0.3;
-
-function pathThrough(points: Point[], { width, height }: PoseTrack): string {
-  return points
-    .map(({ x, y }, at) => `${at ? "L" : "M"}${(x * width).toFixed(1)} ${(y * height).toFixed(1)}`)
-    .join("");
-}
-
-function bonesOf({ landmarks }: PoseFrame): Point[][] {
-  return SKELETON_BONES.map((ends) => ends.flatMap((joint) => landmarks[joint] ?? [])).filter(
-    (ends) => ends.every(({ visibility }) => visibility >= MIN_VISIBILITY),
-  );
-}
 
 /** The bar's way through the latest rep that has begun. */
 function barTrail({ discipline, reps }: JudgedSet, frames: PoseFrame[], now: PoseFrame): Point[] {
@@ -43,8 +30,7 @@ export function overlayShapes(
   const pose = poseAt(track.frames, tMs);
   if (!pose) return null;
 
-  const draw = (strokes: Point[][]): string =>
-    strokes.map((points) => pathThrough(points, track)).join("");
+  const draw = (strokes: Point[][]): string => strokesPath(strokes, track);
   const lines = call ? evidenceLines(discipline, call, pose) : [];
   const linesOf = (kind: EvidenceLine["kind"]): string =>
     draw(lines.filter((line) => line.kind === kind).map(({ from, to }) => [from, to]));

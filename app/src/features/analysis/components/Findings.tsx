@@ -4,10 +4,16 @@ import { View } from "react-native";
 import { Section } from "@/components/common/Section";
 import { Text } from "@/components/ui/text";
 
-type FindingsProps = { title: string; aside?: string; note?: string; children: ReactNode };
+type FindingsProps = {
+  title: string;
+  aside?: string;
+  note?: string;
+  action?: ReactNode;
+  children: ReactNode;
+};
 
 /** A titled list in a verdict, with a figure beside its title and small print below it. */
-export function Findings({ title, aside, note, children }: FindingsProps): ReactElement {
+export function Findings({ title, aside, note, action, children }: FindingsProps): ReactElement {
   return (
     <Section
       title={title}
@@ -17,6 +23,7 @@ export function Findings({ title, aside, note, children }: FindingsProps): React
       <View role="list" aria-label={title}>
         {children}
       </View>
+      {action}
       {note ? (
         <Text tone="label" className="pt-2 text-[13px]">
           {note}

@@ -37,20 +37,26 @@ const postSchema = liftChangesSchema
   .pick({ caption: true })
   .extend({ visibility: z.enum(VISIBILITIES) });
 
-type PostSheetProps = { lift: Lift; open: boolean; onClose: () => void };
+type PostSheetProps = {
+  lift: Lift;
+  open: boolean;
+  onClose: () => void;
+  /** Starts from who sees the lift now, where a first post would start from Public. */
+  editing?: boolean;
+};
 
 /** Sets a lift's caption and who sees it. Left mounted, it keeps what was typed when closed. */
-export function PostSheet({ lift, open, onClose }: PostSheetProps): ReactElement {
+export function PostSheet({ lift, open, onClose, editing = false }: PostSheetProps): ReactElement {
   const { mutate, isPending } = useUpdateLift(lift.id);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(postSchema),
     defaultValues: {
       caption: lift.caption ?? "",
-      visibility: lift.postedAt ? lift.visibility : "public",
+      visibility: editing || lift.postedAt ? lift.visibility : "public",
     },
   });
   const { value: visibility, onChange } = useController({ control, name: "visibility" }).field;
-  const unposted = lift.visibility === "private";
+  const unposted = !editing && lift.visibility === "private";
 
   const save = handleSubmit((changes) =>
     mutate(changes, {

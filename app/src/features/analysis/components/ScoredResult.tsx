@@ -24,26 +24,24 @@ function ResultActions({ lift }: { lift: Lift }): ReactElement {
   const unposted = lift.visibility === "private";
   return (
     <>
+      <NextSetButton />
       <View className="flex-row gap-2">
-        <View className="flex-1">
-          <NextSetButton />
-        </View>
         {lift.isPR && (
-          <View className="flex-1">
-            <Button
-              variant="outline"
-              icon="share"
-              label="Share PR"
-              onPress={() => navigation.navigate("SharePr", { liftId: lift.id })}
-            />
-          </View>
+          <Button
+            variant={unposted ? "outline" : "primary"}
+            icon="share"
+            label="Share PR"
+            className="flex-1"
+            onPress={() => navigation.navigate("SharePr", { liftId: lift.id })}
+          />
         )}
+        <Button
+          variant={unposted ? "primary" : "outline"}
+          label={unposted ? "Post to Feed" : "Edit post"}
+          className="flex-1"
+          onPress={() => setPosting(true)}
+        />
       </View>
-      <Button
-        variant={unposted ? "primary" : "outline"}
-        label={unposted ? "Post to Feed" : "Edit post"}
-        onPress={() => setPosting(true)}
-      />
       <PostSheet lift={lift} open={posting} onClose={() => setPosting(false)} />
     </>
   );

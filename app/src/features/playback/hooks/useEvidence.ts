@@ -1,6 +1,7 @@
 import { type RefObject, useRef, useState } from "react";
 import type { ScrollView, View } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
+
+import { useScrollTarget } from "@/lib/useScrollTarget";
 
 import type { CallFocus, FocusProps } from "../types";
 
@@ -17,15 +18,11 @@ export function useEvidence(): EvidenceLink {
   const [focus, setFocus] = useState<CallFocus | null>(null);
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const playerRef = useRef<View>(null);
-  const animated = !useReducedMotion();
+  const [playerRef, scrollToPlayer] = useScrollTarget(scrollRef, contentRef);
 
   function onFocus(next: CallFocus): void {
     setFocus(next);
-    if (!contentRef.current) return;
-    playerRef.current?.measureLayout(contentRef.current, (_x, y) =>
-      scrollRef.current?.scrollTo({ y, animated }),
-    );
+    scrollToPlayer();
   }
 
   return { focus, onFocus, scrollRef, contentRef, playerRef };

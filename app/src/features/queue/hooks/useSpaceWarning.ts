@@ -5,7 +5,7 @@ import { readFreeBytes } from "../repositories/takeRepository";
 
 const MEGABYTE = 1e6;
 /** A take of full length, its landmarks, and its copy in Photos. */
-const NEEDED_MB = 200;
+const NEEDED_MB = 100;
 
 /** A sentence for a device too full to keep another take, and otherwise null. */
 export function useSpaceWarning(): string | null {

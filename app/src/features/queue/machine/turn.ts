@@ -53,25 +53,18 @@ async function deliver(take: Take, server: LiftServer, turn: Turn): Promise<void
   await note(take, { type: "uploadStarted" }, turn);
   const lift = await (awaitingVerdict ? server.read(id) : server.create(take.lift));
 
-  switch (lift.status) {
-    case "scored":
-      return turn.onScored(lift);
-    case "failed":
-      if (lift.failure && (awaitingVerdict || !lift.failure.retryable)) {
-        return fail(take, lift.failure, turn);
-      }
-      await server.retryAnalysis(id);
-      break;
-    case "local":
-    case "uploading":
-      await uploadTake(take, {
-        server,
-        files: turn.ports.files,
-        onProgress: (fraction) => turn.shelf.showUploaded(id, fraction),
-      });
-      break;
-    case "analysing":
-      break;
+  if (lift.status === "scored") return turn.onScored(lift);
+  if (lift.failure && (awaitingVerdict || !lift.failure.retryable)) {
+    return fail(take, lift.failure, turn);
+  }
+  // A server that has lost the take answers a retry by asking for it again.
+  const { status } = lift.failure ? await server.retryAnalysis(id) : lift;
+  if (status === "local" || status === "uploading") {
+    await uploadTake(take, {
+      server,
+      files: turn.ports.files,
+      onProgress: (fraction) => turn.shelf.showUploaded(id, fraction),
+    });
   }
   await note(take, { type: "uploadFinished" }, turn);
 }

@@ -1,0 +1,49 @@
+import { readFile } from "node:fs/promises";
+
+import { API } from "@sidejudge/core";
+
+import { lifterVideo } from "../lifter";
+import { inspectVideo } from "../services/inspect-video";
+import { button, openCamera, PATIENTLY, stageClip } from "./recording";
+import { expect, expectAccessible, openAs, test } from "./support";
+
+test("acceptance check 5: in airplane mode a lift is local and saved, and uploads on reconnect", async ({
+  page,
+  context,
+  server,
+  camera,
+  watchdog,
+}) => {
+  watchdog.allow(/ERR_INTERNET_DISCONNECTED/);
+  await stageClip(camera, await lifterVideo({ discipline: "squat", reps: 1 }));
+  const athlete = await server.athlete();
+  const liftsOnServer = async () =>
+    (await athlete.call(API.listAthleteLifts, { params: { id: athlete.id } })).items;
+  const otherTab = await context.newPage();
+  await openAs(otherTab, athlete, "profile");
+  await page.bringToFront();
+  await openAs(page, athlete);
+  await openCamera(page);
+
+  await context.setOffline(true);
+  await button(page, "Start recording").click();
+  await expect(page.getByText("0:02")).toBeVisible();
+  await button(page, "Stop recording").click();
+  const downloads: Promise<string>[] = [];
+  context.pages().forEach((tab) => tab.on("download", (file) => downloads.push(file.path())));
+  await button(page, "Submit").click();
+
+  await expect(page.getByRole("group", { name: "Status" })).toContainText("Local");
+  await expectAccessible(page);
+  await expect(otherTab.getByRole("list", { name: "Lifts on this device" })).toContainText("Local");
+  await expect(otherTab.getByRole("region", { name: "Upload queue" })).toContainText("Local");
+  await expect.poll(() => downloads.length).toBe(1);
+  expect((await inspectVideo(await readFile(await downloads[0]!))).durationS).toBeGreaterThan(1);
+  expect(await liftsOnServer()).toEqual([]);
+
+  await context.setOffline(false);
+  await expect(page.getByRole("img", { name: /^Form score/ })).toBeVisible(PATIENTLY);
+  await expect(otherTab.getByRole("region", { name: "Upload queue" })).toBeHidden();
+  expect(await liftsOnServer()).toMatchObject([{ status: "scored", weightKg: 200 }]);
+  expect(downloads).toHaveLength(1);
+});

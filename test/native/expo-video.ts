@@ -1,0 +1,43 @@
+import { EventEmitter } from "node:events";
+
+import { useState } from "react";
+
+export { View as VideoView } from "react-native";
+
+class Player {
+  readonly events = new EventEmitter();
+  readonly uri: string;
+  currentTime = 0;
+  duration = 12;
+  playing = false;
+
+  constructor(uri: string) {
+    this.uri = uri;
+  }
+
+  addListener(event: string, listener: (payload: unknown) => void): { remove(): void } {
+    this.events.on(event, listener);
+    return { remove: () => void this.events.off(event, listener) };
+  }
+
+  play(): void {
+    this.events.emit("playingChange", { isPlaying: (this.playing = true) });
+  }
+
+  pause(): void {
+    this.events.emit("playingChange", { isPlaying: (this.playing = false) });
+  }
+}
+
+/** Every player made so far. */
+export const players: Player[] = [];
+
+export function useVideoPlayer(uri: string, setUp?: (player: Player) => void): Player {
+  const [player] = useState(() => {
+    const created = new Player(uri);
+    setUp?.(created);
+    players.push(created);
+    return created;
+  });
+  return player;
+}
