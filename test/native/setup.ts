@@ -1,22 +1,11 @@
 // The doubles that every native test shares.
 import "react-native-gesture-handler/jestSetup";
 
-import { clearInterval, clearTimeout, setInterval, setTimeout } from "node:timers";
-
-import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 
 process.env.EXPO_PUBLIC_API_URL = "https://sidejudge.test";
 
 configure({ asyncUtilTimeout: 30_000 });
-
-// The cache's clean-up timers run for minutes, and must not keep Jest from ending.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (run, delayMs) => setTimeout(run, delayMs).unref(),
-  setInterval: (run, delayMs) => setInterval(run, delayMs).unref(),
-  clearTimeout,
-  clearInterval,
-});
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
