@@ -1,3 +1,4 @@
+import { paintFrame } from "./browserCanvas";
 import { STILL_QUALITY, STILL_SIDE, type VideoStill } from "./videoStill.types";
 
 export const videoStill: VideoStill = async (videoUri, atS) => {
@@ -10,10 +11,7 @@ export const videoStill: VideoStill = async (videoUri, atS) => {
   });
   if (!shown) return null;
 
-  const scale = Math.min(1, STILL_SIDE / Math.max(video.videoWidth, video.videoHeight));
   const canvas = document.createElement("canvas");
-  canvas.width = video.videoWidth * scale;
-  canvas.height = video.videoHeight * scale;
-  canvas.getContext("2d")?.drawImage(video, 0, 0, canvas.width, canvas.height);
+  paintFrame(video, canvas.getContext("2d")!, STILL_SIDE);
   return canvas.toDataURL("image/jpeg", STILL_QUALITY);
 };

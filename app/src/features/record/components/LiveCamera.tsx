@@ -14,11 +14,12 @@ import { CameraDeck } from "./CameraDeck";
 import { CameraNotices } from "./CameraNotices";
 import { DepthIndicator } from "./DepthIndicator";
 import { LiveSkeleton } from "./LiveSkeleton";
+import { RepCount } from "./RepCount";
 import { Viewfinder } from "./Viewfinder";
 import { type Filming, type FilmingOptions, useFilming } from "../hooks/useFilming";
 
-function Stage({ filming }: { filming: Filming }): ReactElement {
-  const { feed, picture, readout, sight } = filming;
+function Stage({ filming, plannedReps }: { filming: Filming; plannedReps: number }): ReactElement {
+  const { feed, picture, readout, recorder, sight } = filming;
   const light = sight?.light ?? null;
   return (
     <View className="flex-1 bg-black">
@@ -34,8 +35,11 @@ function Stage({ filming }: { filming: Filming }): ReactElement {
       {/* Seen from under the bar, where the lamps are too small. */}
       {light === "green" && <View className="absolute inset-0 border-8 border-green" />}
       <View className="flex-1 justify-between p-3">
-        <View className="items-center">
+        <View className="flex-row justify-between">
           <DepthIndicator discipline={feed.discipline} light={light} />
+          {sight && recorder.phase === "recording" && (
+            <RepCount seenReps={sight.reps} plannedReps={plannedReps} />
+          )}
         </View>
         <CameraNotices filming={filming} />
       </View>
@@ -76,7 +80,7 @@ export function LiveCamera(options: FilmingOptions): ReactElement {
         </View>
       ) : (
         <>
-          <Stage filming={filming} />
+          <Stage filming={filming} plannedReps={options.plan.reps} />
           <CameraDeck filming={filming} />
         </>
       )}

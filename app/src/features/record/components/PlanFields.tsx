@@ -1,4 +1,3 @@
-import { DISCIPLINE_NAMES, DISCIPLINES } from "@sidejudge/core";
 import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { View } from "react-native";
@@ -8,13 +7,12 @@ import { Section } from "@/components/common/Section";
 import { TextField } from "@/components/common/TextField";
 import { ChipGroup } from "@/components/ui/chip";
 import { useUnit } from "@/features/account/hooks/useUnit";
+import { DISCIPLINE_CHOICES } from "@/lib/choices";
 
 import { LoadEntry } from "./LoadEntry";
 import { PhonePlacement } from "./PhonePlacement";
 import type { PlanControl } from "../hooks/usePlanForm";
 import { useRecordPreference } from "../hooks/useRecordPreference";
-
-const DISCIPLINE_CHOICES = DISCIPLINES.map((value) => ({ value, label: DISCIPLINE_NAMES[value] }));
 
 export function PlanFields({ control }: { control: PlanControl }): ReactElement {
   const unit = useUnit();

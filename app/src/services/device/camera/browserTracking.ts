@@ -1,5 +1,7 @@
+import type { PixelImage } from "@sidejudge/pose";
 import { type Remote, transfer, wrap } from "comlink";
 
+import { paintFrame } from "../browserCanvas";
 import { locateModels } from "./modelAssets";
 import type { PoseWorker } from "./poseWorker.types";
 import type { CameraFeedProps } from "./types";
@@ -8,6 +10,9 @@ const RUNTIME_PATH = `${process.env.EXPO_BASE_URL}/litert/`;
 
 /** The judge needs no more than 15 frames a second, and the encoder needs the processor. */
 const MIN_FRAME_GAP_MS = 60;
+
+/** The model reads 256 pixels across the lifter, so more would only cost time to copy. */
+const LONGEST_SIDE = 640;
 
 type TrackingOptions = Pick<CameraFeedProps, "discipline" | "onFrame" | "onTracking">;
 
@@ -35,24 +40,33 @@ function nextFrame(video: HTMLVideoElement): Promise<number> {
   });
 }
 
+function pixelsOf(video: HTMLVideoElement, context: CanvasRenderingContext2D): PixelImage {
+  paintFrame(video, context, LONGEST_SIDE);
+  const { width, height } = context.canvas;
+  const data = new Uint8Array(context.getImageData(0, 0, width, height).data.buffer);
+  return { data, width, height, bytesPerRow: width * 4, format: "rgba" };
+}
+
 /** Tracks the lifter in a playing video until aborted. Frames that arrive meanwhile are skipped. */
 export async function trackVideo(
   video: HTMLVideoElement,
   { discipline, onFrame, onTracking }: TrackingOptions,
   signal: AbortSignal,
 ): Promise<void> {
+  const context = document.createElement("canvas").getContext("2d", { willReadFrequently: true })!;
   try {
     const worker = await (loadedWorker ??= loadWorker());
     await worker.begin(discipline);
     onTracking("ready");
     for (let lastMs = -Infinity; !signal.aborted;) {
       const tMs = await nextFrame(video);
-      if (tMs - lastMs < MIN_FRAME_GAP_MS) continue;
+      // A video has no size while it changes cameras.
+      if (tMs - lastMs < MIN_FRAME_GAP_MS || video.videoWidth === 0) continue;
       lastMs = tMs;
       const arrivedAtMs = performance.now();
-      const picture = await createImageBitmap(video);
-      const size = { width: picture.width, height: picture.height };
-      const pose = await worker.track(transfer(picture, [picture]), tMs);
+      const size = { width: video.videoWidth, height: video.videoHeight };
+      const image = pixelsOf(video, context);
+      const pose = await worker.track(transfer(image, [image.data.buffer]), tMs);
       if (!signal.aborted) onFrame({ pose, size, arrivedAtMs });
     }
   } catch {

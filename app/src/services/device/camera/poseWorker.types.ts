@@ -1,9 +1,9 @@
 import type { Discipline, PoseFrame } from "@sidejudge/core";
-import type { PoseModels } from "@sidejudge/pose";
+import type { PixelImage, PoseModels } from "@sidejudge/pose";
 
 export type PoseWorker = {
   load(runtimeUrl: string, modelUrls: PoseModels<string>): Promise<void>;
   /** Forgets whoever was followed before. */
   begin(discipline: Discipline): void;
-  track(picture: ImageBitmap, tMs: number): Promise<PoseFrame | null>;
+  track(image: PixelImage, tMs: number): Promise<PoseFrame | null>;
 };

@@ -18,15 +18,13 @@ import type { CameraFeedProps } from "./types";
 /** iOS stamps frames in seconds, Android in nanoseconds. */
 const TIMESTAMP_UNIT_MS = Platform.OS === "ios" ? 1e3 : 1e-6;
 
-let loadedModels: PoseModels<PhoneModel> | undefined;
-
+/** Each camera loads its own, since a model must not run on two cameras' threads at once. */
 async function loadModels(): Promise<PoseModels<PhoneModel>> {
   const { detector, landmarker } = await locateModels();
-  loadedModels ??= {
+  return {
     detector: await loadTensorflowModel({ url: detector }, []),
     landmarker: await loadTensorflowModel({ url: landmarker }, []),
   };
-  return loadedModels;
 }
 
 /** The camera output that tracks the lifter. Without a working model it takes no frames. */

@@ -1,0 +1,226 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { NavigationContainer } from "@react-navigation/native";
+import { PortalHost } from "@rn-primitives/portal";
+import { JOINT } from "@sidejudge/core";
+import { act, render, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { Profiler } from "react";
+import { AppState, type AppStateStatus, Linking } from "react-native";
+
+import { toast } from "@/components/ui/toast";
+import { readTakeTrack, takeQueueOf } from "@/features/queue/repositories/takeRepository";
+import { RootStack } from "@/navigation/RootStack";
+import { AccountCacheProvider } from "@/services/query/AccountCacheProvider";
+import { replaceSession } from "@/services/session/store";
+
+import { recordPreferences } from "./repositories/recordPreferences";
+import { filmLifter } from "../../../../test/lifter/drawing/scene";
+import { lifterTimeline } from "../../../../test/lifter/performance";
+import { lifterTrack } from "../../../../test/lifter/track";
+import { sessionOf } from "../../../../test/native/account";
+import { device, disk, File, Paths } from "../../../../test/native/expo-file-system";
+import { loadTensorflowModel, stopModels } from "../../../../test/native/fast-tflite";
+import { setConnected } from "../../../../test/native/netinfo";
+import { deliverFrame, phoneCamera, resetCamera } from "../../../../test/native/vision-camera";
+import { heard, setAudioModeAsync } from "../../../../test/native/voice";
+
+const SQUAT = { discipline: "squat", reps: 1, fps: 6 } as const;
+const { frameTimesS, reps } = lifterTimeline(SQUAT);
+const BOTTOM_S = reps[0]!.ascentStartS;
+const PICTURES = frameTimesS.map(filmLifter(SQUAT));
+
+const session = sessionOf();
+const queue = takeQueueOf(session.user.id);
+const onRender = jest.fn();
+let clockMs = 0;
+
+async function tap(name: string) {
+  await userEvent.press(await screen.findByRole("button", { name, disabled: false }));
+}
+
+function openRecord() {
+  const onRecordTab = { routes: [{ name: "Tabs", state: { routes: [{ name: "Record" }] } }] };
+  render(
+    <NavigationContainer initialState={onRecordTab}>
+      <Profiler id="screens" onRender={onRender}>
+        <RootStack stage="athlete" accountId={session.user.id} />
+      </Profiler>
+      <PortalHost />
+    </NavigationContainer>,
+    { wrapper: AccountCacheProvider },
+  );
+}
+
+async function openCamera() {
+  openRecord();
+  await userEvent.type(await screen.findByLabelText("Weight in kg"), "200");
+  await tap("Open camera");
+  await screen.findByRole("button", { name: "Start recording", disabled: false });
+}
+
+/** Shows the camera a stretch of the squat. The app's clock keeps pace, however slow the machine. */
+async function film(fromS = 0, toS = Infinity) {
+  await waitFor(() => expect(phoneCamera.processor).toBeDefined());
+  for (const [index, tS] of frameTimesS.entries()) {
+    if (tS < fromS || tS >= toS) continue;
+    await act(async () => deliverFrame(PICTURES[index]!, clockMs));
+    clockMs += 1000 / SQUAT.fps;
+  }
+}
+
+async function changeAppState(state: AppStateStatus) {
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  await act(async () => calls.forEach(([, listener]) => listener(state)));
+}
+
+async function keptTake() {
+  await screen.findByRole("button", { name: "Submit" });
+  const [take, ...others] = queue.state.getState().takes;
+  expect(others).toEqual([]);
+  expect(disk.get(`${Paths.document.uri}/${take!.localVideoPath}`)).toEqual(phoneCamera.video);
+  return take!;
+}
+
+const kneeDeg = () =>
+  parseInt(screen.getByLabelText("Knee angle").props.jestAnimatedProps.value.text);
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  jest.spyOn(performance, "now").mockImplementation(() => clockMs);
+  setConnected(false);
+  resetCamera();
+  heard.length = 0;
+  await queue.forgetAll();
+  await AsyncStorage.clear();
+  await replaceSession(session);
+  recordPreferences.setState({ handsFree: false, facing: "back", lastSet: null });
+});
+afterAll(stopModels);
+
+test("acceptance check 2: with the camera denied, Record explains why and opens the settings", async () => {
+  phoneCamera.permissions.camera = "denied";
+  openRecord();
+  expect(await screen.findByText("Sidejudge needs the camera")).toBeOnTheScreen();
+  await tap("Open settings");
+  expect(Linking.openSettings).toHaveBeenCalled();
+
+  phoneCamera.permissions.camera = "authorized";
+  await changeAppState("active");
+  expect(await screen.findByRole("button", { name: "Open camera" })).toBeOnTheScreen();
+});
+
+test("acceptance check 3: below parallel the light turns green, and the knee angle follows", async () => {
+  await openCamera();
+  await film(0, 0.5);
+  expect(screen.getByLabelText("Depth light red: High")).toBeOnTheScreen();
+  await waitFor(() => expect(kneeDeg()).toBeGreaterThan(155));
+
+  await film(0.5, BOTTOM_S + 0.1);
+  expect(screen.getByLabelText("Depth light green: Depth")).toBeOnTheScreen();
+  await waitFor(() => expect(kneeDeg()).toBeLessThan(80));
+  expect(phoneCamera.undisposedFrames).toBe(0);
+});
+
+test("frames reach the screen without a render", async () => {
+  await openCamera();
+  await film(0, 0.5);
+  onRender.mockClear();
+  await film(0, 0.5);
+  expect(onRender).not.toHaveBeenCalled();
+});
+
+test("a take keeps landmarks that lie on the lifter, in the video's time, and is judged offline", async () => {
+  await openCamera();
+  await tap("Start recording");
+  expect(phoneCamera.take).toMatchObject({ withSound: true, maxDuration: 90 });
+  await film();
+  await tap("Stop recording");
+
+  const { localVideoPath, frameSize } = await keptTake();
+  expect(screen.getByText("Provisional")).toBeOnTheScreen();
+  expect(screen.getByText("1 of 1 rep passed")).toBeOnTheScreen();
+  const { frames } = (await readTakeTrack(localVideoPath, frameSize!))!;
+  const truth = lifterTrack(SQUAT).frames;
+  expect(frames.map(({ tMs }) => tMs)).toEqual(truth.map(({ tMs }) => Math.round(tMs)));
+  frames.forEach(({ landmarks }, at) => {
+    expect(landmarks[JOINT.leftHip]!.y).toBeCloseTo(truth[at]!.landmarks[JOINT.leftHip]!.y, 1);
+  });
+});
+
+test("hands-free starts, sounds, counts and stops without a touch, over the lifter's music", async () => {
+  recordPreferences.setState({ handsFree: true });
+  await openCamera();
+  while (!phoneCamera.take) await film(0, 0.1);
+  await film();
+  clockMs += 10_000;
+
+  await keptTake();
+  expect(heard).toEqual(["Recording", "tone", "1", "Set recorded"]);
+  expect(setAudioModeAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ interruptionMode: "mixWithOthers" }),
+  );
+});
+
+test("the overlay is mirrored and turned with the front camera's preview, and the video is not", async () => {
+  await openCamera();
+  await tap("Switch camera");
+  act(() => phoneCamera.view!.onUIRotationChanged!(90));
+  expect(phoneCamera.view).toMatchObject({ device: "front", mirrorMode: "off" });
+  expect(screen.getByTestId("overlay")).toHaveStyle({
+    transform: [{ rotate: "90deg" }, { scaleX: -1 }],
+  });
+});
+
+test("with the microphone refused, the set is recorded without sound", async () => {
+  phoneCamera.permissions.microphone = "not-determined";
+  await openCamera();
+  expect(screen.getByText("No microphone, so no sound")).toBeOnTheScreen();
+  await tap("Start recording");
+  expect(phoneCamera.take).toMatchObject({ withSound: false });
+});
+
+test("a call in mid-set keeps the take", async () => {
+  const told = jest.spyOn(toast, "info").mockImplementation();
+  await openCamera();
+  await tap("Start recording");
+  await act(async () => {
+    phoneCamera.view!.onInterruptionStarted!("audio-device-in-use-by-another-client");
+    phoneCamera.take!.end(new Error("Recording Stopped"));
+  });
+  await keptTake();
+  expect(told).toHaveBeenCalledWith(expect.stringContaining("interrupted"));
+});
+
+test("leaving the app in mid-set keeps the take", async () => {
+  await openCamera();
+  await tap("Start recording");
+  await changeAppState("background");
+  expect(await keptTake()).toMatchObject({ status: "draft", lift: { weightKg: 200 } });
+});
+
+test("going back in mid-set keeps the take, and offers it", async () => {
+  await openCamera();
+  await tap("Start recording");
+  await tap("Back");
+  expect(await screen.findByRole("button", { name: /Not submitted/ })).toBeOnTheScreen();
+});
+
+test("a model that fails to load still lets the set be recorded", async () => {
+  loadTensorflowModel.mockRejectedValueOnce(new Error("Failed to create the interpreter."));
+  await openCamera();
+  expect(await screen.findByText(/Live tracking didn't start/)).toBeOnTheScreen();
+  await tap("Start recording");
+  await tap("Stop recording");
+  expect(await keptTake()).toMatchObject({ provisional: null });
+});
+
+test("a full disk is told before recording, and a take that did not fit can be saved again", async () => {
+  jest.replaceProperty(device, "freeBytes", 20e6);
+  await openCamera();
+  expect(await screen.findByText(/20 MB free/)).toBeOnTheScreen();
+
+  jest.spyOn(File.prototype, "move").mockRejectedValueOnce(new Error("No space left."));
+  await tap("Start recording");
+  await tap("Stop recording");
+  await tap("Try again");
+  await keptTake();
+});

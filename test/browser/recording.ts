@@ -1,0 +1,85 @@
+// The steps of recording a set, for any browser test that needs a take.
+import type { Locator, Page } from "@playwright/test";
+import type { Discipline } from "@sidejudge/core";
+
+import { expect, type FakeCamera } from "./support";
+import { probeVideo } from "../../server/src/services/video";
+
+/** The clip's first frame stands this long, which is the time there is to start recording. */
+const HOLD_START_S = 4;
+const HOLD_END_S = 25;
+const RUN_OUT_S = 1;
+
+/** For what takes long on a busy machine: loading the model, filming a set, judging it. */
+export const PATIENTLY = { timeout: 150_000 };
+
+export type SetChoice = { discipline?: Discipline; weight?: string; reps?: number };
+
+/** Puts a clip before the camera. Gives the second of the camera's stream at which it is over. */
+export async function stageClip(camera: FakeCamera, videoPath: string): Promise<number> {
+  await camera.show(videoPath, { holdStartS: HOLD_START_S, holdEndS: HOLD_END_S });
+  return HOLD_START_S + (await probeVideo(videoPath)).durationS + RUN_OUT_S;
+}
+
+export function button(page: Page, name: string | RegExp): Locator {
+  return page.getByRole("button", { name, exact: true });
+}
+
+/** From any tab to the camera, with hands-free off and the pose model running. */
+export async function openCamera(
+  page: Page,
+  { discipline = "squat", weight = "200", reps = 1 }: SetChoice = {},
+): Promise<void> {
+  await page.getByRole("tab", { name: "Record" }).click();
+  await page.getByRole("radio", { name: discipline }).click();
+  await page.getByRole("textbox", { name: "Weight in" }).fill(weight);
+  await page.getByRole("textbox", { name: "Reps" }).fill(String(reps));
+  await page.getByRole("switch", { name: "Hands-free" }).uncheck();
+  await button(page, "Open camera").click();
+  await expect(button(page, "Start recording")).toBeEnabled();
+  await expect(page.getByText("Starting live tracking")).toBeHidden(PATIENTLY);
+}
+
+/** However long the model took to load, a camera that is opened again plays from the start. */
+export async function rewindCamera(page: Page): Promise<void> {
+  await button(page, "Back").click();
+  await button(page, "Open camera").click();
+}
+
+export async function waitForCameraSecond(page: Page, second: number): Promise<void> {
+  const video = await page.getByTestId("viewfinder").locator("video").elementHandle();
+  await page.waitForFunction(
+    ([element, wanted]) => (element as HTMLVideoElement).currentTime >= wanted,
+    [video, second] as const,
+    { ...PATIENTLY, polling: 100 },
+  );
+}
+
+/** Films the staged clip by hand, from any tab to the preview. `endS` is what `stageClip` gave. */
+export async function recordSet(page: Page, endS: number, set?: SetChoice): Promise<void> {
+  await openCamera(page, set);
+  await rewindCamera(page);
+  await button(page, "Start recording").click();
+  await waitForCameraSecond(page, endS);
+  await button(page, "Stop recording").click();
+  await expect(button(page, "Submit")).toBeVisible();
+}
+
+type Readouts = { lights: string[]; kneeDegs: number[] };
+
+/** Notes what the camera screen shows while it records, since a light can be gone in a moment. */
+export async function watchReadouts(page: Page): Promise<() => Promise<Readouts>> {
+  const noted = await page.evaluateHandle(() => {
+    const seen: Readouts = { lights: [], kneeDegs: [] };
+    setInterval(() => {
+      if (!document.querySelector("[aria-label='Stop recording']")) return;
+      const light = document.querySelector("[aria-label^='Depth light']")?.ariaLabel;
+      if (light && light !== seen.lights.at(-1)) seen.lights.push(light);
+      const knee = document.querySelector<HTMLInputElement>("[aria-label='Knee angle']");
+      const kneeDeg = parseInt(knee?.value ?? "", 10);
+      if (kneeDeg && kneeDeg !== seen.kneeDegs.at(-1)) seen.kneeDegs.push(kneeDeg);
+    }, 40);
+    return seen;
+  });
+  return () => noted.jsonValue();
+}

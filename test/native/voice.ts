@@ -1,0 +1,16 @@
+// Stands in for both expo-speech and expo-audio.
+
+/** Every word and tone, in order. */
+export const heard: string[] = [];
+
+export const setAudioModeAsync = jest.fn(async () => {});
+
+export async function stop(): Promise<void> {}
+
+export function speak(text: string): void {
+  heard.push(text);
+}
+
+export function createAudioPlayer() {
+  return { seekTo: async () => {}, play: () => heard.push("tone"), remove() {} };
+}
