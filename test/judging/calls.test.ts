@@ -14,7 +14,7 @@ import {
   VIEWS,
 } from "./tracks";
 
-const SHORT_CM = { squat: -10, bench: -23, deadlift: -25, ohp: -10 };
+const SHORT_CM = { squat: -10, bench: -24, deadlift: -25, ohp: -10 };
 
 describe.each(DISCIPLINES)("%s", (discipline) => {
   describe.each(VIEWS)("from the %s", (view) => {

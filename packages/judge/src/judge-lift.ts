@@ -24,6 +24,7 @@ import {
 } from "./verdict/conditions";
 import { writeFeedback } from "./verdict/feedback";
 import { findFaults, FULL_SCORE } from "./verdict/findings";
+import { liftBehindPulls } from "./verdict/other-lift";
 
 /** Stored with each verdict. Raise it when a rule changes. */
 const JUDGE_VERSION = 1;
@@ -83,8 +84,8 @@ export function judgeLift(track: PoseTrack, { discipline, claimedReps }: JudgeOp
     callCondition("depth", reps),
     callCondition("lockout", reps),
     repsCondition(reps.length, claimedReps),
-    barCondition(found),
-    visibleCondition(track, found, reps),
+    barCondition(found, discipline === "deadlift" ? liftBehindPulls(track, found) : undefined),
+    visibleCondition(track, found, reps, rules),
   ];
   return {
     judgeVersion: JUDGE_VERSION,

@@ -17,7 +17,7 @@ export const PLATE_RADIUS_M = 0.225;
 
 /** The angles are those at the floor. */
 const CONVENTIONAL = { halfStanceM: 0.14, halfGripM: 0.26, toesDeg: 10, kneeDeg: 80, pitchDeg: 64 };
-const SUMO = { halfStanceM: 0.42, halfGripM: 0.185, toesDeg: 40, kneeDeg: 85, pitchDeg: 50 };
+const SUMO = { halfStanceM: 0.42, halfGripM: 0.185, toesDeg: 40, kneeDeg: 76, pitchDeg: 56 };
 
 function posture(moment: Moment, script: FullScript): Posture {
   const { shown } = moment;

@@ -46,6 +46,11 @@ export function inPicture({ left, right }: Posture, joints: readonly JointName[]
   return [left, right].some((side) => joints.every((name) => side[name].inPicture));
 }
 
+/** Whether the joints of one side are both inside the picture and seen there. */
+export function shows(posture: Posture, joints: readonly JointName[]): boolean {
+  return inPicture(posture, joints) && seenOnOneSide(posture, joints);
+}
+
 export function centre({ left, right }: Posture, joint: JointName): Point {
   return midpoint(left[joint], right[joint]);
 }

@@ -1,4 +1,4 @@
-import { above, extensionDeg, inPicture, KNEE, seenOnOneSide } from "../body/measures";
+import { above, extensionDeg, KNEE, shows } from "../body/measures";
 import type { JointName, Posture } from "../body/posture";
 import type { LiftRules } from "../lifts/rules";
 import { medianOf, quantile } from "../numbers";
@@ -15,9 +15,7 @@ const DIP_MS = 1000;
 const STANDING_THIGH = 0.24;
 
 function showing(samples: Sample[], joints: readonly JointName[]): Sample[] {
-  return samples.filter(
-    (sample) => sample.plausible && inPicture(sample, joints) && seenOnOneSide(sample, joints),
-  );
+  return samples.filter((sample) => sample.plausible && shows(sample, joints));
 }
 
 /** How far a frame's value usually lies off the line between its neighbours. */
@@ -113,7 +111,7 @@ export const NO_LIFT_FAULTS = {
     noLift: true,
     measure: ({ high }) =>
       medianOf(
-        showing(high.samples, ["hip", "knee"]),
+        showing(high.samples, KNEE),
         (posture) => STANDING_THIGH - above(posture, "hip", "knee"),
       ),
     unit: "height",

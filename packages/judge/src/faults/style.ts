@@ -3,7 +3,7 @@ import {
   backwardLeanDeg,
   centre,
   seenOnBothSides,
-  seenOnOneSide,
+  shows,
   spaceDeg,
   spread,
   trunkLeanDeg,
@@ -34,7 +34,7 @@ function onBothSides(samples: Sample[], ...joints: JointName[]): Sample[] {
 }
 
 function onOneSide(samples: Sample[], ...joints: JointName[]): Sample[] {
-  return samples.filter((sample) => seenOnOneSide(sample, joints));
+  return samples.filter((sample) => shows(sample, joints));
 }
 
 /** Comparing two parts of one rep cancels a tilted phone and the lifter's build. */
@@ -52,6 +52,16 @@ function hipsOffCentre(posture: Posture): number {
 
 function barTilt({ left, right, stature }: Posture): number {
   return (left.wrist.y - right.wrist.y) / stature;
+}
+
+/** Over the toes and in the picture too, since the model often tips a foot that hasn't moved. */
+function heelRise({ high, low }: Rep): number {
+  const standing = onOneSide(high.samples, "heel", "toe");
+  const down = onOneSide(low.samples, "heel", "toe");
+  return Math.min(
+    change(standing, down, (sample) => above(sample, "heel", "toe")),
+    change(standing, down, (sample) => -centre(sample, "heel").y / low.extreme.stature),
+  );
 }
 
 /** How far the bar bows out from the straight line between its bottom and its top. */
@@ -100,12 +110,7 @@ export const STYLE_FAULTS = {
     did: "the heels rose",
     cue: "Keep your weight over the middle of the foot.",
     view: "side",
-    measure: ({ high, low }) =>
-      change(
-        onOneSide(high.samples, "heel", "toe"),
-        onOneSide(low.samples, "heel", "toe"),
-        (sample) => above(sample, "heel", "toe"),
-      ),
+    measure: heelRise,
     unit: "height",
     limit: 0.03,
   },

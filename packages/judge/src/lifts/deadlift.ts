@@ -22,8 +22,8 @@ const ARM = 0.31;
 const MIN_HANDS_BELOW_KNEES = 0.03;
 const LOCKED_KNEE_DEG = 155;
 const LOCKED_HIP_DEG = 160;
-const HANGING_ELBOW_DEG = 145;
-const HANGING_HEAD_DEG = 45;
+const HANGING_ELBOW_DEG = 135;
+const HANGING_HEAD_DEG = 52;
 
 /** The arms hang straight, so the shoulders tell where the hands are when a plate hides them. */
 function handsBelowKnees(posture: Posture): number {
@@ -48,13 +48,10 @@ export const DEADLIFT: LiftRules = {
   minTravel: 0.1,
   isInPosition: (posture) => above(posture, "shoulder", "wrist") > 0.1,
   isBottom: (posture) => handsBelowKnees(posture) > -0.1,
-  // Nobody pulls a bar with the hips down at the knees: that is a squat with hanging arms.
-  holdsBar: (bottom, top) =>
-    keepsGrip(bottom, top) &&
-    mostly(top, armsHang) &&
-    mostly(bottom, (posture) => above(posture, "hip", "knee") > 0),
+  holdsBar: (bottom, top) => keepsGrip(bottom, top) && mostly(top, armsHang),
   endsEmptyHanded: true,
   bar: "wrist",
+  legs: ["knee"],
   depth: {
     margin: (posture) => handsBelowKnees(posture) - MIN_HANDS_BELOW_KNEES,
     unit: "height",

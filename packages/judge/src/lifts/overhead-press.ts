@@ -19,6 +19,7 @@ export const OVERHEAD_PRESS: LiftRules = {
   isBottom: (posture) => above(posture, "wrist", "elbow") > 0.02,
   holdsBar: keepsGrip,
   bar: "wrist",
+  legs: ["knee", "ankle"],
   depth: {
     margin: (posture) => above(posture, "mouth", "wrist") - WRISTS_BELOW_MOUTH,
     unit: "height",

@@ -69,6 +69,7 @@ export const SQUAT: LiftRules = {
   holdsBar: (bottom, top) =>
     mostly(bottom.concat(top), handsAreAtShoulders) && mostly(top, handsAreAtShoulders),
   bar: "shoulder",
+  legs: ["knee"],
   depth: {
     margin: (posture) => above(posture, "knee", "hip") + CREASE_ALLOWANCE - kneeShift(posture),
     unit: "height",

@@ -6,7 +6,7 @@ import type { LiftRules } from "../lifts/rules";
 export type Ascent = { before?: Sample; bottom: Sample; top: Sample; after?: Sample };
 
 /** Beside a full rep, a swing smaller than this share of it is a wobble. */
-const WOBBLE_SHARE = 0.4;
+const WOBBLE_SHARE = 0.35;
 const QUICKEST_REP_MS = 700;
 const SETTLE_MS = 1000;
 const LIFT_OFF_MS = 2500;
@@ -36,8 +36,9 @@ function resumes(first: Ascent, next: Ascent, rules: LiftRules): boolean {
   const stalled =
     rules.lockout.margin(first.top) < 0 && next.top.height > partWay(first.bottom, first.top, 1.15);
   const stayedUp =
-    next.bottom.height > partWay(first.bottom, first.top, 0.3) ||
-    (rules.depth.margin(first.bottom) >= 0 && rules.depth.margin(next.bottom) < 0);
+    rules.depth.margin(next.bottom) < 0 &&
+    (rules.depth.margin(first.bottom) >= 0 ||
+      next.bottom.height > partWay(first.bottom, first.top, 0.3));
   return (stalled && stayedUp) || next.bottom.tMs - first.bottom.tMs < QUICKEST_REP_MS;
 }
 

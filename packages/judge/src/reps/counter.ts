@@ -44,11 +44,14 @@ function smoothed(recent: Posture[], latest: Posture, rules: LiftRules): Moment 
   return { height: median(postures.map(rules.height)), tMs: latest.tMs, postures };
 }
 
+/** A soft lockout still counts: the verdict is the place to turn it down. */
+function isUp({ postures }: Moment, { lockout }: LiftRules): boolean {
+  return mostly(postures, (posture) => lockout.margin(posture) > -2 * lockout.doubt);
+}
+
 function completes(counter: RepCounter, bottom: Moment, now: Moment, rules: LiftRules): boolean {
-  const { lockout } = rules;
-  const isUp = mostly(now.postures, (posture) => lockout.margin(posture) > -lockout.doubt);
   return (
-    isUp &&
+    isUp(now, rules) &&
     now.height - bottom.height >= Math.max(1.4 * rules.minTravel, FULL_SHARE * counter.longest) &&
     mostly(bottom.postures, rules.isBottom) &&
     rules.holdsBar(bottom.postures, now.postures)
@@ -66,7 +69,9 @@ export function countFrame(counter: RepCounter, posture: Posture, rules: LiftRul
   if (!counter.moved || Math.abs(now.height - counter.moved.height) > rules.minTravel / 2)
     counter.moved = now;
 
-  const mayRise = swing.direction === "down" || rules.startsAt === "bottom";
+  // Reaching for a racked bar also goes up, but doesn't come down from a lockout first.
+  const mayRise =
+    rules.startsAt === "bottom" || (swing.direction === "down" && isUp(swing.high, rules));
   const turn = followSwing(swing, now, Math.max(rules.minTravel, 0.4 * counter.longest));
   if (turn) counter.bottom = swing.direction === "up" && mayRise ? turn : null;
   if (counter.bottom && completes(counter, counter.bottom, now, rules)) {

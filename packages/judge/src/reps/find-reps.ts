@@ -67,15 +67,22 @@ function untilStandingUp(reps: Rep[], rules: LiftRules): Rep[] {
   return end < 0 ? reps : reps.filter((rep, index) => index < end || isLowered(rep));
 }
 
+/** How far the rep's first movement goes. */
+function openingTravel(rep: Rep, { startsAt }: LiftRules): number {
+  return startsAt === "top" && rep.before ? rep.before.height - rep.bottom.height : travelOf(rep);
+}
+
 /** Drops what comes before and after the set: unracking, and moving about with empty hands. */
-function trimToSet(attempts: Rep[]): Rep[] {
+function trimToSet(attempts: Rep[], rules: LiftRules): Rep[] {
   const barred = attempts.filter((rep) => rep.holdsBar);
   const candidates = new Set(barred.length > 0 ? barred : attempts);
   const longest = Math.max(...Array.from(candidates, travelOf));
   const isCutOff = (rep: Rep): boolean =>
     !rep.after && !rep.high.whole && travelOf(rep) < CUT_OFF_SHARE * longest;
   return attempts.slice(
-    attempts.findIndex((rep) => candidates.has(rep) && travelOf(rep) >= SET_UP_SHARE * longest),
+    attempts.findIndex(
+      (rep) => candidates.has(rep) && openingTravel(rep, rules) >= SET_UP_SHARE * longest,
+    ),
     attempts.findLastIndex((rep) => candidates.has(rep) && !isCutOff(rep)) + 1,
   );
 }
@@ -85,6 +92,6 @@ export function findReps(track: PoseTrack, rules: LiftRules): Rep[] {
   const attempts = findAscents(samples, rules)
     .map((ascent) => describeRep(ascent, samples, rules))
     .filter((rep) => isAttempt(rep, rules));
-  const set = trimToSet(attempts);
+  const set = trimToSet(attempts, rules);
   return rules.endsEmptyHanded ? untilStandingUp(set, rules) : set;
 }

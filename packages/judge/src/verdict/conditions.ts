@@ -1,13 +1,15 @@
 import {
   BADGE_MIN_SCORE,
   type BadgeCondition,
+  type Discipline,
+  DISCIPLINE_NAMES,
   type PoseTrack,
   type RepResult,
   type Verdict,
 } from "@sidejudge/core";
 
-import { inPicture } from "../body/measures";
-import type { CallName } from "../lifts/rules";
+import { shows } from "../body/measures";
+import type { CallName, LiftRules } from "../lifts/rules";
 import { mostly, sum } from "../numbers";
 import { countText, repsCalled, repsText } from "./wording";
 import type { Rep } from "../reps/rep";
@@ -40,7 +42,13 @@ export function repsCondition(found: number, claimed = 1): BadgeCondition {
   return { id: "reps", met, detail: found === 0 ? NO_REP : detail };
 }
 
-export function barCondition(reps: Rep[]): BadgeCondition {
+export function barCondition(reps: Rep[], likelier?: Discipline): BadgeCondition {
+  if (likelier)
+    return {
+      id: "bar",
+      met: false,
+      detail: `This looks like another lift: ${DISCIPLINE_NAMES[likelier].toLowerCase()}.`,
+    };
   if (reps.length === 0) return { id: "bar", met: false, detail: NO_REP };
   // A plate can hide the hands for one rep, and nobody swaps the bar for nothing in mid-set.
   const met = reps.filter(({ holdsBar }) => holdsBar).length * 2 > reps.length;
@@ -65,13 +73,19 @@ export function visibleCondition(
   track: PoseTrack,
   reps: Rep[],
   results: RepResult[],
+  { legs }: LiftRules,
 ): BadgeCondition {
   // The model rates a body highly even with its legs out of the picture.
-  if (!reps.every(({ rising }) => mostly(rising, (sample) => inPicture(sample, ["hip", "knee"])))) {
+  if (
+    !mostly(
+      reps.flatMap(({ rising }) => rising),
+      (sample) => shows(sample, legs),
+    )
+  ) {
     return {
       id: "visible",
       met: false,
-      detail: "Your legs were out of the picture, so move the phone back.",
+      detail: "The badge needs your legs in view, so move the phone back.",
     };
   }
   const visibility = meanVisibility(track, results);
