@@ -1,15 +1,19 @@
 import { readFile } from "node:fs/promises";
-import path from "node:path";
 import { setTimeout as pause } from "node:timers/promises";
 
 import { API, type NewLift } from "@sidejudge/core";
 import { DateTime } from "luxon";
+import sharp from "sharp";
 
 import type { DemoClients } from "./athletes";
 import { DEMO_ATHLETES, DEMO_LIFTS, type DemoLift } from "./cast";
-import { withScratchDir } from "../../server/src/services/scratch";
-import { extractThumbnail } from "../../server/src/services/video";
-import { type LifterScript, lifterTimeline, lifterTrack, lifterVideo } from "../../test/lifter";
+import {
+  lifterFrame,
+  type LifterScript,
+  lifterTimeline,
+  lifterTrack,
+  lifterVideo,
+} from "../../test/lifter";
 import { type TakeFiles, uploadTake } from "../../test/server/takes";
 
 const POLL_MS = 300;
@@ -24,16 +28,15 @@ function demoId(liftIndex: number, part = 0): string {
 }
 
 async function film(script: LifterScript): Promise<TakeFiles> {
-  const videoPath = await lifterVideo(script);
-  const thumbnail = await withScratchDir(async (dir) => {
-    const still = path.join(dir, "bottom.jpg");
-    await extractThumbnail(videoPath, still, {
-      atS: lifterTimeline(script).reps[0]?.ascentStartS ?? 0,
-    });
-    return readFile(still);
-  });
-  const landmarks = Buffer.from(JSON.stringify(lifterTrack(script).frames));
-  return { video: await readFile(videoPath), thumbnail, landmarks };
+  const bottomS = lifterTimeline(script).reps[0]?.ascentStartS ?? 0;
+  const { data, width, height } = lifterFrame(script, bottomS);
+  return {
+    video: await readFile(await lifterVideo(script)),
+    thumbnail: await sharp(data, { raw: { width, height, channels: 4 } })
+      .jpeg()
+      .toBuffer(),
+    landmarks: Buffer.from(JSON.stringify(lifterTrack(script).frames)),
+  };
 }
 
 async function post(clients: DemoClients, lift: DemoLift, index: number): Promise<void> {

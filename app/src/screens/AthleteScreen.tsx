@@ -28,7 +28,7 @@ export function AthleteScreen({ route }: ScreenProps<"Athlete">): ReactElement {
   const query = useAthlete(userId);
   return (
     <Screen
-      title={own ? "Your profile" : "Athlete"}
+      title={query.data?.displayName ?? "Athlete"}
       scroll={false}
       action={!own && query.isSuccess && <AthleteMenu athlete={query.data} />}
     >

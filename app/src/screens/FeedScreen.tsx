@@ -26,7 +26,9 @@ export function FeedScreen({ navigation }: TabProps<"Feed">): ReactElement {
       }
     >
       <FeedControls {...filtering} />
-      {feed.data && <OfflineBanner unreachable={feed.isRefetchError} />}
+      {feed.data && (
+        <OfflineBanner unreachable={feed.isRefetchError} onRetry={feed.refetchFromStart} />
+      )}
       <PagedList
         // Another filter is another list, which starts at its top.
         key={JSON.stringify(filtering.filter)}

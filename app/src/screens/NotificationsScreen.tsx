@@ -12,7 +12,9 @@ export function NotificationsScreen({ navigation }: TabProps<"Notifications">): 
   const notices = useNotices();
   return (
     <Screen kind="tab" title="Notifications" scroll={false}>
-      {notices.data && <OfflineBanner unreachable={notices.isRefetchError} />}
+      {notices.data && (
+        <OfflineBanner unreachable={notices.isRefetchError} onRetry={notices.refetchFromStart} />
+      )}
       <PagedList
         query={notices}
         keyOf={(notice) => notice.id}

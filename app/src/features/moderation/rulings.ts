@@ -72,7 +72,7 @@ export function rulingsOn({ targetType, hidden, badged, reported }: ItemUnderRev
       action: "revoke",
       icon: "slash",
       label: "Revoke badge",
-      effect: `The lift ${hidden && reported ? "is shown again, but " : ""}leaves the verified leaderboard for good.`,
+      effect: `The lift leaves the verified leaderboard for good.${hidden ? " If reports hid it, it is shown again." : ""}`,
       done: "Badge revoked",
       adverse: true,
     },

@@ -11,7 +11,7 @@ import { Identity } from "./Identity";
 import { LiftGrid } from "./LiftGrid";
 import { useFollow } from "../hooks/useFollow";
 
-type AthleteProfileProps = { athlete: Athlete; onRefresh: () => void };
+type AthleteProfileProps = { athlete: Athlete; onRefresh: () => Promise<unknown> };
 
 /** Another athlete, as far as the viewer may see them. */
 export function AthleteProfile({ athlete, onRefresh }: AthleteProfileProps): ReactElement {

@@ -34,10 +34,12 @@ function Best({ discipline, lift }: BestProps): ReactElement {
         </Text>
         {lift && wearsBadge(lift) && <VerifiedBadge compact />}
       </View>
-      <Text variant="title" tone={lift ? "ink" : "label"}>
-        {lift ? shownLoad(lift.weightKg, unit) : "–"}
-        {lift && <Text variant="detail">{` ${unit}\u00a0×\u00a0${lift.reps}`}</Text>}
-      </Text>
+      <View className="flex-row flex-wrap items-baseline gap-x-1.5">
+        <Text variant="title" tone={lift ? "ink" : "label"}>
+          {lift ? shownLoad(lift.weightKg, unit) : "–"}
+        </Text>
+        {lift && <Text tone="muted" className="font-strong">{`${unit} × ${lift.reps}`}</Text>}
+      </View>
       <Text variant="detail" tone={lift ? "muted" : "label"}>
         {lift ? `${formatDots(lift.dots)} DOTS` : "No lift yet"}
       </Text>

@@ -27,7 +27,7 @@ type LiftGridProps = {
   userId: string;
   empty: ReactElement;
   /** Reads again what stands above the grid, when the grid is pulled down or retried. */
-  onRefresh: () => void;
+  onRefresh: () => Promise<unknown>;
   /** The rest of the profile, which scrolls above the grid. */
   children: ReactNode;
 };
@@ -37,9 +37,17 @@ export function LiftGrid({ userId, empty, onRefresh, children }: LiftGridProps):
   const takes = useTakes();
   return (
     <>
-      {lifts.data && <OfflineBanner unreachable={lifts.isRefetchError} />}
+      {lifts.data && (
+        <OfflineBanner
+          unreachable={lifts.isRefetchError}
+          onRetry={() => Promise.all([onRefresh(), lifts.refetchFromStart()])}
+        />
+      )}
       <PagedList
         query={lifts}
+        // A lift that is still on this device has its own row, with its upload's state.
+        omit={({ id }) => takes.some((take) => take.lift.id === id)}
+        onRefresh={onRefresh}
         numColumns={COLUMNS}
         contentContainerStyle={GRID_INSET}
         keyOf={(lift) => lift.id}

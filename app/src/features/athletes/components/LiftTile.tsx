@@ -28,7 +28,7 @@ export const LiftTile = memo(function LiftTile({ lift }: { lift: LiftSummary }):
         onPress={() => navigation.navigate("LiftDetail", { liftId: lift.id })}
         className="overflow-hidden rounded-inner border border-line bg-card active:opacity-70"
       >
-        <LiftThumbnail lift={lift} className="aspect-[4/5] w-full rounded-none">
+        <LiftThumbnail lift={lift} className="aspect-[3/4] w-full rounded-none">
           <View className="absolute right-1.5 top-1.5 flex-row items-center gap-1">
             {restriction && (
               <View className="size-[22px] items-center justify-center rounded-full bg-page">

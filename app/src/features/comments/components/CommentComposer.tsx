@@ -31,7 +31,7 @@ export function CommentComposer({ liftId, onSent }: CommentComposerProps): React
             multiline
             // On a phone this would cap the height, while a browser starts from it.
             numberOfLines={Platform.select({ web: 1 })}
-            className="max-h-32 web:[field-sizing:content]"
+            className="max-h-36 leading-6 web:[field-sizing:content]"
             value={text}
             invalid={Boolean(error)}
             onChangeText={edit}

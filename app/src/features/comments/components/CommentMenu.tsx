@@ -20,7 +20,8 @@ function DeleteButton({ comment }: CommentMenuProps): ReactElement {
     <>
       <IconButton
         icon="trash-2"
-        tone="label"
+        iconSize={18}
+        tone="muted"
         label="Delete comment"
         onPress={() => setAsking(true)}
       />

@@ -30,6 +30,7 @@ export function useDeleteComment({
   const client = useQueryClient();
   return useMutation({
     mutationFn: () => deleteComment(id),
-    onSuccess: () => client.invalidateQueries({ queryKey: liftKey(liftId) }),
+    // Also after a failure, since it may be only the reply that was lost.
+    onSettled: () => client.invalidateQueries({ queryKey: liftKey(liftId) }),
   });
 }

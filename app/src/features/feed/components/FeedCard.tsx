@@ -18,7 +18,7 @@ type FeedCardProps = { lift: LiftSummary };
 
 function Poster({ lift }: FeedCardProps): ReactElement {
   return (
-    <LiftThumbnail lift={lift} className="aspect-[3/4] w-[42%] max-w-[168px]">
+    <LiftThumbnail lift={lift} className="aspect-[3/4] w-[42%] max-w-[148px]">
       <View className="absolute bottom-2 left-2 flex-row items-center gap-1 rounded-full bg-black/80 px-2 py-1">
         <Icon name="play" size={11} tone="ink" />
         <Text variant="detail" tone="ink">

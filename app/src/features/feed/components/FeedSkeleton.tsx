@@ -12,7 +12,7 @@ function CardSkeleton(): ReactElement {
         <Skeleton className="h-3.5 w-2/5" />
       </View>
       <View className="flex-row gap-3.5">
-        <Skeleton className="aspect-[3/4] w-[42%] max-w-[168px]" />
+        <Skeleton className="aspect-[3/4] w-[42%] max-w-[148px]" />
         <View className="flex-1 gap-3">
           <Skeleton className="h-3 w-1/2" />
           <Skeleton className="h-9 w-4/5" />

@@ -33,7 +33,9 @@ export function Rankings({ filter, onChange }: FilterProps<BoardChoice>): ReactE
 
   return (
     <>
-      {firstPage && <OfflineBanner unreachable={board.isRefetchError} />}
+      {firstPage && (
+        <OfflineBanner unreachable={board.isRefetchError} onRetry={board.refetchFromStart} />
+      )}
       <PagedList
         query={board}
         keyOf={(row) => `${row.rank}:${row.athlete.id}`}

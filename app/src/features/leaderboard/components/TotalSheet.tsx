@@ -1,18 +1,11 @@
-import {
-  type BoardRow,
-  DISCIPLINE_NAMES,
-  formatLoad,
-  shownBodyweight,
-  shownLoad,
-} from "@sidejudge/core";
+import { type BoardRow, DISCIPLINE_NAMES, formatLoad } from "@sidejudge/core";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { MenuRow } from "@/components/common/MenuRow";
-import { StatTiles } from "@/components/common/StatTiles";
 import { Sheet } from "@/components/ui/sheet";
 import { useUnit } from "@/features/account/hooks/useUnit";
-import { formatDots } from "@/lib/format";
+import { LiftFigures } from "@/features/analysis/components/LiftFigures";
 
 type TotalSheetProps = {
   total: BoardRow;
@@ -24,14 +17,8 @@ type TotalSheetProps = {
 export function TotalSheet({ total, onOpenLift, onClose }: TotalSheetProps): ReactElement {
   const unit = useUnit();
   return (
-    <Sheet open title={total.athlete.displayName} onClose={onClose}>
-      <StatTiles
-        tiles={[
-          { label: "Total", value: shownLoad(total.weightKg, unit), unit },
-          { label: "DOTS", value: formatDots(total.dots), accent: true },
-          { label: "Bodyweight", value: shownBodyweight(total.bodyweightKg, unit), unit },
-        ]}
-      />
+    <Sheet open title={`Total by ${total.athlete.displayName}`} onClose={onClose}>
+      <LiftFigures lift={total} />
       <View>
         {total.lifts.map(({ id, discipline, weightKg, reps }) => (
           <MenuRow

@@ -1,9 +1,8 @@
 import type { Lift } from "@sidejudge/core";
 import type { ReactElement } from "react";
 
+import { SaveButton } from "@/components/common/SaveButton";
 import { TextField } from "@/components/common/TextField";
-import { Button } from "@/components/ui/button";
-import { FieldNote } from "@/components/ui/field";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { toast } from "@/components/ui/toast";
@@ -14,7 +13,7 @@ import { useCorrectionForm } from "../hooks/useCorrectionForm";
 type CorrectionSheetProps = { lift: Lift; onClose: () => void };
 
 export function CorrectionSheet({ lift, onClose }: CorrectionSheetProps): ReactElement {
-  const { control, submit, saving, failure } = useCorrectionForm(lift, () => {
+  const form = useCorrectionForm(lift, () => {
     toast.success("Lift corrected");
     onClose();
   });
@@ -23,19 +22,14 @@ export function CorrectionSheet({ lift, onClose }: CorrectionSheetProps): ReactE
       open
       title="Correct weight or reps"
       onClose={onClose}
-      footer={
-        <>
-          <FieldNote error={failure} />
-          <Button size="large" label="Save" busy={saving} onPress={submit} />
-        </>
-      }
+      footer={<SaveButton form={form} label="Save" />}
     >
       <Text tone="muted">
         {lift.postedAt && "This lift has been posted, so the numbers can only go down. "}
         Your PRs, DOTS and rank follow the change.
       </Text>
       <TextField
-        control={control}
+        control={form.control}
         name="weightKg"
         label="Weight"
         inputMode="decimal"
@@ -43,12 +37,12 @@ export function CorrectionSheet({ lift, onClose }: CorrectionSheetProps): ReactE
         selectTextOnFocus
       />
       <TextField
-        control={control}
+        control={form.control}
         name="reps"
         label="Reps"
         inputMode="numeric"
         selectTextOnFocus
-        onSubmitEditing={submit}
+        onSubmitEditing={form.submit}
       />
     </Sheet>
   );

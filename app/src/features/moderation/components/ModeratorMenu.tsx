@@ -11,7 +11,8 @@ export function ModeratorMenu({ item }: { item: ItemUnderReview }): ReactElement
     <>
       <IconButton
         icon="shield"
-        tone="label"
+        iconSize={18}
+        tone="muted"
         label={`Moderate ${item.targetType}`}
         onPress={() => setOpen(true)}
       />

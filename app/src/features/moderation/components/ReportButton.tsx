@@ -12,7 +12,8 @@ export function ReportButton(target: Target): ReactElement {
     <>
       <IconButton
         icon="flag"
-        tone="label"
+        iconSize={18}
+        tone="muted"
         label={`Report ${target.targetType}`}
         onPress={() => setOpen(true)}
       />

@@ -2,10 +2,9 @@ import type { ReportTarget } from "@sidejudge/core";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 
+import { SaveButton } from "@/components/common/SaveButton";
 import { TextField } from "@/components/common/TextField";
-import { Button } from "@/components/ui/button";
 import { ChipGroup } from "@/components/ui/chip";
-import { FieldNote } from "@/components/ui/field";
 import { Sheet } from "@/components/ui/sheet";
 import { toast } from "@/components/ui/toast";
 
@@ -20,11 +19,11 @@ const COMMON_REASONS: Record<ReportTarget, string[]> = {
 type ReportSheetProps = { target: Target; open: boolean; onClose: () => void };
 
 export function ReportSheet({ target, open, onClose }: ReportSheetProps): ReactElement {
-  const { control, setValue, submit, saving, failure } = useReportForm(target, () => {
+  const form = useReportForm(target, () => {
     toast.success("Reported. A moderator will review it.");
     onClose();
   });
-  const reason = useWatch({ control, name: "reason" });
+  const reason = useWatch({ control: form.control, name: "reason" });
   const common = COMMON_REASONS[target.targetType];
 
   return (
@@ -32,21 +31,16 @@ export function ReportSheet({ target, open, onClose }: ReportSheetProps): ReactE
       open={open}
       title={`Report this ${target.targetType}`}
       onClose={onClose}
-      footer={
-        <>
-          <FieldNote error={failure} />
-          <Button size="large" label="Send report" busy={saving} onPress={submit} />
-        </>
-      }
+      footer={<SaveButton form={form} label="Send report" />}
     >
       <ChipGroup
         label="What is wrong"
         options={common.map((label) => ({ value: label, label }))}
         value={common.find((label) => reason.startsWith(label))}
-        onChange={(label) => setValue("reason", label, { shouldValidate: true })}
+        onChange={(label) => form.setValue("reason", label, { shouldValidate: true })}
       />
       <TextField
-        control={control}
+        control={form.control}
         name="reason"
         label="Reason"
         placeholder="Pick one above, or use your own words"

@@ -1,0 +1,2 @@
+/** A phone's stack keeps a covered screen laid out by itself. */
+export const COVERED_SCREENS = {};
