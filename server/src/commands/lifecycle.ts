@@ -10,7 +10,6 @@ import { openDatabase, openMailer, openStorage, signingSecret } from "../resourc
 import { startWorker } from "../services/jobs/worker";
 import { createVideoJudge } from "../services/judging";
 import { createLogger } from "../services/log";
-import { sweepScratchDirs } from "../services/scratch";
 import { requireFfmpeg } from "../services/video";
 
 const STOP_WITHIN_MS = 20_000;
@@ -21,7 +20,6 @@ export type StartService = (ctx: Context, pool: Pool) => Promise<Service>;
 
 export const startJobs: StartService = async (ctx, pool) => {
   await requireFfmpeg();
-  await sweepScratchDirs();
   return startWorker(ctx, pool, JOBS);
 };
 

@@ -4,7 +4,7 @@ import { join, relative, sep } from "node:path";
 
 import { readConfig } from "../config";
 import { copyRows } from "../db/copy";
-import { embeddedDatabaseDir } from "../db/embedded/open";
+import { requireEmbeddedDatabase } from "../db/embedded/open";
 import { users } from "../db/schema/users";
 import { OperatorError } from "../operator-error";
 import { mediaDir, openDatabase, openStorage } from "../resources";
@@ -28,9 +28,7 @@ export async function runMoveData(): Promise<void> {
   const config = readConfig(process.env);
   const { DATA_DIR, DATABASE_URL, S3_URL } = config;
   if (!DATABASE_URL) throw new OperatorError("Set DATABASE_URL to the database to move to.");
-  if (!existsSync(embeddedDatabaseDir(DATA_DIR))) {
-    throw new OperatorError(`There is no embedded database in ${DATA_DIR}. Set DATA_DIR.`);
-  }
+  requireEmbeddedDatabase(DATA_DIR);
 
   const log = createLogger(config.LOG_LEVEL);
   const target = await openDatabase(config, log);

@@ -1,11 +1,11 @@
 import { startApiServer } from "../api-server";
 import { readConfig } from "../config";
+import { runUntilStopped, startJobs, type StartService } from "./lifecycle";
 import { appointmentSchema, changeModerator } from "../features/account/moderators";
 import { acceptCommands } from "../services/control-socket";
-import { runUntilStopped, startJobs, type StartService } from "./lifecycle";
 
-const startControl: StartService = async ({ config, db }) => ({
-  stop: await acceptCommands(config.DATA_DIR, (command) =>
+const startControl: StartService = async ({ config, db, log }) => ({
+  stop: await acceptCommands(config.DATA_DIR, log, (command) =>
     changeModerator(db, appointmentSchema.parse(command)),
   ),
 });

@@ -5,6 +5,8 @@ import { connect } from "node:net";
 import { join } from "node:path";
 import { json, text } from "node:stream/consumers";
 
+import type { Logger } from "pino";
+
 import { OperatorError } from "../operator-error";
 
 // The embedded database admits one process. While that is a server, the command line reaches it
@@ -12,7 +14,7 @@ import { OperatorError } from "../operator-error";
 
 const LONGEST_SOCKET_PATH = 103;
 
-/** Null where the system cannot have such a file. Commands then need the server stopped. */
+/** Null where the system cannot have such a file. */
 function socketFile(dataDir: string): string | null {
   const file = join(dataDir, "control.sock");
   const possible = process.platform !== "win32" && Buffer.byteLength(file) <= LONGEST_SOCKET_PATH;
@@ -22,6 +24,7 @@ function socketFile(dataDir: string): string | null {
 /** Answers each command with the sentence that `obey` gives or throws. */
 export async function acceptCommands(
   dataDir: string,
+  log: Logger,
   obey: (command: unknown) => Promise<string>,
 ): Promise<() => void> {
   const server = createServer((incoming, response) => {
@@ -31,10 +34,13 @@ export async function acceptCommands(
       .catch((error: Error) => response.writeHead(400).end(error.message));
   });
   const file = socketFile(dataDir);
-  if (file) {
+  try {
+    if (!file) throw new Error("DATA_DIR cannot hold a socket file.");
     await rm(file, { force: true });
     await once(server.listen(file), "listening");
     await chmod(file, 0o600);
+  } catch (err) {
+    log.warn({ err }, "The moderator command will work only while the server is stopped");
   }
   return () => server.close();
 }

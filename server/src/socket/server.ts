@@ -5,10 +5,10 @@ import type { Pool } from "pg";
 import { type WebSocket, WebSocketServer } from "ws";
 
 import type { Context } from "../context";
+import { CLOSE, createHub } from "./hub";
 import { listen } from "../db/listen";
 import { authenticate } from "../features/auth/sessions";
 import { EVENTS_CHANNEL } from "../services/events";
-import { CLOSE, createHub } from "./hub";
 
 const SOCKETS_PER_PROCESS = 20_000;
 const PING_EVERY_MS = 30_000;

@@ -1,11 +1,11 @@
 import { API } from "@sidejudge/core";
 import { expect, test } from "vitest";
 
+import { CLOSE, SOCKETS_PER_USER } from "./hub";
 import { openSocket } from "../../../test/server/socket";
 import { serverForFile } from "../../../test/server/suite";
 import type { Database } from "../db/types";
 import { publishEvent } from "../services/events";
-import { CLOSE, SOCKETS_PER_USER } from "./hub";
 
 const server = await serverForFile();
 

@@ -2,10 +2,10 @@ import { fsyncSync } from "node:fs";
 
 import { afterAll, expect, test, vi } from "vitest";
 
+import { openEmbedded } from "./open";
 import { eventually } from "../../../../test/services/processes";
 import { dirForFile } from "../../../../test/services/temporary-dir";
 import { createLogger } from "../../services/log";
-import { openEmbedded } from "./open";
 
 vi.mock("node:fs", async (original) => {
   const fs = await original<typeof import("node:fs")>();

@@ -2,13 +2,13 @@ import { randomUUID } from "node:crypto";
 
 import { z } from "zod";
 
+import { findUser, updateUser } from "./repository";
+import { lockOwnUser } from "./user";
 import type { Context } from "../../context";
 import { invalid } from "../../http/errors";
 import { cleanPicture, READABLE_PICTURES } from "../../services/images";
 import { enqueueJob, jobKind } from "../../services/jobs/queue";
 import { ownerFolder } from "../../services/storage/keys";
-import { findUser, updateUser } from "./repository";
-import { lockOwnUser } from "./user";
 
 const SIDE = 384;
 

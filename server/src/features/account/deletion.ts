@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { eraseUser, listLiftIds, updateUser } from "./repository";
+import { lockOwnUser } from "./user";
 import type { Context } from "../../context";
 import { enqueueJob, jobKind } from "../../services/jobs/queue";
 import { ownerFolder } from "../../services/storage/keys";
@@ -7,8 +9,6 @@ import { deleteMagicLinksTo } from "../auth/repository";
 import { endSessions } from "../auth/sessions";
 import { changeStanding } from "../standing/service";
 import { listUploadIdsOf } from "../uploads/repository";
-import { eraseUser, listLiftIds, updateUser } from "./repository";
-import { lockOwnUser } from "./user";
 
 /** By then, whatever was under way for the account has written its last file. */
 const PURGE_AFTER_S = 3600;

@@ -1,9 +1,9 @@
 import { emailField } from "@sidejudge/core";
 import { z } from "zod";
 
+import { findUser, updateUser } from "./repository";
 import type { Database } from "../../db/types";
 import { OperatorError } from "../../operator-error";
-import { findUser, updateUser } from "./repository";
 
 export const appointmentSchema = z.object({ email: z.string(), isModerator: z.boolean() });
 export type Appointment = z.infer<typeof appointmentSchema>;

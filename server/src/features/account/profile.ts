@@ -1,13 +1,13 @@
 import { matchKey, NOTIFICATION_TYPES, type UserChanges } from "@sidejudge/core";
 
+import { updateUser } from "./repository";
+import { lockOwnUser } from "./user";
 import type { Context } from "../../context";
 import { violates } from "../../db/errors";
 import type { UserRow } from "../../db/schema/users";
 import { invalid } from "../../http/errors";
 import { findGym } from "../gyms/repository";
 import { indexName } from "../search/repository";
-import { updateUser } from "./repository";
-import { lockOwnUser } from "./user";
 
 function columnsFor(
   user: UserRow,

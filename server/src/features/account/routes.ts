@@ -1,11 +1,11 @@
 import { API } from "@sidejudge/core";
 
-import { type Route, route } from "../../http/route";
-import { setPassword } from "../auth/passwords";
 import { setAvatar, switchAvatar } from "./avatar";
 import { deleteAccount } from "./deletion";
 import { changeProfile } from "./profile";
 import { readUser } from "./user";
+import { type Route, route } from "../../http/route";
+import { setPassword } from "../auth/passwords";
 
 export const accountRoutes: Route[] = [
   route(API.getMe, (ctx, { viewer }) => readUser(ctx, viewer.id)),

@@ -1,11 +1,11 @@
 import { NOTIFICATION_TYPES, type User } from "@sidejudge/core";
 
+import { findUser, lockUser } from "./repository";
 import type { Context } from "../../context";
 import type { UserRow } from "../../db/schema/users";
 import type { Transaction } from "../../db/types";
 import { unauthorized } from "../../http/errors";
 import { findGym } from "../gyms/repository";
-import { findUser, lockUser } from "./repository";
 
 /** The account as its owner sees it. */
 export async function readUser(ctx: Context, id: string): Promise<User> {

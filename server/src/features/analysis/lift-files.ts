@@ -1,10 +1,10 @@
 import { join } from "node:path";
 
+import type { Take } from "./take";
 import { cleanPicture } from "../../services/images";
 import { liftFileKey, liftKeys } from "../../services/storage/keys";
 import type { Storage } from "../../services/storage/storage";
 import { extractThumbnail, probeVideo, stripMetadata } from "../../services/video";
-import type { Take } from "./take";
 
 const THUMBNAIL_SIZE = {
   width: 720,

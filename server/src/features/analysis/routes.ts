@@ -1,8 +1,8 @@
 import { API } from "@sidejudge/core";
 
+import { retryAnalysis } from "./start";
 import { type Route, route } from "../../http/route";
 import { readLift } from "../lifts/service";
-import { retryAnalysis } from "./start";
 
 export const analysisRoutes: Route[] = [
   route(API.retryAnalysis, async (ctx, { viewer, params }) => {

@@ -1,6 +1,10 @@
 import type { LiftFailure } from "@sidejudge/core";
 import { withConditions } from "@sidejudge/judge";
 
+import { storeLiftFiles } from "./lift-files";
+import { checkOriginality } from "./originality";
+import { MAKE_PLAYABLE } from "./playback";
+import { assembleTake, LostTakeError, type Take } from "./take";
 import type { Context } from "../../context";
 import type { LiftRow } from "../../db/schema/lifts";
 import { publishEvent } from "../../services/events";
@@ -15,10 +19,6 @@ import { PURGE_LIFT_FILES } from "../media/purge";
 import { recordFailure, recordVerdict } from "../standing/outcomes";
 import { discardUpload } from "../uploads/chunks";
 import { findUpload } from "../uploads/repository";
-import { storeLiftFiles } from "./lift-files";
-import { checkOriginality } from "./originality";
-import { MAKE_PLAYABLE } from "./playback";
-import { assembleTake, LostTakeError, type Take } from "./take";
 
 /** A judge that fails is given up on soon. An outage is waited out, for about ten minutes. */
 const MAX_ATTEMPTS = { judge: 3, outage: 40 };

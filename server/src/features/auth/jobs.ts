@@ -1,6 +1,6 @@
+import { deleteExpiredMagicLinks, deleteSessionsIdleSince } from "./repository";
 import { type Job, recurring } from "../../services/jobs/job";
 import { TOKEN_LIFETIME_S } from "../../services/tokens";
-import { deleteExpiredMagicLinks, deleteSessionsIdleSince } from "./repository";
 
 export const authJobs: Job[] = [
   recurring("sweep_sign_ins", "7 * * * *", async ({ db, now }) => {

@@ -2,6 +2,8 @@ import { createHash, randomBytes } from "node:crypto";
 
 import type { Session } from "@sidejudge/core";
 
+import { insertMagicLink, takeMagicLink } from "./repository";
+import { endSessions, issueTokens, openSession } from "./sessions";
 import type { Context } from "../../context";
 import type { UserRow } from "../../db/schema/users";
 import type { Transaction } from "../../db/types";
@@ -9,8 +11,6 @@ import { forbidden, HttpError, unavailable } from "../../http/errors";
 import type { Viewer } from "../../http/route";
 import type { Mail } from "../../services/mail";
 import { insertUser, lockUser, updateUser } from "../account/repository";
-import { insertMagicLink, takeMagicLink } from "./repository";
-import { endSessions, issueTokens, openSession } from "./sessions";
 
 const VALID_MINUTES = 10;
 

@@ -1,13 +1,13 @@
 import { hash, verify } from "@node-rs/argon2";
 import type { Session } from "@sidejudge/core";
 
+import { lockSession } from "./repository";
+import { endSessions, issueTokens, openSession } from "./sessions";
 import type { Context } from "../../context";
 import type { SessionRow } from "../../db/schema/sessions";
 import { HttpError, invalid, unauthorized } from "../../http/errors";
 import type { SignedInViewer } from "../../http/route";
 import { findUser, insertUser, lockUser, updateUser } from "../account/repository";
-import { lockSession } from "./repository";
-import { endSessions, issueTokens, openSession } from "./sessions";
 
 /** For this long after a magic link, a forgotten password can be replaced. */
 const RECOVERY_MS = 30 * 60_000;

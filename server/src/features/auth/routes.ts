@@ -1,11 +1,11 @@
 import { API } from "@sidejudge/core";
 
-import { bearerOf, networkOf } from "../../http/access";
-import { localOrigin } from "../../http/origin";
-import { type Route, route } from "../../http/route";
 import { sendMagicLink, verifyMagicLink } from "./magic-links";
 import { logIn, signUp } from "./passwords";
 import { logOut, refreshSession } from "./sessions";
+import { bearerOf, networkOf } from "../../http/access";
+import { localOrigin } from "../../http/origin";
+import { type Route, route } from "../../http/route";
 
 export const authRoutes: Route[] = [
   route(API.getSignInMethods, (ctx) => ({ magicLink: ctx.mailer !== null })),

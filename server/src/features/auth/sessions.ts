@@ -2,13 +2,6 @@ import { randomUUID } from "node:crypto";
 
 import type { Session } from "@sidejudge/core";
 
-import type { Context } from "../../context";
-import type { SessionRow } from "../../db/schema/sessions";
-import type { Transaction } from "../../db/types";
-import { unauthorized } from "../../http/errors";
-import type { SignedInViewer } from "../../http/route";
-import { publishSignInsEnded } from "../../services/events";
-import { readUser } from "../account/user";
 import {
   deleteSessions,
   findViewer,
@@ -17,6 +10,13 @@ import {
   type SessionChoice,
   updateSession,
 } from "./repository";
+import type { Context } from "../../context";
+import type { SessionRow } from "../../db/schema/sessions";
+import type { Transaction } from "../../db/types";
+import { unauthorized } from "../../http/errors";
+import type { SignedInViewer } from "../../http/route";
+import { publishSignInsEnded } from "../../services/events";
+import { readUser } from "../account/user";
 
 /** For this long a traded-in refresh token still works, since the reply may have been lost. */
 const REFRESH_GRACE_MS = 15 * 60_000;

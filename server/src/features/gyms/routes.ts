@@ -1,7 +1,7 @@
 import { API } from "@sidejudge/core";
 
-import { type Route, route } from "../../http/route";
 import { createGym, listGyms, readGym } from "./service";
+import { type Route, route } from "../../http/route";
 
 export const gymRoutes: Route[] = [
   route(API.listGyms, (ctx, { query }) => listGyms(ctx, query)),

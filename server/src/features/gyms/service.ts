@@ -1,11 +1,11 @@
 import { type Gym, idField, matchKey, type Page } from "@sidejudge/core";
 
+import { findGym, insertGymOnce, listGymsByName } from "./repository";
 import type { Context } from "../../context";
 import { readCursor, slicePage, toPage } from "../../http/cursor";
 import { notFound } from "../../http/errors";
 import { indexName } from "../search/repository";
 import { findGyms } from "../search/service";
-import { findGym, insertGymOnce, listGymsByName } from "./repository";
 
 type GymQuery = { q?: string | null; country?: string | null; cursor?: string };
 

@@ -1,11 +1,11 @@
 import { idField } from "@sidejudge/core";
 
+import { PURGE_CHUNKS, PURGE_FILE, PURGE_LIFT_FILES } from "./purge";
+import { deletedLiftsAmong, endedUploadsAmong } from "./repository";
 import type { Context } from "../../context";
 import type { Database } from "../../db/types";
 import { type Job, job, recurring } from "../../services/jobs/job";
 import { ownerFolder, type OwnerKind } from "../../services/storage/keys";
-import { PURGE_CHUNKS, PURGE_FILE, PURGE_LIFT_FILES } from "./purge";
-import { deletedLiftsAmong, endedUploadsAmong } from "./repository";
 
 /** Removes files that outlived their row, such as those written while it was being deleted. */
 async function sweepOrphans(

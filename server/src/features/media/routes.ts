@@ -1,7 +1,7 @@
 import { API } from "@sidejudge/core";
 
-import { type Route, route } from "../../http/route";
 import { readMedia } from "./service";
+import { type Route, route } from "../../http/route";
 
 export const mediaRoutes: Route[] = [
   route(API.getMedia, (ctx, { params, query, request }) =>

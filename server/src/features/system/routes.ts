@@ -1,9 +1,9 @@
 import { API } from "@sidejudge/core";
 import { sql } from "drizzle-orm";
 
+import { describeApi } from "./openapi";
 import { unavailable } from "../../http/errors";
 import { type Route, route } from "../../http/route";
-import { describeApi } from "./openapi";
 
 let description: string | undefined;
 

@@ -9,12 +9,12 @@ import {
   type UploadSizes,
 } from "@sidejudge/core";
 
+import { type ChunkPlace, deleteUpload, receivedChunks } from "./repository";
 import type { UploadRow } from "../../db/schema/uploads";
 import type { Database, Transaction } from "../../db/types";
 import { HttpError, invalid } from "../../http/errors";
 import { enqueueJob } from "../../services/jobs/queue";
 import { PURGE_CHUNKS } from "../media/purge";
-import { type ChunkPlace, deleteUpload, receivedChunks } from "./repository";
 
 export type Chunk = ChunkPlace & { bytes: Buffer };
 type Missing = Record<UploadPart, number[]>;

@@ -1,6 +1,6 @@
-import { type Job, recurring } from "../../services/jobs/job";
 import { discardUpload } from "./chunks";
 import { lockAbandoned } from "./repository";
+import { type Job, recurring } from "../../services/jobs/job";
 
 /** The lift stays, and its device can send the take again. */
 const ABANDONED_AFTER_MS = 7 * 24 * 3600_000;

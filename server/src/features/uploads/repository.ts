@@ -1,5 +1,5 @@
 import type { UploadPart } from "@sidejudge/core";
-import { and, eq, lt, ne, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, lt, ne, sql } from "drizzle-orm";
 
 import { lifts } from "../../db/schema/lifts";
 import { uploadChunks, type UploadRow, uploads } from "../../db/schema/uploads";
@@ -9,6 +9,20 @@ export type ChunkPlace = { part: UploadPart; index: number };
 
 export async function findUpload(db: Database, liftId: string): Promise<UploadRow | undefined> {
   const [upload] = await db.select().from(uploads).where(eq(uploads.liftId, liftId));
+  return upload;
+}
+
+/** The upload of this user's lift, while it still takes chunks. */
+export async function findOpenUpload(
+  db: Database,
+  userId: string,
+  liftId: string,
+): Promise<UploadRow | undefined> {
+  const [upload] = await db
+    .select(getTableColumns(uploads))
+    .from(uploads)
+    .innerJoin(lifts, eq(lifts.id, uploads.liftId))
+    .where(and(eq(lifts.id, liftId), eq(lifts.userId, userId), eq(lifts.status, "uploading")));
   return upload;
 }
 

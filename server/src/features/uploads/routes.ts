@@ -1,8 +1,8 @@
 import { API } from "@sidejudge/core";
 
-import { type Route, route } from "../../http/route";
 import { checkedChunk } from "./chunks";
 import { receiveChunk } from "./service";
+import { type Route, route } from "../../http/route";
 
 export const uploadRoutes: Route[] = [
   route(

@@ -2,6 +2,16 @@ import { randomUUID } from "node:crypto";
 
 import { UPLOAD_PARTS, type UploadReply, type UploadSizes } from "@sidejudge/core";
 
+import { type Chunk, discardUpload, missingChunks } from "./chunks";
+import {
+  type ChunkPlace,
+  findOpenUpload,
+  findUpload,
+  insertChunk,
+  insertUpload,
+  listUploadIdsOf,
+  touchUpload,
+} from "./repository";
 import type { Context } from "../../context";
 import type { UploadRow } from "../../db/schema/uploads";
 import type { Transaction } from "../../db/types";
@@ -12,15 +22,6 @@ import { startAnalysis } from "../analysis/start";
 import { requireOwnLift } from "../lifts/access";
 import { moveStatus } from "../lifts/repository";
 import { lockLift } from "../standing/repository";
-import { type Chunk, discardUpload, missingChunks } from "./chunks";
-import {
-  type ChunkPlace,
-  findUpload,
-  insertChunk,
-  insertUpload,
-  listUploadIdsOf,
-  touchUpload,
-} from "./repository";
 
 export const UNFINISHED_UPLOADS_PER_USER = 30;
 
@@ -41,12 +42,8 @@ async function beginUpload(ctx: Context, tx: Transaction, sending: Sending): Pro
 }
 
 /** Other sizes mean other files, whose chunks must not be mixed with those that have arrived. */
-async function openUpload(ctx: Context, tx: Transaction, sending: Sending): Promise<UploadRow> {
-  const upload = await findUpload(tx, sending.liftId);
-  const same = UPLOAD_PARTS.every(
-    (part) => upload?.[`${part}Bytes`] === sending.sizes[`${part}Bytes`],
-  );
-  return upload && same ? upload : beginUpload(ctx, tx, sending);
+function isOfSameFiles(upload: UploadRow, { sizes }: Sending): boolean {
+  return UPLOAD_PARTS.every((part) => upload[`${part}Bytes`] === sizes[`${part}Bytes`]);
 }
 
 /** Notes a stored chunk, if there is one, and queues the analysis together with the last. */
@@ -62,7 +59,9 @@ function advance(
     if (!lift) throw notFound("lift");
     if (lift.status === "analysing" || lift.status === "scored") return done;
 
-    const upload = await openUpload(ctx, tx, sending);
+    const begun = await findUpload(tx, lift.id);
+    const upload =
+      begun && isOfSameFiles(begun, sending) ? begun : await beginUpload(ctx, tx, sending);
     if (stored?.uploadId === upload.id) {
       await insertChunk(tx, upload.id, stored);
       await touchUpload(tx, upload.id, ctx.now());
@@ -74,19 +73,30 @@ function advance(
   });
 }
 
-export async function receiveChunk(
+async function storeChunk(
   ctx: Context,
   sending: Sending,
-  chunk: Chunk | null,
+  uploadId: string,
+  { part, index, bytes }: Chunk,
 ): Promise<UploadReply> {
-  await requireOwnLift(ctx.db, sending.viewer, sending.liftId);
-  const { reply, uploadId } = await advance(ctx, sending);
-  if (!chunk || !uploadId) return reply;
-
-  const { part, index, bytes } = chunk;
   await ctx.storage.put(chunkKey(uploadId, part, index), bytes).catch((err: unknown) => {
     ctx.log.error({ err }, "Could not store a chunk");
     throw unavailable("The server cannot store videos right now. Try again shortly.");
   });
   return (await advance(ctx, sending, { uploadId, part, index })).reply;
+}
+
+export async function receiveChunk(
+  ctx: Context,
+  sending: Sending,
+  chunk: Chunk | null,
+): Promise<UploadReply> {
+  const { viewer, liftId } = sending;
+  // Nearly every chunk continues an upload, and so needs only the transaction that notes it.
+  const open = chunk && (await findOpenUpload(ctx.db, viewer.id, liftId));
+  if (open && isOfSameFiles(open, sending)) return storeChunk(ctx, sending, open.id, chunk);
+
+  await requireOwnLift(ctx.db, viewer, liftId);
+  const { reply, uploadId } = await advance(ctx, sending);
+  return chunk && uploadId ? storeChunk(ctx, sending, uploadId, chunk) : reply;
 }

@@ -4,11 +4,11 @@ import { API, LIMITS } from "@sidejudge/core";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
+import { UNFINISHED_UPLOADS_PER_USER } from "./service";
 import { newLift, tinyVideo } from "../../../../test/server";
 import { serverForFile } from "../../../../test/server/suite";
 import { type ChunkForm, chunkForms, padded, sizesOf } from "../../../../test/server/takes";
 import { findLift } from "../lifts/repository";
-import { UNFINISHED_UPLOADS_PER_USER } from "./service";
 
 const server = await serverForFile();
 const clip = await tinyVideo();

@@ -1,5 +1,5 @@
-import type { Context } from "../../context";
 import type { JobKind } from "./queue";
+import type { Context } from "../../context";
 
 export type JobRun = {
   /** From 1. A job that throws, or whose worker dies, runs again until its handler returns. */

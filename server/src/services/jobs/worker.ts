@@ -3,6 +3,7 @@ import type { Pool } from "pg";
 
 import type { Context } from "../../context";
 import { repeatEvery } from "../repeat";
+import { sweepScratchDirs } from "../scratch";
 import type { Job } from "./job";
 import type { Lane } from "./queue";
 import { recordHeartbeats, recoverJobs, WATCH_EVERY_MS } from "./watchdog";
@@ -75,11 +76,14 @@ export async function startWorker(ctx: Context, pool: Pool, allJobs: Job[]): Pro
     await recoverJobs(ctx.db);
   });
 
+  // Not a recurring job, since each machine has leftovers of its own.
+  const stopSweeping = repeatEvery(3600_000, ctx.log, sweepScratchDirs);
+
   return {
     ended: Promise.race(lanes.map((lane) => lane.promise)),
     async stop() {
       await Promise.allSettled(lanes.map((lane) => lane.stop()));
-      await stopWatching();
+      await Promise.all([stopWatching(), stopSweeping()]);
     },
   };
 }
