@@ -12,11 +12,13 @@ import { CrashBoundary } from "@/components/common/CrashBoundary";
 import { ToastHost } from "@/components/ui/toast";
 import { FONT_FILES } from "@/lib/fonts";
 import { Navigation } from "@/navigation/Navigation";
+import { prepareOfflineStart } from "@/services/device/offlineStart";
 import { type PushService, PushServiceContext } from "@/services/push/PushService";
 import { AccountCacheProvider } from "@/services/query/AccountCacheProvider";
 import { restoreSession, useSession } from "@/services/session/store";
 
 void preventAutoHideAsync();
+prepareOfflineStart();
 
 export function App({ pushService }: { pushService?: PushService }): ReactElement | null {
   const [fontsLoaded, fontFailure] = useFonts(FONT_FILES);

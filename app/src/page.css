@@ -20,3 +20,7 @@ body {
   outline: 2px solid theme("colors.ink");
   outline-offset: -2px;
 }
+
+::selection {
+  background: theme("colors.dimLime");
+}

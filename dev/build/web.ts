@@ -6,6 +6,7 @@ import { brotliCompress, constants, gzip } from "node:zlib";
 import { WEB_DIR } from "../../server/src/paths";
 import { runExpo } from "../expo";
 import { inProject } from "../paths";
+import { addServiceWorker } from "./service-worker";
 import { buildIfStale } from "./step";
 
 /** WebAssembly that the web app loads on demand, by its path under `/app/`. */
@@ -49,6 +50,7 @@ export async function buildWeb(): Promise<void> {
       // A running server keeps the old build until the new one is whole.
       const draft = `${WEB_DIR}.draft`;
       await runExpo(["export", "--platform", "web", "--output-dir", draft]);
+      await addServiceWorker(draft);
       const files = (await readdir(draft, { recursive: true })).filter((name) =>
         COMPRESSIBLE.test(name),
       );

@@ -4,15 +4,16 @@ import path from "node:path";
 
 import { API } from "@sidejudge/core";
 
+import { button, field, heading } from "./controls";
+import { test as base, expect, expectAccessible } from "./support";
 import { type Mailbox, startMailbox } from "../../dev/mailbox";
 import { createClient } from "../server/client";
 import { startCommand } from "../server/process";
 import { newCredentials, signUpAthlete } from "../server/sign-up";
-import { button, field, heading } from "./controls";
-import { test as base, expect, expectAccessible } from "./support";
 
 /** The built command in the place of the in-memory server, so that mail really goes over SMTP. */
 const test = base.extend<{ mailbox: Mailbox }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this
   mailbox: async ({}, provide) => {
     const mailbox = await startMailbox();
     await provide(mailbox);

@@ -1,7 +1,7 @@
 type Listener = (state: { isConnected: boolean }) => void;
 
 const listeners = new Set<Listener>();
-let isConnected = true;
+export let isConnected = true;
 
 /** Airplane mode's switch. */
 export function setConnected(connected: boolean): void {

@@ -18,12 +18,14 @@ export type NativeServer = {
 /** The real server with a scripted judge, in a process of its own, since Jest cannot load it. */
 export async function startNativeServer(): Promise<NativeServer> {
   const child = fork(require.resolve("../server/child.ts"), { execArgv: ["--import", "tsx"] });
-  const [{ url, video }] = await once(child, "message");
+  const running = new AbortController();
+  child.on("exit", () => running.abort("The test server ended."));
+  const [{ url, video }] = await once(child, "message", running);
   testServer.url = url;
 
   async function ask<T>(request: string): Promise<T> {
     child.send(request);
-    const [answer] = await once(child, "message");
+    const [answer] = await once(child, "message", running);
     return answer;
   }
 

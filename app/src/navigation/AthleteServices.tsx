@@ -5,6 +5,8 @@ import { usePush } from "@/features/notifications/hooks/usePush";
 import { useQueueRunner } from "@/features/queue/hooks/useQueueRunner";
 import { useSocketConnection } from "@/services/socket/hooks";
 
+import { useHeldLink } from "./useHeldLink";
+
 /** What runs for as long as an athlete is signed in, whatever the screen. */
 export function AthleteServices(): null {
   useAccountRefresh();
@@ -13,5 +15,6 @@ export function AthleteServices(): null {
   useLiveLifts();
   useLiveNotices();
   usePush();
+  useHeldLink();
   return null;
 }

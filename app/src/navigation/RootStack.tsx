@@ -23,6 +23,7 @@ import { SharePrScreen } from "@/screens/SharePrScreen";
 import { TakePreviewScreen } from "@/screens/TakePreviewScreen";
 import { WelcomeScreen } from "@/screens/WelcomeScreen";
 
+import { COVERED_SCREENS } from "./coveredScreens";
 import type { StackParams } from "./routes";
 import { Tabs } from "./Tabs";
 
@@ -61,13 +62,9 @@ type RootStackProps = { stage: Stage; accountId: string | null };
 
 export function RootStack({ stage, accountId }: RootStackProps): ReactElement {
   return (
-    <Stack.Navigator
-      screenOptions={{ headerShown: false }}
-      // A link that arrives before the sign-in opens after it.
-      UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
-    >
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
       {/* A change of key closes every screen that the last account had open. */}
-      <Stack.Group navigationKey={accountId ?? "nobody"}>
+      <Stack.Group navigationKey={accountId ?? "nobody"} {...COVERED_SCREENS}>
         {SCREENS[stage]}
         <Stack.Screen name="MagicLink" component={MagicLinkScreen} />
       </Stack.Group>

@@ -1,12 +1,23 @@
-import type { LinkingOptions } from "@react-navigation/native";
-import { createURL } from "expo-linking";
+import { getStateFromPath, type LinkingOptions } from "@react-navigation/native";
 import { Platform } from "react-native";
+
+import { stageOf } from "@/features/auth/hooks/useStage";
+import { holdLink } from "@/services/session/waitingLink";
 
 import type { StackParams } from "./routes";
 
+/** The screens that people send each other links to. */
+const SHARED_SCREENS: unknown[] = ["LiftDetail", "Athlete"] satisfies (keyof StackParams)[];
+
 /** Each screen's address: `/app/lifts/…` in a browser, and `sidejudge://lifts/…` on a phone. */
 export const LINKING: LinkingOptions<StackParams> = {
-  prefixes: [createURL("")],
+  prefixes: ["sidejudge://"],
+  getStateFromPath(path, config) {
+    const state = getStateFromPath(path, config);
+    const mustWait = stageOf() !== "athlete" && SHARED_SCREENS.includes(state?.routes.at(-1)?.name);
+    if (mustWait) void holdLink(path.replace(/^\/?/, "/"));
+    return mustWait ? undefined : state;
+  },
   config: {
     path: Platform.select({ web: "app" }),
     // A linked screen opens over the tabs, so that Back has somewhere to go.

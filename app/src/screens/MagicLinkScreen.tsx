@@ -11,7 +11,7 @@ import { isWorthRetrying } from "@/services/api/errors";
 export function MagicLinkScreen({ route, navigation }: ScreenProps<"MagicLink">): ReactElement {
   const token = route.params?.token;
   const leave = useGoBack();
-  // A change of account closes this screen by itself. A link to the same account does not.
+  // This screen closes just before the sign-in, or it would keep a waiting link from opening.
   const link = useMagicLink(token, () => navigation.isFocused() && leave());
 
   if (!token || link.error) {

@@ -8,6 +8,8 @@ export const PHONE = {
   isMobile: true,
   locale: "en-GB",
   timezoneId: "Europe/Berlin",
+  // Playwright cannot intercept what a service worker answers.
+  serviceWorkers: "block",
   permissions: ["camera", "microphone"],
 } satisfies BrowserContextOptions;
 

@@ -1,8 +1,8 @@
 import NetInfo from "@react-native-community/netinfo";
 import { act, render, screen } from "@testing-library/react-native";
 
-import { setConnected } from "../../../../test/native/netinfo";
 import { OfflineBanner } from "./OfflineBanner";
+import { setConnected } from "../../../../test/native/netinfo";
 
 test("the banner comes and goes with the network", async () => {
   render(<OfflineBanner />);

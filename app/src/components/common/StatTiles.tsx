@@ -28,10 +28,12 @@ export function StatTiles({ tiles }: { tiles: readonly StatTile[] }): ReactEleme
           <Text variant="label" tone={accent ? "lime" : "label"} className="tracking-[0.66px]">
             {label}
           </Text>
-          <Text variant="number" className="text-[19px]">
-            {value}
-            {unit ? <Text variant="detail">{` ${unit}`}</Text> : null}
-          </Text>
+          <View className="flex-row flex-wrap items-baseline gap-x-1">
+            <Text variant="number" className="text-[19px]">
+              {value}
+            </Text>
+            {unit ? <Text variant="detail">{unit}</Text> : null}
+          </View>
         </Card>
       ))}
     </View>

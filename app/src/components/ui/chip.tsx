@@ -5,6 +5,7 @@ import { cn } from "@/lib/cn";
 
 import type { ChoiceProps } from "./choice";
 import { Icon, type IconName } from "./icon";
+import { pressOnSpace } from "./keyboard";
 import { Text } from "./text";
 
 type ChipProps = Omit<PressableProps, "children"> & {
@@ -81,6 +82,7 @@ export function ChipGroup<T>({
           label={option.label}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
+          {...pressOnSpace(() => onChange(option.value))}
         />
       ))}
     </View>

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode, Ref } from "react";
 import { View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
+import { useFocusReturn } from "./keyboard";
 import { useEntrance } from "./use-entrance";
 
 // The web's portal hands its child a ref.
@@ -9,6 +10,7 @@ type LayerProps = { ref?: Ref<View>; children: ReactNode };
 
 /** The scrim that sheets and dialogs fade in on, over the whole window. */
 export function Layer({ ref, children }: LayerProps): ReactElement {
+  useFocusReturn();
   const entrance = useEntrance();
   const fade = useAnimatedStyle(() => ({ opacity: entrance.get() }));
   return (

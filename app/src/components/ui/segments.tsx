@@ -4,6 +4,7 @@ import { Pressable, View } from "react-native";
 import { cn } from "@/lib/cn";
 
 import type { ChoiceProps } from "./choice";
+import { pressOnSpace } from "./keyboard";
 import { Text } from "./text";
 
 export function Segments<T>({
@@ -30,6 +31,7 @@ export function Segments<T>({
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
+            {...pressOnSpace(() => onChange(option.value))}
             className={cn("min-h-11 min-w-11 rounded-control p-[3px] active:opacity-60", width)}
           >
             <View

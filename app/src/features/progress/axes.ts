@@ -1,7 +1,7 @@
 import type { TrendPoint } from "./trend";
 
 /** The share of the chart's width that one date needs. */
-const TICK_SHARE = 0.3;
+const TICK_SHARE = 0.42;
 
 /** The dates to print under the chart, by time: the ends, and between them what fits. */
 export function timeTicks(points: readonly TrendPoint[]): Map<number, string> {

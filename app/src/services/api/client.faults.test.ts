@@ -6,9 +6,9 @@ import { API } from "@sidejudge/core";
 import { type AxiosProgressEvent, CanceledError } from "axios";
 import { afterEach, expect, onTestFinished, test, vi } from "vitest";
 
+import { untilStalled } from "./transport";
 import { appClient } from "../../../../test/app-client";
 import { sessionOf } from "../../../../test/native/account";
-import { untilStalled } from "./transport";
 
 afterEach(() => vi.useRealTimers());
 

@@ -1,8 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
+import { sessionVault } from "./sessionVault";
 import { sessionOf } from "../../../../test/native/account";
 import { keychain } from "../../../../test/native/secure-store";
-import { sessionVault } from "./sessionVault";
 
 async function plainStorage() {
   return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));

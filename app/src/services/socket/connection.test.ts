@@ -2,10 +2,10 @@ import { API, type SocketEvent } from "@sidejudge/core";
 import { afterEach, expect, onTestFinished, test, vi } from "vitest";
 import { WebSocket } from "ws";
 
+import { keepSocketOpen } from "./connection";
 import { appClient } from "../../../../test/app-client";
 import type { Member } from "../../../../test/server";
 import { serverForFile } from "../../../../test/server/suite";
-import { keepSocketOpen } from "./connection";
 
 const server = await serverForFile();
 

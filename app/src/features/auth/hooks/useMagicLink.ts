@@ -15,7 +15,7 @@ type MagicLink = {
   error: Error | null;
 };
 
-export function useMagicLink(token: string | undefined, onOpened: () => void): MagicLink {
+export function useMagicLink(token: string | undefined, onAccepted: () => void): MagicLink {
   const signedInAs = useSession(({ accountId, lastUser }) =>
     accountId ? lastUser?.email : undefined,
   );
@@ -23,13 +23,14 @@ export function useMagicLink(token: string | undefined, onOpened: () => void): M
     mutationFn: (linkToken: string) =>
       signInByLink(linkToken, (user) => {
         if (!user.hasPassword) offerStep("newPassword", user.id);
+        onAccepted();
       }),
     meta: { silent: true },
     onSuccess: ({ email }) => void toast.success(`Signed in as ${email}`),
   });
 
   function open(): void {
-    if (token) mutate(token, { onSuccess: onOpened });
+    if (token) mutate(token);
   }
 
   const onArrival = useEffectEvent(() => (signedInAs ? reset() : open()));

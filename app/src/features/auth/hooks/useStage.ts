@@ -18,11 +18,17 @@ export function finishOfferedStep(): void {
 }
 
 /** How far the user is on the way in, which decides the screens that exist. */
-export function useStage(): Stage {
-  const { accountId, lastUser } = useSession();
-  const offered = useOffer((offer) => offer?.accountId === accountId && offer.step);
+export function stageOf(
+  { accountId, lastUser } = useSession.getState(),
+  offer = useOffer.getState(),
+): Stage {
   if (!accountId) return "signedOut";
+  const offered = offer?.accountId === accountId && offer.step;
   if (offered === "newPassword") return offered;
   if (!lastUser?.onboarded) return "onboarding";
   return offered || "athlete";
+}
+
+export function useStage(): Stage {
+  return stageOf(useSession(), useOffer());
 }

@@ -10,7 +10,7 @@ const PERIOD = `the last ${FREQUENT_FAULT_WEEKS} weeks`;
 
 export function FrequentFault({ fault }: { fault: Progress["frequentFault"] }): ReactElement {
   return (
-    <Section title="Work on this">
+    <Section title="Most frequent fault">
       <Card className="gap-2">
         {fault ? (
           <>

@@ -53,10 +53,12 @@ function MetricTrend({ name, lifts }: { name: MetricName; lifts: ProgressPoint[]
       <View className="gap-1">
         <Text variant="label">{shown.label}</Text>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text variant="headline">
-            {format(shown.value)}
-            <Text variant="detail" className="text-[13px]">{` ${suffix}`}</Text>
-          </Text>
+          <View className="flex-row items-baseline gap-1.5">
+            <Text variant="headline">{format(shown.value)}</Text>
+            <Text variant="detail" className="text-[13px]">
+              {suffix}
+            </Text>
+          </View>
           {gain !== 0 && (
             <Tag
               tone={gain > 0 ? "lime" : "muted"}

@@ -1,0 +1,15 @@
+import { useLinkTo } from "@react-navigation/native";
+import { useEffect, useEffectEvent } from "react";
+import { AppState } from "react-native";
+
+import { takeHeldLink } from "@/services/session/waitingLink";
+
+/** Opens the link that was waiting for this sign-in. */
+export function useHeldLink(): void {
+  const open = useEffectEvent(useLinkTo());
+  useEffect(() => {
+    // A sign-in reaches every tab of a browser, and the link belongs in the one in view.
+    if (AppState.currentState === "background") return;
+    void takeHeldLink().then((path) => path && open(path));
+  }, []);
+}
