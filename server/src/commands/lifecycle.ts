@@ -5,7 +5,6 @@ import type { Pool } from "pg";
 import type { Config } from "../config";
 import { type Context, createContext } from "../context";
 import { JOBS } from "../jobs";
-import { OperatorError } from "../operator-error";
 import { openDatabase, openMailer, openStorage, signingSecret } from "../resources";
 import { startWorker } from "../services/jobs/worker";
 import { createVideoJudge } from "../services/judging";
@@ -14,8 +13,7 @@ import { requireFfmpeg } from "../services/video";
 
 const STOP_WITHIN_MS = 20_000;
 
-/** Something that runs until it is stopped. If it has `ended` before that, the process fails. */
-export type Service = { stop(): Promise<void> | void; ended?: Promise<void> };
+type Service = { stop(): Promise<void> | void };
 export type StartService = (ctx: Context, pool: Pool) => Promise<Service>;
 
 export const startJobs: StartService = async (ctx, pool) => {
@@ -28,11 +26,6 @@ function stopRequested(): Promise<unknown> {
   // These stay on, since npm passes on a Ctrl-C that the terminal has already delivered.
   for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => request.abort());
   return once(request.signal, "abort");
-}
-
-async function failWhenEnded({ ended = new Promise(() => {}) }: Service): Promise<never> {
-  await ended;
-  throw new OperatorError("The job worker stopped by itself. The log gives the reason.");
 }
 
 /** Opens what the settings name, runs the services on it, and winds all down on a signal. */
@@ -53,7 +46,7 @@ export async function runUntilStopped(config: Config, starters: StartService[]):
   const services: Service[] = [];
   try {
     for (const start of starters) services.push(await start(ctx, connection.pool));
-    await Promise.race([stopping, ...services.map(failWhenEnded)]);
+    await stopping;
   } finally {
     setTimeout(() => process.exit(1), STOP_WITHIN_MS).unref();
     await Promise.all(services.map((service) => service.stop()));
