@@ -1,7 +1,8 @@
 // The steps of recording a set, for any browser test that needs a take.
-import type { Locator, Page } from "@playwright/test";
+import type { Page } from "@playwright/test";
 import type { Discipline } from "@sidejudge/core";
 
+import { button } from "./controls";
 import { expect, type FakeCamera } from "./support";
 import { probeVideo } from "../../server/src/services/video";
 
@@ -21,10 +22,6 @@ export async function stageClip(camera: FakeCamera, videoPath: string): Promise<
   return HOLD_START_S + (await probeVideo(videoPath)).durationS + RUN_OUT_S;
 }
 
-export function button(page: Page, name: string | RegExp): Locator {
-  return page.getByRole("button", { name, exact: true });
-}
-
 /** From any tab to the camera, with hands-free off and the pose model running. */
 export async function openCamera(
   page: Page,
@@ -42,6 +39,7 @@ export async function openCamera(
 
 /** However long the model took to load, a camera that is opened again plays from the start. */
 export async function rewindCamera(page: Page): Promise<void> {
+  await expect(button(page, "Start recording")).toBeEnabled();
   await button(page, "Back").click();
   await button(page, "Open camera").click();
 }
@@ -55,9 +53,8 @@ export async function waitForCameraSecond(page: Page, second: number): Promise<v
   );
 }
 
-/** Films the staged clip by hand, from any tab to the preview. `endS` is what `stageClip` gave. */
-export async function recordSet(page: Page, endS: number, set?: SetChoice): Promise<void> {
-  await openCamera(page, set);
+/** Films the staged clip by hand, from the camera to the preview. `endS` is what `stageClip` gave. */
+export async function recordSet(page: Page, endS: number): Promise<void> {
   await rewindCamera(page);
   await button(page, "Start recording").click();
   await waitForCameraSecond(page, endS);
@@ -67,12 +64,11 @@ export async function recordSet(page: Page, endS: number, set?: SetChoice): Prom
 
 type Readouts = { lights: string[]; kneeDegs: number[] };
 
-/** Notes what the camera screen shows while it records, since a light can be gone in a moment. */
+/** Notes what the camera screen shows, since a light can be gone in a moment. */
 export async function watchReadouts(page: Page): Promise<() => Promise<Readouts>> {
   const noted = await page.evaluateHandle(() => {
     const seen: Readouts = { lights: [], kneeDegs: [] };
     setInterval(() => {
-      if (!document.querySelector("[aria-label='Stop recording']")) return;
       const light = document.querySelector("[aria-label^='Depth light']")?.ariaLabel;
       if (light && light !== seen.lights.at(-1)) seen.lights.push(light);
       const knee = document.querySelector<HTMLInputElement>("[aria-label='Knee angle']");
@@ -82,4 +78,18 @@ export async function watchReadouts(page: Page): Promise<() => Promise<Readouts>
     return seen;
   });
   return () => noted.jsonValue();
+}
+
+/** From the preview to the server's verdict. */
+export async function submitTake(page: Page): Promise<void> {
+  await button(page, "Submit").click();
+  await expect(button(page, "Post to Feed")).toBeVisible(PATIENTLY);
+}
+
+/** From the verdict to the leaderboard. */
+export async function postAndOpenBoard(page: Page): Promise<void> {
+  await button(page, "Post to Feed").click();
+  await button(page, "Post").click();
+  await expect(button(page, "Edit post")).toBeVisible();
+  await page.goto("/app/leaderboard");
 }

@@ -102,7 +102,8 @@ function watch(before: Following, nowMs: number, sight: Sight): Following {
   const reps = sight.reps - before.repsBefore;
   const atDepth = sight.light === "green";
   const active = sight.moving || reps > before.reps;
-  const restMs = active && before.reps > 0 ? nowMs - before.activeAtMs : 0;
+  const betweenReps = before.reps > 0 && before.reps < (before.plannedReps ?? 0);
+  const restMs = active && betweenReps ? nowMs - before.activeAtMs : 0;
   return {
     ...before,
     reps,

@@ -62,7 +62,11 @@ async function film(fromS = 0, toS = Infinity) {
   await waitFor(() => expect(phoneCamera.processor).toBeDefined());
   for (const [index, tS] of frameTimesS.entries()) {
     if (tS < fromS || tS >= toS) continue;
-    await act(async () => deliverFrame(PICTURES[index]!, clockMs));
+    await act(async () => {
+      const instantModel = jest.spyOn(Date, "now").mockReturnValue(Date.now());
+      deliverFrame(PICTURES[index]!, clockMs);
+      instantModel.mockRestore();
+    });
     clockMs += 1000 / SQUAT.fps;
   }
 }
@@ -151,7 +155,10 @@ test("hands-free starts, sounds, counts and stops without a touch, over the lift
   await openCamera();
   while (!phoneCamera.take) await film(0, 0.1);
   await film();
-  clockMs += 10_000;
+  for (let waitedS = 0; phoneCamera.take && waitedS < 10; waitedS++) {
+    clockMs += 1000;
+    await film(0, 0.1);
+  }
 
   await keptTake();
   expect(heard).toEqual(["Recording", "tone", "1", "Set recorded"]);
