@@ -3,5 +3,5 @@ export { createDetectorInput, type Detection, readDetections } from "./detector"
 export { createLandmarkerInput, readSighting, type Sighting } from "./landmarker";
 export { type LiveTracker, startLiveTracker, trackFrame, trackFrameSync } from "./live-tracker";
 export type { AsyncModel, PoseModels, SyncModel } from "./model";
-export { prominence, recline, scanTurns } from "./prominence";
+export { isUpsideDown, prominence } from "./prominence";
 export { type Region, regionDistance, type Size, wholeImageRegion } from "./region";

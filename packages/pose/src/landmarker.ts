@@ -8,11 +8,13 @@ import { bodyRegion, type Point, type Region, type Size, toImagePoint, turned } 
 export type Sighting = {
   landmarks: Landmark[];
   world: Point3[];
-  /** How sure the model is that the crop held a body. */
-  confidence: number;
+  /** How plainly each joint shows in the pixels, 0 to 1. Visibility stays high even for a guess. */
+  clarity: number[];
   /** Where the body is, and so where to look in the next image. */
   region: Region;
 };
+
+type HeatedPoint = Point & { heat: number };
 
 const INPUT_SIDE = 256;
 /** The 33 joints, the two points that give the next region, and four that nothing reads. */
@@ -28,12 +30,12 @@ export function createLandmarkerInput(): ModelInput {
 }
 
 /** Moves a point to the centre of the heat around it, where the heatmap is sure of it. */
-function refined(heatmap: Float32Array, index: number, u: number, v: number): Point {
+function refined(heatmap: Float32Array, index: number, u: number, v: number): HeatedPoint {
   "worklet";
   const column = Math.floor(u * HEATMAP_SIDE);
   const row = Math.floor(v * HEATMAP_SIDE);
   const last = HEATMAP_SIDE - 1;
-  if (column < 0 || row < 0 || column > last || row > last) return { x: u, y: v };
+  if (column < 0 || row < 0 || column > last || row > last) return { x: u, y: v, heat: 0 };
   const right = Math.min(last, column + HEATMAP_REACH);
   const bottom = Math.min(last, row + HEATMAP_REACH);
   let sumX = 0;
@@ -49,8 +51,8 @@ function refined(heatmap: Float32Array, index: number, u: number, v: number): Po
       if (heat > peak) peak = heat;
     }
   }
-  if (peak < MIN_CONFIDENCE) return { x: u, y: v };
-  return { x: sumX / total / HEATMAP_SIDE, y: sumY / total / HEATMAP_SIDE };
+  if (peak < MIN_CONFIDENCE) return { x: u, y: v, heat: peak };
+  return { x: sumX / total / HEATMAP_SIDE, y: sumY / total / HEATMAP_SIDE, heat: peak };
 }
 
 /** The body that the landmark model saw in a cropped region, or null if it saw none. */
@@ -60,26 +62,28 @@ export function readSighting(
   size: Size,
 ): Sighting | null {
   "worklet";
-  const confidence = outputOfLength(outputs, 1)[0]!;
-  if (!(confidence >= MIN_CONFIDENCE)) return null;
+  const presence = outputOfLength(outputs, 1)[0]!;
+  if (!(presence >= MIN_CONFIDENCE)) return null;
   const points = outputOfLength(outputs, POINT_COUNT * VALUES_PER_POINT);
   const metres = outputOfLength(outputs, POINT_COUNT * 3);
   const heatmap = outputOfLength(outputs, HEATMAP_SIDE * HEATMAP_SIDE * POINT_COUNT);
-  const pixelOf = (index: number): Point => {
+  const pixelOf = (index: number): HeatedPoint => {
     const at = index * VALUES_PER_POINT;
-    const { x, y } = refined(
+    const { x, y, heat } = refined(
       heatmap,
       index,
       points[at]! / INPUT_SIDE,
       points[at + 1]! / INPUT_SIDE,
     );
-    return toImagePoint(cropped, x, y);
+    return { ...toImagePoint(cropped, x, y), heat };
   };
 
   const landmarks: Landmark[] = [];
   const world: Point3[] = [];
+  const clarity: number[] = [];
   for (let index = 0; index < LANDMARK_COUNT; index++) {
     const pixel = pixelOf(index);
+    clarity.push(pixel.heat);
     landmarks.push({
       x: pixel.x / size.width,
       y: pixel.y / size.height,
@@ -90,5 +94,5 @@ export function readSighting(
     world.push({ x, y, z: metres[index * 3 + 2]! });
   }
   const region = bodyRegion(pixelOf(LANDMARK_COUNT), pixelOf(LANDMARK_COUNT + 1));
-  return { landmarks, world, confidence, region };
+  return { landmarks, world, clarity, region };
 }

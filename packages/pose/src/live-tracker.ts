@@ -5,7 +5,7 @@ import { cropBilinear, cropNearest, type ModelInput, type PixelImage } from "./c
 import { createDetectorInput, readDetections } from "./detector";
 import { createLandmarkerInput, readSighting } from "./landmarker";
 import type { AsyncModel, PoseModels, SyncModel } from "./model";
-import { prominence, scanTurns } from "./prominence";
+import { isUpsideDown, prominence } from "./prominence";
 import { type Region, regionDistance, type Size, wholeImageRegion } from "./region";
 
 /** What following a lifter through a camera's frames carries from one frame to the next. */
@@ -41,9 +41,9 @@ export function startLiveTracker(discipline: Discipline): LiveTracker {
 function dueScan(tracker: LiveTracker, size: Size, tMs: number): Region | null {
   "worklet";
   if (tracker.region && Math.abs(tMs - tracker.scannedAtMs) < RESCAN_MS) return null;
-  const turns = scanTurns(tracker.discipline);
   tracker.scannedAtMs = tMs;
-  return wholeImageRegion(size, turns[tracker.scans++ % turns.length]!);
+  // Someone who is missed at one turn of the picture is often found at another.
+  return wholeImageRegion(size, tracker.region ? 0 : tracker.scans++ % 4);
 }
 
 function takeScan(tracker: LiveTracker, outputs: Float32Array[], scan: Region, size: Size): void {
@@ -67,8 +67,10 @@ function takeSighting(
 ): PoseFrame | null {
   "worklet";
   const sighting = tracker.region && readSighting(outputs, tracker.region, size);
-  tracker.region = sighting && sighting.region;
-  return sighting && { tMs, landmarks: sighting.landmarks, world: sighting.world };
+  tracker.region = null;
+  if (!sighting || isUpsideDown(sighting.region)) return null;
+  tracker.region = sighting.region;
+  return { tMs, landmarks: sighting.landmarks, world: sighting.world };
 }
 
 /** Finds the lifter in the next frame, inside a phone's frame processor. */

@@ -9,6 +9,7 @@ import type { AsyncModel, PoseModels } from "@sidejudge/pose";
 import { compilePoseModels } from "@sidejudge/pose/litert";
 
 import { MODELS_DIR } from "../../paths";
+import { withoutMask } from "./prune-model";
 
 const nodeRequire = createRequire(import.meta.url);
 
@@ -37,6 +38,6 @@ export async function loadPoseModels(size: "lite" | "full"): Promise<PoseModels<
   await (liteRt.getGlobalLiteRtPromise() ?? startLiteRt());
   return compilePoseModels(liteRt, {
     detector: await readFile(path.join(MODELS_DIR, "detector.tflite")),
-    landmarker: await readFile(path.join(MODELS_DIR, `pose_landmark_${size}.tflite`)),
+    landmarker: withoutMask(await readFile(path.join(MODELS_DIR, `pose_landmark_${size}.tflite`))),
   });
 }

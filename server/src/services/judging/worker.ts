@@ -28,7 +28,7 @@ export default async function judgeUnpackedVideo(task: JudgingTask): Promise<Jud
   const { pictures } = await openUnpackedVideo(task.folder);
   models ??= await loadPoseModels("full");
 
-  const frames = await trackLifter(await createPoseReader(pictures, models), {
+  const { frames } = await trackLifter(await createPoseReader(pictures, models), {
     discipline,
     deviceFrames,
     onProgress: (share) => task.progress.postMessage(share),

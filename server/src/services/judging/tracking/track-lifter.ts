@@ -1,52 +1,61 @@
-import type { PoseFrame } from "@sidejudge/core";
-import { decidingSpans } from "@sidejudge/judge";
-import type { Sighting } from "@sidejudge/pose";
+import type { PoseTrack } from "@sidejudge/core";
+import { decidingSpans, judgeLift } from "@sidejudge/judge";
 
+import { lookClosely } from "./close-look";
+import { follow } from "./follow";
 import type { PoseReader } from "./pose-reader";
-import { findLifter, type LifterHints } from "./survey";
+import { type Find, type LifterHints, surveyPeople } from "./survey";
 
-const COARSE_GAP_MS = 160;
+export type TrackingOptions = LifterHints & { onProgress: (share: number) => void };
 
-function coarseFrames(timesMs: number[]): number[] {
-  const indices = [0];
-  timesMs.forEach((tMs, index) => {
-    if (tMs - timesMs[indices.at(-1)!]! >= COARSE_GAP_MS) indices.push(index);
-  });
-  return indices;
+const PEOPLE_TRIED = 2;
+const COARSE_SHARE = 0.85;
+
+function toTrack({ size, timesMs }: PoseReader, finds: Find[]): PoseTrack {
+  const frames = finds.map(({ index, sighting: { landmarks, world } }) => ({
+    tMs: timesMs[index]!,
+    landmarks,
+    world,
+  }));
+  return { ...size, frames };
 }
 
-/** Follows the lifter coarsely through the whole video, then closely where calls are made. */
+async function lookCoarsely(
+  reader: PoseReader,
+  start: Find,
+  options: TrackingOptions,
+): Promise<Find[]> {
+  const finds: Find[] = [];
+  for await (const find of follow(reader, start, options.discipline)) {
+    if (find.index < start.index) finds.unshift(find);
+    else finds.push(find);
+    options.onProgress(
+      (COARSE_SHARE * (finds.at(-1)!.index - finds[0]!.index)) / reader.timesMs.length,
+    );
+  }
+  return finds;
+}
+
+/**
+ * Follows the lifter coarsely through the whole video, then closely where calls are made. Where
+ * the likeliest person does no rep and the next one does, the first was a spotter or a coach.
+ */
 export async function trackLifter(
   reader: PoseReader,
-  options: LifterHints & { onProgress: (share: number) => void },
-): Promise<PoseFrame[]> {
-  const coarse = coarseFrames(reader.timesMs);
-  const lifter = await findLifter(reader, coarse, options);
-  if (!lifter) return [];
-  const seen: (Sighting | null)[] = [];
-  seen[lifter.index] = lifter.sighting;
-  const at = coarse.indexOf(lifter.index);
-  let done = 0;
-  for (const indices of [coarse.slice(at + 1), coarse.slice(0, at).reverse()]) {
-    let { region } = lifter.sighting;
-    for (const index of indices) {
-      seen[index] = await reader.sight(index, region);
-      region = seen[index]?.region ?? lifter.sighting.region;
-      options.onProgress(++done / coarse.length);
+  options: TrackingOptions,
+): Promise<PoseTrack> {
+  const { discipline } = options;
+  let likeliest: PoseTrack | undefined;
+  for (const person of (await surveyPeople(reader, options)).slice(0, PEOPLE_TRIED)) {
+    const coarse = await lookCoarsely(reader, person, options);
+    const track = toTrack(reader, coarse);
+    if (judgeLift(track, { discipline }).reps.length > 0) {
+      return toTrack(
+        reader,
+        await lookClosely(reader, coarse, decidingSpans(track, discipline), discipline),
+      );
     }
+    likeliest ??= track;
   }
-  const frames = (): PoseFrame[] =>
-    seen.flatMap((sighting, index) =>
-      sighting
-        ? { tMs: reader.timesMs[index]!, landmarks: sighting.landmarks, world: sighting.world }
-        : [],
-    );
-  const spans = decidingSpans({ ...reader.size, frames: frames() }, options.discipline);
-  for (const [index, tMs] of reader.timesMs.entries()) {
-    const before = seen[index - 1];
-    if (before && spans.some(({ fromMs, toMs }) => tMs >= fromMs && tMs <= toMs)) {
-      seen[index] ??= await reader.sight(index, before.region);
-    }
-  }
-  return frames();
+  return likeliest ?? toTrack(reader, []);
 }

@@ -1,0 +1,66 @@
+import { MINIATURE_SIDE } from "../../video";
+import { sum } from "../statistics";
+
+/** Part of the picture, in fractions of its width and height. */
+export type Box = { left: number; top: number; right: number; bottom: number };
+
+/** How one tile varies in each of two miniatures, and how it varies in both together. */
+type Tile = { first: number; second: number; joint: number };
+
+const WHOLE_PICTURE: Box = { left: 0, top: 0, right: 1, bottom: 1 };
+const TILE_SIDE = 8;
+const TILES_ACROSS = MINIATURE_SIDE / TILE_SIDE;
+
+function compareTile(first: Uint8Array, second: Uint8Array, column: number, row: number): Tile {
+  let [a, b, aa, bb, ab] = [0, 0, 0, 0, 0];
+  for (let y = row * TILE_SIDE; y < (row + 1) * TILE_SIDE; y++) {
+    const start = y * MINIATURE_SIDE + column * TILE_SIDE;
+    for (let at = start; at < start + TILE_SIDE; at++) {
+      a += first[at]!;
+      b += second[at]!;
+      aa += first[at]! * first[at]!;
+      bb += second[at]! * second[at]!;
+      ab += first[at]! * second[at]!;
+    }
+  }
+  const n = TILE_SIDE * TILE_SIDE;
+  return {
+    first: (aa - (a * a) / n) / n,
+    second: (bb - (b * b) / n) / n,
+    joint: (ab - (a * b) / n) / n,
+  };
+}
+
+/** Each tile is measured from its own mean, so light and shadow count for little. */
+function compareTiles(first: Uint8Array, second: Uint8Array, box: Box): Tile[] {
+  const tileAt = (fraction: number): number =>
+    Math.max(0, Math.min(TILES_ACROSS - 1, Math.floor(fraction * TILES_ACROSS)));
+  const tiles: Tile[] = [];
+  for (let row = tileAt(box.top); row <= tileAt(box.bottom); row++) {
+    for (let column = tileAt(box.left); column <= tileAt(box.right); column++) {
+      tiles.push(compareTile(first, second, column, row));
+    }
+  }
+  return tiles;
+}
+
+function meanTile(tiles: Tile[]): Tile {
+  const mean = (key: keyof Tile): number => sum(tiles.map((tile) => tile[key])) / tiles.length;
+  return { first: mean("first"), second: mean("second"), joint: mean("joint") };
+}
+
+/** How much detail a picture has, in grey levels. */
+export function detail(miniature: Uint8Array): number {
+  return Math.sqrt(meanTile(compareTiles(miniature, miniature, WHOLE_PICTURE)).first);
+}
+
+/** The share of their detail in which two pictures differ, in any light: 0 alike, 1 unrelated. */
+export function difference(first: Uint8Array, second: Uint8Array, box = WHOLE_PICTURE): number {
+  const tile = meanTile(compareTiles(first, second, box));
+  const likeness = (tile.joint + 1) / (Math.sqrt(tile.first * tile.second) + 1);
+  return Math.sqrt(Math.max(0, 1 - likeness));
+}
+
+export function brightness(miniature: Uint8Array): number {
+  return miniature.reduce((total, level) => total + level, 0) / miniature.length;
+}

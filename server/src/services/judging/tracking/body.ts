@@ -1,0 +1,61 @@
+import { type Discipline, JOINT } from "@sidejudge/core";
+import { type Region, regionDistance, type Sighting, type Size } from "@sidejudge/pose";
+
+import { mean } from "../statistics";
+
+type Joint = "Shoulder" | "Elbow" | "Wrist" | "Hip" | "Knee" | "Ankle";
+
+export function bothSides(joint: Joint): [number, number] {
+  return [JOINT[`left${joint}`], JOINT[`right${joint}`]];
+}
+
+const LEGS = (["Shoulder", "Hip", "Knee", "Ankle"] as const).map(bothSides);
+const ARMS = (["Hip", "Shoulder", "Elbow", "Wrist"] as const).map(bothSides);
+
+/** The joints on which each lift's calls rest. */
+export const WORKING_JOINTS: Record<Discipline, [number, number][]> = {
+  squat: LEGS,
+  deadlift: LEGS,
+  bench: ARMS,
+  ohp: ARMS,
+};
+
+/** Below the first, the model is guessing. From the second on, it plainly sees the joints. */
+export const CLARITY = { guessed: 0.3, plain: 0.55 };
+
+/** How far a body can differ: its hips in region sides, its size as a ratio, its lean in radians. */
+export type Leeway = { distance: number; scale: number; lean: number };
+
+/** The same person in the same place, anywhere in a rep. */
+export const SAME_STATION: Leeway = { distance: 0.3, scale: 1.7, lean: 1.7 };
+/** The same person, barely moved. */
+export const SAME_POSTURE: Leeway = { distance: 0.15, scale: 1.5, lean: 0.5 };
+
+/** A bencher's trunk lies still; everyone else's rises and leans. */
+export function stationLeeway(discipline: Discipline): Leeway {
+  return discipline === "bench" ? SAME_POSTURE : SAME_STATION;
+}
+
+export function isWithin(leeway: Leeway, a: Region, b: Region): boolean {
+  return (
+    regionDistance(a, b) <= leeway.distance &&
+    Math.max(a.side / b.side, b.side / a.side) <= leeway.scale &&
+    Math.abs(a.angle - b.angle) <= leeway.lean
+  );
+}
+
+export function workingClarity({ clarity }: Sighting, discipline: Discipline): number {
+  return mean(WORKING_JOINTS[discipline].flat().map((joint) => clarity[joint]!));
+}
+
+/** How far apart one joint is in two sightings, in region sides. */
+export function jointDistance(a: Sighting, b: Sighting, joint: number, size: Size): number {
+  const [from, to] = [a.landmarks[joint]!, b.landmarks[joint]!];
+  return Math.hypot((to.x - from.x) * size.width, (to.y - from.y) * size.height) / a.region.side;
+}
+
+/** A share above 1 carries the change on past `to`. */
+export function blendRegions(from: Region, to: Region, share: number): Region {
+  const blend = (key: keyof Region): number => from[key] + (to[key] - from[key]) * share;
+  return { x: blend("x"), y: blend("y"), side: blend("side"), angle: blend("angle") };
+}
