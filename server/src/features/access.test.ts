@@ -5,12 +5,13 @@ import {
   type Lift,
   type LiftComment,
 } from "@sidejudge/core";
-import { describe, expect, it } from "vitest";
+import { afterEach, describe, expect, it } from "vitest";
 
 import { type Client, type Member, newLift } from "../../../test/server";
 import type { AnyRequest } from "../../../test/server/client";
 import { on } from "../../../test/server/pages";
 import { serverForFile } from "../../../test/server/suite";
+import { reports } from "../db/schema/reports";
 
 const ROLES = ["owner", "follower", "stranger", "blocked", "moderator"] as const;
 type Role = (typeof ROLES)[number];
@@ -196,7 +197,7 @@ const RULES: Record<EndpointName, Rule> = {
       const [targetType, { id }] = role === "stranger" ? ["comment", comment] : ["lift", lift];
       return { body: { targetType, targetId: id, reason: "Spam" } };
     },
-    status: ({ sees, owns, state }) => (!sees || state === "hidden" ? 404 : owns ? 422 : 200),
+    status: ({ sees, owns, state }) => (owns ? 422 : sees && state !== "hidden" ? 200 : 404),
     names: ({ sees, owns, state, role }) =>
       sees && !owns && state !== "hidden" && role !== "stranger",
   },
@@ -212,6 +213,9 @@ const RULES: Record<EndpointName, Rule> = {
   unblock: always(204, on(cast.owner)),
   deleteAccount: { status: ({ state }) => (state === "public" ? 204 : 401) },
 };
+
+// An open report would widen what the moderator sees.
+afterEach(() => server.ctx.db.delete(reports));
 
 it("has a rule for every route", () => {
   expect(Object.keys(RULES).sort()).toEqual(Object.keys(API).sort());

@@ -1,4 +1,5 @@
 import { API } from "@sidejudge/core";
+import { sql } from "drizzle-orm";
 import { expect, it } from "vitest";
 
 import { everyPage, idsOf, on } from "../../../../test/server/pages";
@@ -67,4 +68,20 @@ it("ends both follows at a block, and does not bring them back", async () => {
   await one.call(API.unblock, on(other));
   const profile = await other.call(API.getAthlete, on(one));
   expect(profile).toMatchObject({ followerCount: 0, followingCount: 0 });
+});
+
+it("refuses a follow past the 5,000th", async () => {
+  const [fan, last, extra] = [
+    await server.athlete(),
+    await server.athlete(),
+    await server.athlete(),
+  ];
+  await server.ctx.db.execute(sql`
+    with crowd as (insert into users (email) select generate_series(1, 4999) returning id)
+    insert into follows (follower_id, followee_id) select ${fan.id}, id from crowd`);
+  await fan.call(API.follow, on(last));
+  await fan.call(API.follow, on(last));
+  const { error } = await fan.send(API.follow, on(extra));
+  expect(error?.message).toBe("You can follow at most 5000 athletes.");
+  expect((await fan.call(API.getAthlete, on(fan))).followingCount).toBe(5000);
 });

@@ -1,6 +1,8 @@
 import type { Page } from "@sidejudge/core";
 import { and, desc, eq } from "drizzle-orm";
 
+import { athleteVisibleTo, followedBy, profileVisibleTo } from "./access";
+import { ATHLETE_COLUMNS, type NamedAthlete } from "./presenter";
 import { lifts } from "../../db/schema/lifts";
 import { follows } from "../../db/schema/social";
 import { type GymRow, gyms, users } from "../../db/schema/users";
@@ -8,8 +10,6 @@ import type { Database } from "../../db/types";
 import { byTime, mapPage, PAGE_FETCH, toPage } from "../../http/cursor";
 import type { Viewer } from "../../http/route";
 import { liftVisibleTo } from "../lifts/access";
-import { athleteVisibleTo, followedBy, profileVisibleTo } from "./access";
-import { ATHLETE_COLUMNS, type NamedAthlete } from "./presenter";
 
 type ProfileRow = {
   athlete: NamedAthlete;

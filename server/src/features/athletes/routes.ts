@@ -1,8 +1,8 @@
 import { API } from "@sidejudge/core";
 
-import { type Route, route } from "../../http/route";
 import { listAthleteLifts, readAthlete } from "./service";
 import { block, follow, listTies, unblock, unfollow } from "./ties";
+import { type Route, route } from "../../http/route";
 
 export const athleteRoutes: Route[] = [
   route(API.getAthlete, (ctx, { viewer, params }) => readAthlete(ctx, viewer, params.id)),

@@ -1,12 +1,12 @@
 import type { Athlete, LiftSummary, Page } from "@sidejudge/core";
 
+import { requireVisibleAthlete } from "./access";
+import { presentAthlete } from "./presenter";
+import { findBestLiftIds, findLiftIds, findProfile } from "./repository";
 import type { Context } from "../../context";
 import { notFound } from "../../http/errors";
 import type { Viewer } from "../../http/route";
 import { presentLiftPage, presentSummaries } from "../lifts/presenter";
-import { requireVisibleAthlete } from "./access";
-import { presentAthlete } from "./presenter";
-import { findBestLiftIds, findLiftIds, findProfile } from "./repository";
 
 export async function readAthlete(
   ctx: Context,

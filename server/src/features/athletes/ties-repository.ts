@@ -1,13 +1,13 @@
 import type { Page } from "@sidejudge/core";
 import { and, eq, inArray } from "drizzle-orm";
 
+import { IS_ATHLETE, profileVisibleTo } from "./access";
+import { ATHLETE_COLUMNS, type NamedAthlete } from "./presenter";
 import { blocks, follows } from "../../db/schema/social";
 import { users } from "../../db/schema/users";
 import type { Database, Transaction } from "../../db/types";
 import { byTime, mapPage, PAGE_FETCH, toPage } from "../../http/cursor";
 import type { Viewer } from "../../http/route";
-import { IS_ATHLETE, profileVisibleTo } from "./access";
-import { ATHLETE_COLUMNS, type NamedAthlete } from "./presenter";
 
 /** For each list of athletes, the column that says whose list it is, and the one that is listed. */
 const TIES = {

@@ -1,10 +1,5 @@
 import type { AthleteSummary, Page } from "@sidejudge/core";
 
-import type { Context } from "../../context";
-import { mapPage } from "../../http/cursor";
-import { invalid, notFound } from "../../http/errors";
-import type { Viewer } from "../../http/route";
-import { notify } from "../notifications/service";
 import { requireVisibleAthlete } from "./access";
 import { presentAthlete } from "./presenter";
 import {
@@ -18,6 +13,11 @@ import {
   removeFollow,
   type Tie,
 } from "./ties-repository";
+import type { Context } from "../../context";
+import { mapPage } from "../../http/cursor";
+import { invalid, notFound } from "../../http/errors";
+import type { Viewer } from "../../http/route";
+import { notify } from "../notifications/service";
 
 /** The followed feed reads from every followee, so their number needs a ceiling. */
 const MOST_FOLLOWEES = 5000;

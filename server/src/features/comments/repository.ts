@@ -1,13 +1,13 @@
 import type { Page } from "@sidejudge/core";
 import { and, eq, inArray } from "drizzle-orm";
 
+import { commentVisibleTo } from "./access";
 import { type CommentRow, comments } from "../../db/schema/social";
 import { users } from "../../db/schema/users";
 import type { Database } from "../../db/types";
 import { byTime, PAGE_FETCH, toPage } from "../../http/cursor";
 import type { Viewer } from "../../http/route";
 import { ATHLETE_COLUMNS, type NamedAthlete } from "../athletes/presenter";
-import { commentVisibleTo } from "./access";
 
 export type SignedComment = { comment: CommentRow; author: NamedAthlete };
 

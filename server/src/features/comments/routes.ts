@@ -1,7 +1,7 @@
 import { API } from "@sidejudge/core";
 
-import { type Route, route } from "../../http/route";
 import { addComment, deleteComment, listComments } from "./service";
+import { type Route, route } from "../../http/route";
 
 export const commentRoutes: Route[] = [
   route(API.listComments, (ctx, { viewer, params, query }) =>

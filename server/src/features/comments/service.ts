@@ -2,6 +2,8 @@ import { randomUUID } from "node:crypto";
 
 import type { LiftComment, Page } from "@sidejudge/core";
 
+import { lockVisibleComment } from "./access";
+import { type CommentQuery, findComments, insertCommentOnce, removeComment } from "./repository";
 import type { Context } from "../../context";
 import { mapPage } from "../../http/cursor";
 import { conflict, forbidden } from "../../http/errors";
@@ -9,8 +11,6 @@ import type { Viewer } from "../../http/route";
 import { presentAthlete } from "../athletes/presenter";
 import { holdVisibleLift, requireVisibleLift } from "../lifts/access";
 import { notify } from "../notifications/service";
-import { lockVisibleComment } from "./access";
-import { type CommentQuery, findComments, insertCommentOnce, removeComment } from "./repository";
 
 /** Whether the viewer may see a comment's lift is for the caller to check. */
 export async function presentComments(

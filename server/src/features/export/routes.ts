@@ -1,7 +1,7 @@
 import { API } from "@sidejudge/core";
 
-import { type Route, route } from "../../http/route";
 import { exportAccount, exportLifts } from "./service";
+import { type Route, route } from "../../http/route";
 
 export const exportRoutes: Route[] = [
   route(API.exportAccount, (ctx, { viewer }) => exportAccount(ctx, viewer)),

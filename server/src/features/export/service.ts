@@ -2,11 +2,11 @@ import { Readable } from "node:stream";
 
 import type { User } from "@sidejudge/core";
 
+import { liftsAsCsv } from "./lifts-csv";
+import { ownLifts, ownLists } from "./sources";
 import type { Context } from "../../context";
 import type { FileReply, Viewer } from "../../http/route";
 import { readUser } from "../account/user";
-import { liftsAsCsv } from "./lifts-csv";
-import { ownLifts, ownLists } from "./sources";
 
 async function* accountAsJson(
   account: User,

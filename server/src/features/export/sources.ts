@@ -1,5 +1,6 @@
 import type { Lift, Page } from "@sidejudge/core";
 
+import { findReactionsBy } from "./repository";
 import type { Context } from "../../context";
 import type { Viewer } from "../../http/route";
 import { findLiftIds } from "../athletes/repository";
@@ -9,7 +10,6 @@ import { presentComments } from "../comments/service";
 import { presentLifts } from "../lifts/presenter";
 import { presentReports } from "../moderation/presenter";
 import { listNotifications } from "../notifications/service";
-import { findReactionsBy } from "./repository";
 
 async function* everyItem<Item>(
   readPage: (cursor?: string) => Promise<Page<Item>>,

@@ -1,7 +1,7 @@
 import { API } from "@sidejudge/core";
 
-import { type Route, route } from "../../http/route";
 import { readFeed } from "./service";
+import { type Route, route } from "../../http/route";
 
 export const feedRoutes: Route[] = [
   route(API.getFeed, (ctx, { viewer, query }) => readFeed(ctx, viewer, query)),

@@ -1,9 +1,9 @@
 import type { FeedScope, LiftSummary, Page } from "@sidejudge/core";
 
+import { type FeedQuery, findFollowedPosts, findPublicPosts } from "./repository";
 import type { Context } from "../../context";
 import type { Viewer } from "../../http/route";
 import { presentLiftPage } from "../lifts/presenter";
-import { type FeedQuery, findFollowedPosts, findPublicPosts } from "./repository";
 
 const POSTS_IN = { followed: findFollowedPosts, discover: findPublicPosts };
 

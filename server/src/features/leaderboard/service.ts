@@ -7,12 +7,12 @@ import {
 } from "@sidejudge/core";
 import { z } from "zod";
 
+import { type EntryRow, findOwnRow, findRowsBelow, type Position, rankAt } from "./repository";
 import type { Context } from "../../context";
 import { readCursor, toPage } from "../../http/cursor";
 import type { Viewer } from "../../http/route";
 import { presentAthlete } from "../athletes/presenter";
 import { type Ranking, rankingOf } from "../standing/scopes";
-import { type EntryRow, findOwnRow, findRowsBelow, type Position, rankAt } from "./repository";
 
 const positionSchema = z.object({ dots: z.number(), seniority: z.int() });
 

@@ -1,6 +1,7 @@
 import type { ReactionKind } from "@sidejudge/core";
 import { and, eq, inArray, type SQL, sql } from "drizzle-orm";
 
+import { liftVisibleTo } from "./access";
 import { type LiftRow, lifts } from "../../db/schema/lifts";
 import { comments, reactions } from "../../db/schema/social";
 import { gyms, users } from "../../db/schema/users";
@@ -9,7 +10,6 @@ import type { Viewer } from "../../http/route";
 import { athleteVisibleTo } from "../athletes/access";
 import { ATHLETE_COLUMNS, type NamedAthlete } from "../athletes/presenter";
 import { commentVisibleTo } from "../comments/access";
-import { liftVisibleTo } from "./access";
 
 type ReactionTally = { kind: ReactionKind; count: number; own: boolean };
 

@@ -3,13 +3,13 @@ import { randomUUID } from "node:crypto";
 import { API, RAISED_AFTER_POSTING } from "@sidejudge/core";
 import { describe, expect, it } from "vitest";
 
+import { moveStatus } from "./repository";
 import { newLift } from "../../../../test/server";
 import { everyPage, idsOf, on } from "../../../../test/server/pages";
 import { EMPTY_TRACK, verdictWith } from "../../../../test/server/scripted-judge";
 import { serverForFile } from "../../../../test/server/suite";
 import { liftKeys } from "../../services/storage/keys";
 import { recordVerdict } from "../standing/outcomes";
-import { moveStatus } from "./repository";
 
 const server = await serverForFile();
 

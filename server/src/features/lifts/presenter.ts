@@ -1,11 +1,11 @@
 import type { Lift, LiftSummary, Page, ReactionKind } from "@sidejudge/core";
 
+import { findLiftCards, type LiftCard } from "./card-repository";
+import { localRecordedAt } from "./recorded-at";
+import { findVerdicts } from "./verdict-repository";
 import type { Context } from "../../context";
 import type { Viewer } from "../../http/route";
 import { presentAthlete } from "../athletes/presenter";
-import { findLiftCards, type LiftCard } from "./card-repository";
-import { localRecordedAt } from "./recorded-at";
-import { findVerdict } from "./verdict-repository";
 
 function summarise(ctx: Context, viewer: Viewer, card: LiftCard): LiftSummary {
   const { lift, tallies } = card;
@@ -71,10 +71,12 @@ export async function presentLifts(
   viewer: Viewer,
   liftIds: string[],
 ): Promise<Lift[]> {
-  const presented: Lift[] = [];
-  for (const card of await findLiftCards(ctx.db, viewer, liftIds)) {
-    const verdict = await findVerdict(ctx.db, card.lift);
-    presented.push({ ...summarise(ctx, viewer, card), verdict, failure: card.lift.failure });
-  }
-  return presented;
+  const cards = await findLiftCards(ctx.db, viewer, liftIds);
+  const rows = cards.map((card) => card.lift);
+  const verdicts = await findVerdicts(ctx.db, rows);
+  return cards.map((card) => ({
+    ...summarise(ctx, viewer, card),
+    verdict: verdicts.get(card.lift.id) ?? null,
+    failure: card.lift.failure,
+  }));
 }

@@ -1,7 +1,7 @@
 import { API } from "@sidejudge/core";
 
-import { type Route, route } from "../../http/route";
 import { deleteLift, logLift, readLift, readTrack, updateLift } from "./service";
+import { type Route, route } from "../../http/route";
 
 export const liftRoutes: Route[] = [
   route(API.createLift, (ctx, { viewer, body }) => logLift(ctx, viewer, body)),

@@ -13,15 +13,6 @@ import {
 } from "@sidejudge/core";
 import { withClaimedReps } from "@sidejudge/judge";
 
-import type { Context } from "../../context";
-import type { LiftRow } from "../../db/schema/lifts";
-import type { Transaction } from "../../db/types";
-import { conflict, invalid, notFound } from "../../http/errors";
-import type { Viewer } from "../../http/route";
-import { enqueueJob } from "../../services/jobs/queue";
-import { liftKeys } from "../../services/storage/keys";
-import { PURGE_LIFT_FILES } from "../media/purge";
-import { changeLift, changeStanding } from "../standing/service";
 import { requireOwnLift, requireVisibleLift } from "./access";
 import { presentLifts } from "./presenter";
 import { storedRecordedAt } from "./recorded-at";
@@ -34,6 +25,15 @@ import {
   wasDeleted,
 } from "./repository";
 import { findVerdict, storeVerdict } from "./verdict-repository";
+import type { Context } from "../../context";
+import type { LiftRow } from "../../db/schema/lifts";
+import type { Transaction } from "../../db/types";
+import { conflict, invalid, notFound } from "../../http/errors";
+import type { Viewer } from "../../http/route";
+import { enqueueJob } from "../../services/jobs/queue";
+import { liftKeys } from "../../services/storage/keys";
+import { PURGE_LIFT_FILES } from "../media/purge";
+import { changeLift, changeStanding } from "../standing/service";
 
 export async function readLift(ctx: Context, viewer: Viewer, liftId: string): Promise<Lift> {
   const [lift] = await presentLifts(ctx, viewer, [liftId]);
@@ -68,7 +68,7 @@ export async function logLift(ctx: Context, viewer: Viewer, lift: NewLift): Prom
 
 /** The badge depends on finding as many reps as were claimed. */
 async function recount(tx: Transaction, lift: LiftRow, reps: number): Promise<LiftEdit> {
-  const verdict = reps === lift.reps ? null : await findVerdict(tx, lift);
+  const verdict = reps !== lift.reps && (await findVerdict(tx, lift));
   if (!verdict) return {};
   // It leaves its old rep count's record behind, and may take the new one's afresh.
   return { ...(await storeVerdict(tx, lift.id, withClaimedReps(verdict, reps))), isPR: false };

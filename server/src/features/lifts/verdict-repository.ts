@@ -1,37 +1,44 @@
-import type { Feedback, Verdict } from "@sidejudge/core";
-import { eq, getTableColumns } from "drizzle-orm";
+import type { Verdict } from "@sidejudge/core";
+import { eq, getTableColumns, inArray } from "drizzle-orm";
 
+import type { LiftEdit } from "./repository";
 import { feedback, type LiftRow, repResults } from "../../db/schema/lifts";
 import type { Database, Transaction } from "../../db/types";
-import type { LiftEdit } from "./repository";
 
-export function findFeedback(db: Database, liftId: string): Promise<Feedback[]> {
-  return db
-    .select({ severity: feedback.severity, text: feedback.text })
+/** By lift id, for those of the lifts that are scored. */
+export async function findVerdicts(db: Database, judged: LiftRow[]): Promise<Map<string, Verdict>> {
+  const liftIds = judged.map((lift) => lift.id);
+  const { liftId: repOf, ...rep } = getTableColumns(repResults);
+  const { liftId: lineOf, order, ...line } = getTableColumns(feedback);
+  const reps = await db
+    .select({ liftId: repOf, rep })
+    .from(repResults)
+    .where(inArray(repOf, liftIds))
+    .orderBy(rep.repIndex);
+  const lines = await db
+    .select({ liftId: lineOf, line })
     .from(feedback)
-    .where(eq(feedback.liftId, liftId))
-    .orderBy(feedback.order);
+    .where(inArray(lineOf, liftIds))
+    .orderBy(order);
+
+  const verdicts = new Map<string, Verdict>();
+  for (const { id, judgeVersion, formScore, verified, deductions, conditions } of judged) {
+    if (judgeVersion === null || formScore === null) continue;
+    verdicts.set(id, {
+      judgeVersion,
+      score: formScore,
+      verified,
+      reps: reps.filter((row) => row.liftId === id).map((row) => row.rep),
+      feedback: lines.filter((row) => row.liftId === id).map((row) => row.line),
+      deductions,
+      conditions,
+    });
+  }
+  return verdicts;
 }
 
-export async function findVerdict(db: Database, lift: LiftRow): Promise<Verdict | null> {
-  const { judgeVersion, formScore, verified, deductions, conditions } = lift;
-  if (judgeVersion === null || formScore === null) return null;
-  const { liftId, ...repColumns } = getTableColumns(repResults);
-  const reps = await db
-    .select(repColumns)
-    .from(repResults)
-    .where(eq(liftId, lift.id))
-    .orderBy(repResults.repIndex);
-  const lines = await findFeedback(db, lift.id);
-  return {
-    judgeVersion,
-    score: formScore,
-    verified,
-    reps,
-    feedback: lines,
-    deductions,
-    conditions,
-  };
+export async function findVerdict(db: Database, lift: LiftRow): Promise<Verdict | undefined> {
+  return (await findVerdicts(db, [lift])).get(lift.id);
 }
 
 /** Replaces the lift's reps and feedback, and gives the rest of the verdict as an edit of the lift. */

@@ -1,10 +1,10 @@
 import { API, type ModerationAction, REPORT_TARGETS } from "@sidejudge/core";
 import { describe, expect, it } from "vitest";
 
+import type { Target } from "./repository";
 import type { Member } from "../../../../test/server";
 import { everyPage, on } from "../../../../test/server/pages";
 import { serverForFile } from "../../../../test/server/suite";
-import type { Target } from "./repository";
 
 const server = await serverForFile();
 const [moderator, bystander] = [await server.moderator(), await server.athlete()];

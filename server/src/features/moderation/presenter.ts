@@ -1,9 +1,9 @@
 import type { Report } from "@sidejudge/core";
 
+import { findReports, type ReportQuery } from "./repository";
 import type { Context } from "../../context";
 import type { Viewer } from "../../http/route";
 import { presentAthlete } from "../athletes/presenter";
-import { findReports, type ReportQuery } from "./repository";
 
 export async function presentReports(
   ctx: Context,

@@ -2,12 +2,12 @@ import type { Page, ReportTarget } from "@sidejudge/core";
 import { and, eq, notExists, sql } from "drizzle-orm";
 import { alias, unionAll } from "drizzle-orm/pg-core";
 
+import type { Target } from "./repository";
 import { lifts } from "../../db/schema/lifts";
 import { reports } from "../../db/schema/reports";
 import { comments } from "../../db/schema/social";
 import type { Database } from "../../db/types";
 import { byTime, PAGE_FETCH, toPage } from "../../http/cursor";
-import type { Target } from "./repository";
 
 /** Each reported item once, the one that has waited longest first. */
 export async function findReportedItems(db: Database, cursor?: string): Promise<Page<Target>> {

@@ -1,12 +1,12 @@
 import type { ModerationCase, ModerationList, Page, ReportTarget } from "@sidejudge/core";
 
+import { presentReports } from "./presenter";
+import { findHiddenItems, findReportedItems } from "./queue-repository";
+import type { Target } from "./repository";
 import type { Context } from "../../context";
 import type { Viewer } from "../../http/route";
 import { presentComments } from "../comments/service";
 import { presentSummaries } from "../lifts/presenter";
-import { presentReports } from "./presenter";
-import { findHiddenItems, findReportedItems } from "./queue-repository";
-import type { Target } from "./repository";
 
 const ITEMS_IN = { open: findReportedItems, hidden: findHiddenItems };
 

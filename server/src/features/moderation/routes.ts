@@ -1,8 +1,8 @@
 import { API } from "@sidejudge/core";
 
-import { type Route, route } from "../../http/route";
 import { listCases } from "./queue";
 import { moderate, report } from "./service";
+import { type Route, route } from "../../http/route";
 
 export const moderationRoutes: Route[] = [
   route(API.report, (ctx, { viewer, body }) => report(ctx, viewer, body)),

@@ -1,5 +1,7 @@
 import type { ModerationAction, Report } from "@sidejudge/core";
 
+import { presentReports } from "./presenter";
+import { closeReports, countReporters, insertReportOnce, type Target } from "./repository";
 import type { Context } from "../../context";
 import type { Transaction } from "../../db/types";
 import { conflict, invalid, notFound } from "../../http/errors";
@@ -8,8 +10,6 @@ import { lockVisibleComment } from "../comments/access";
 import { setCommentHidden } from "../comments/repository";
 import { requireVisibleLift } from "../lifts/access";
 import { changeLift } from "../standing/service";
-import { presentReports } from "./presenter";
-import { closeReports, countReporters, insertReportOnce, type Target } from "./repository";
 
 const REPORTERS_TO_HIDE = 3;
 

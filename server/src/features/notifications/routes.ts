@@ -1,7 +1,7 @@
 import { API } from "@sidejudge/core";
 
-import { type Route, route } from "../../http/route";
 import { countUnread, listNotifications, markRead } from "./service";
+import { type Route, route } from "../../http/route";
 
 export const notificationRoutes: Route[] = [
   route(API.listNotifications, (ctx, { viewer, query }) =>

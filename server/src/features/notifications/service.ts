@@ -1,10 +1,5 @@
 import type { Notice, Page, ReactionKind } from "@sidejudge/core";
 
-import type { Context } from "../../context";
-import type { Transaction } from "../../db/types";
-import { mapPage } from "../../http/cursor";
-import { publishEvent } from "../../services/events";
-import { presentAthlete } from "../athletes/presenter";
 import {
   countUnreadAlerts,
   findNotices,
@@ -13,6 +8,11 @@ import {
   removeNotifications,
   setRead,
 } from "./repository";
+import type { Context } from "../../context";
+import type { Transaction } from "../../db/types";
+import { mapPage } from "../../http/cursor";
+import { publishEvent } from "../../services/events";
+import { presentAthlete } from "../athletes/presenter";
 
 type News = { userId: string } & (
   | { type: "follow"; actorId: string }

@@ -2,10 +2,10 @@ import { API, type Deduction } from "@sidejudge/core";
 import { DateTime } from "luxon";
 import { expect, it } from "vitest";
 
+import { mostFrequentFault } from "./frequent-fault";
 import { newLift } from "../../../../test/server";
 import { serverForFile } from "../../../../test/server/suite";
 import { editLift } from "../lifts/repository";
-import { mostFrequentFault } from "./frequent-fault";
 
 const server = await serverForFile();
 

@@ -1,7 +1,7 @@
 import { API } from "@sidejudge/core";
 
-import { type Route, route } from "../../http/route";
 import { listRecords, readProgress } from "./service";
+import { type Route, route } from "../../http/route";
 
 export const progressRoutes: Route[] = [
   route(API.listRecords, (ctx, { viewer }) => listRecords(ctx, viewer)),

@@ -7,12 +7,12 @@ import {
 } from "@sidejudge/core";
 import { DateTime } from "luxon";
 
+import { mostFrequentFault } from "./frequent-fault";
+import { findDeductionsSince, findHistory, findRecordIds } from "./repository";
 import type { Context } from "../../context";
 import type { Viewer } from "../../http/route";
 import { presentSummaries } from "../lifts/presenter";
 import { localRecordedAt } from "../lifts/recorded-at";
-import { mostFrequentFault } from "./frequent-fault";
-import { findDeductionsSince, findHistory, findRecordIds } from "./repository";
 
 /** There are at most forty, so they come on one page. */
 export async function listRecords(ctx: Context, viewer: Viewer): Promise<Page<LiftSummary>> {

@@ -1,7 +1,7 @@
 import { API } from "@sidejudge/core";
 
-import { type Route, route } from "../../http/route";
 import { react, unreact } from "./service";
+import { type Route, route } from "../../http/route";
 
 export const reactionRoutes: Route[] = [
   route(API.react, (ctx, { viewer, params }) => react(ctx, viewer, params.id, params.kind)),

@@ -1,10 +1,10 @@
 import type { ReactionKind } from "@sidejudge/core";
 
+import { insertReaction, removeReaction } from "./repository";
 import type { Context } from "../../context";
 import type { Viewer } from "../../http/route";
 import { holdVisibleLift, requireVisibleLift } from "../lifts/access";
 import { notify } from "../notifications/service";
-import { insertReaction, removeReaction } from "./repository";
 
 export async function react(
   ctx: Context,

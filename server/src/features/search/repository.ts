@@ -1,12 +1,12 @@
 import { and, eq, inArray, like, type SQL, sql } from "drizzle-orm";
 
+import { termsOf } from "./terms";
 import { searchTerms } from "../../db/schema/search";
 import { type GymRow, gyms, users } from "../../db/schema/users";
 import type { Database } from "../../db/types";
 import type { Viewer } from "../../http/route";
 import { profileVisibleTo } from "../athletes/access";
 import { ATHLETE_COLUMNS, type NamedAthlete } from "../athletes/presenter";
-import { termsOf } from "./terms";
 
 /** The names to look among: those of a table's rows, or of some of them. */
 export type Directory = { table: typeof users | typeof gyms; only?: SQL };

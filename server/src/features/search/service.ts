@@ -1,12 +1,6 @@
 import type { Gym, Page, SearchHit } from "@sidejudge/core";
 import { eq } from "drizzle-orm";
 
-import type { Context } from "../../context";
-import { gyms, users } from "../../db/schema/users";
-import type { Database } from "../../db/types";
-import { PAGE_SIZE, slicePage } from "../../http/cursor";
-import type { Viewer } from "../../http/route";
-import { presentAthlete } from "../athletes/presenter";
 import {
   type Directory,
   findGymRows,
@@ -16,6 +10,12 @@ import {
 } from "./repository";
 import { searchKey } from "./terms";
 import { prefixesOneSlipFrom } from "./typos";
+import type { Context } from "../../context";
+import { gyms, users } from "../../db/schema/users";
+import type { Database } from "../../db/types";
+import { PAGE_SIZE, slicePage } from "../../http/cursor";
+import type { Viewer } from "../../http/route";
+import { presentAthlete } from "../athletes/presenter";
 
 /** Of athletes, and of gyms. Someone who has not found a name by then types more of it. */
 const MOST_HITS = 50;

@@ -4,7 +4,7 @@ import type { Context } from "../../context";
 import type { LiftRow } from "../../db/schema/lifts";
 import type { Transaction } from "../../db/types";
 import { publishEvent } from "../../services/events";
-import { findFeedback } from "../lifts/verdict-repository";
+import { findVerdict } from "../lifts/verdict-repository";
 import { notify } from "../notifications/service";
 
 /** Tells a lift's owner that its analysis has ended, or that it has since won or lost the badge. */
@@ -16,7 +16,8 @@ export async function announceChange(
 ): Promise<void> {
   const { id: liftId, userId, status, formScore, verified, verifiedRevoked } = after;
   if (status !== before.status) {
-    const outcome = { status, formScore, verified, feedback: await findFeedback(tx, liftId) };
+    const feedback = (await findVerdict(tx, after))?.feedback ?? [];
+    const outcome = { status, formScore, verified, feedback };
     await publishEvent(tx, userId, { type: "analysis.done", liftId, ...outcome });
     await notify(ctx, tx, { type: "analysis", userId, liftId });
   } else if (wearsBadge(after) !== wearsBadge(before)) {

@@ -1,5 +1,5 @@
-import type { BoardCount, BoardEntry } from "../../db/schema/board";
 import { keepsCounts, rankingKey, scopesIn } from "./scopes";
+import type { BoardCount, BoardEntry } from "../../db/schema/board";
 
 /**
  * What to add to each count when some entries leave and others come. Every transaction gets them

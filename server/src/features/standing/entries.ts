@@ -1,8 +1,8 @@
 import { dotsPoints, TOTAL_DISCIPLINES, wearsBadge } from "@sidejudge/core";
 
+import { type Facet, type Scope, SCOPES } from "./scopes";
 import type { BoardEntry } from "../../db/schema/board";
 import type { LiftRow } from "../../db/schema/lifts";
-import { type Facet, type Scope, SCOPES } from "./scopes";
 
 export type RankedLift = Pick<
   LiftRow,
@@ -42,9 +42,9 @@ function groupsBy(candidates: Candidate[], fields: (keyof Candidate)[]): Candida
   const groups = new Map<string, Candidate[]>();
   for (const candidate of candidates) {
     const key = fields.map((field) => candidate[field]).join("\n");
-    const group = groups.get(key) ?? [];
-    group.push(candidate);
-    groups.set(key, group);
+    const group = groups.get(key);
+    if (group) group.push(candidate);
+    else groups.set(key, [candidate]);
   }
   return [...groups.values()];
 }
@@ -90,6 +90,7 @@ function totalsBy(verified: Candidate[], facets: Facet[]): Candidate[] {
  * class, so an athlete who changes class stays on the old board, as with single lifts.
  */
 function bestTotals(verified: Candidate[], facets: Facet[]): Candidate[] {
+  if (verified.length < TOTAL_DISCIPLINES.length) return [];
   const acrossClasses = facets.filter((facet) => facet !== "weightClass");
   const inOneClass = facets.includes("weightClass") ? totalsBy(verified, facets) : [];
   return bestsBy([...totalsBy(verified, ["sex", ...acrossClasses]), ...inOneClass], facets);

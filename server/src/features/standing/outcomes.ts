@@ -1,11 +1,11 @@
 import { type LiftFailure, STATUSES_BEFORE, type Verdict } from "@sidejudge/core";
 import { withClaimedReps } from "@sidejudge/judge";
 
+import { changeLift } from "./service";
 import type { Context } from "../../context";
 import type { Transaction } from "../../db/types";
 import type { LiftEdit } from "../lifts/repository";
 import { storeVerdict } from "../lifts/verdict-repository";
-import { changeLift } from "./service";
 
 type VideoFacts = Pick<LiftEdit, "durationS" | "videoFingerprint" | "videoKey" | "thumbKey">;
 

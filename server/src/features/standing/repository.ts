@@ -1,13 +1,13 @@
 import type { RecordCandidate } from "@sidejudge/core";
 import { and, eq, inArray, sql } from "drizzle-orm";
 
+import type { RankedLift } from "./entries";
 import { type BoardCount, boardCounts, boardEntries, type BoardEntry } from "../../db/schema/board";
 import { type LiftRow, lifts } from "../../db/schema/lifts";
 import { users } from "../../db/schema/users";
 import type { Transaction } from "../../db/types";
 import { accountStands } from "../athletes/access";
 import { SHOWN_TO_ALL } from "../lifts/access";
-import type { RankedLift } from "./entries";
 
 export type ScoredLift = RankedLift & RecordCandidate & { isPR: boolean; isPublic: boolean };
 

@@ -2,11 +2,6 @@ import { isDeepStrictEqual } from "node:util";
 
 import { recordHolders } from "@sidejudge/core";
 
-import type { Context } from "../../context";
-import type { BoardEntry } from "../../db/schema/board";
-import type { LiftRow } from "../../db/schema/lifts";
-import type { Transaction } from "../../db/types";
-import { editLift, findLift, type LiftEdit } from "../lifts/repository";
 import { announceChange } from "./announcements";
 import { countChanges } from "./counts";
 import { boardEntriesOf } from "./entries";
@@ -21,6 +16,11 @@ import {
   type ScoredLift,
 } from "./repository";
 import { reportIfSuperhuman } from "./superhuman";
+import type { Context } from "../../context";
+import type { BoardEntry } from "../../db/schema/board";
+import type { LiftRow } from "../../db/schema/lifts";
+import type { Transaction } from "../../db/types";
+import { editLift, findLift, type LiftEdit } from "../lifts/repository";
 
 async function refreshRecords(tx: Transaction, scored: ScoredLift[]): Promise<void> {
   const holders = new Set(recordHolders(scored));

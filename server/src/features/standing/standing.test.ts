@@ -10,12 +10,12 @@ import {
 import fc from "fast-check";
 import { expect, it } from "vitest";
 
+import { countChanges } from "./counts";
 import type { Member } from "../../../../test/server";
 import { everyPage, idsOf, on } from "../../../../test/server/pages";
 import { plainBoard, plainRecords } from "../../../../test/server/plain-standings";
 import { serverForFile } from "../../../../test/server/suite";
 import { boardCounts, boardEntries } from "../../db/schema/board";
-import { countChanges } from "./counts";
 
 const server = await serverForFile();
 const moderator = await server.moderator();
