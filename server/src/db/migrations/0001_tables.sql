@@ -70,7 +70,6 @@ CREATE TABLE "lifts" (
 	"failure" jsonb,
 	"video_key" text,
 	"thumb_key" text,
-	"video_fingerprint" text,
 	"duration_s" double precision,
 	"judge_version" smallint,
 	"form_score" smallint,
@@ -99,6 +98,10 @@ CREATE TABLE "rep_results" (
 	"evidence" jsonb NOT NULL,
 	"timing" jsonb NOT NULL,
 	CONSTRAINT "rep_results_lift_id_rep_index_pk" PRIMARY KEY("lift_id","rep_index")
+);
+--> statement-breakpoint
+CREATE TABLE "seen_videos" (
+	"fingerprint" text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "notifications" (
@@ -292,7 +295,6 @@ CREATE INDEX "lifts_discover_idx" ON "lifts" USING btree ("posted_at","id") WHER
 CREATE INDEX "lifts_discover_country_idx" ON "lifts" USING btree ("country","posted_at","id") WHERE "lifts"."posted_at" is not null and not "lifts"."hidden" and "lifts"."visibility" = 'public';--> statement-breakpoint
 CREATE INDEX "lifts_discover_town_idx" ON "lifts" USING btree ("town_key","posted_at","id","country") WHERE "lifts"."posted_at" is not null and not "lifts"."hidden" and "lifts"."visibility" = 'public';--> statement-breakpoint
 CREATE INDEX "lifts_hidden_idx" ON "lifts" USING btree ("created_at","id") WHERE "lifts"."hidden";--> statement-breakpoint
-CREATE INDEX "lifts_fingerprint_idx" ON "lifts" USING btree ("video_fingerprint") WHERE "lifts"."video_fingerprint" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "lifts_one_record_uidx" ON "lifts" USING btree ("user_id","discipline","reps") WHERE "lifts"."is_pr";--> statement-breakpoint
 CREATE INDEX "notifications_inbox_idx" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_idx" ON "notifications" USING btree ("user_id","type") WHERE not "notifications"."read";--> statement-breakpoint

@@ -55,7 +55,6 @@ export const lifts = pgTable(
     failure: jsonb("failure").$type<LiftFailure>(),
     videoKey: text("video_key"),
     thumbKey: text("thumb_key"),
-    videoFingerprint: text("video_fingerprint"),
     durationS: doublePrecision("duration_s"),
 
     judgeVersion: smallint("judge_version"),
@@ -89,9 +88,6 @@ export const lifts = pgTable(
       index("lifts_hidden_idx")
         .on(table.createdAt, table.id)
         .where(sql`${table.hidden}`),
-      index("lifts_fingerprint_idx")
-        .on(table.videoFingerprint)
-        .where(sql`${table.videoFingerprint} is not null`),
       uniqueIndex("lifts_one_record_uidx")
         .on(table.userId, table.discipline, table.reps)
         .where(sql`${table.isPR}`),
@@ -135,3 +131,6 @@ export const feedback = pgTable(
 
 /** A deleted lift's id stays taken, so that a device's late retry cannot bring it back. */
 export const deletedLifts = pgTable("deleted_lifts", { id: uuid("id").primaryKey() });
+
+/** A hash of each scored video. It names no lift or athlete, so it can outlive both. */
+export const seenVideos = pgTable("seen_videos", { fingerprint: text("fingerprint").primaryKey() });
