@@ -172,13 +172,15 @@ test("the owner's new caption and visibility show in the feed on going back", as
   await manage(page, "Edit caption and visibility");
   await page.getByLabel("Caption").fill("Second thoughts");
   await button(page, "Save").click();
-  await button(page, "Back").click();
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await page.goBack();
   await expect(card(page, "Squat")).toContainText("Second thoughts");
 
   await openCard(page, "Squat");
   await manage(page, "Edit caption and visibility");
   await choose(page, "Private");
   await button(page, "Save").click();
-  await button(page, "Back").click();
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await page.goBack();
   await expect(page.getByText("No one has posted a public lift yet")).toBeVisible();
 });

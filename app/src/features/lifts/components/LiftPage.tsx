@@ -2,6 +2,7 @@ import type { Lift } from "@sidejudge/core";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { OfflineBanner } from "@/components/common/OfflineBanner";
 import { Screen } from "@/components/common/Screen";
 import { Text } from "@/components/ui/text";
 import { useAccount } from "@/features/account/hooks/useAccount";
@@ -69,6 +70,7 @@ export function LiftPage({ lift, startAtComments }: LiftPageProps): ReactElement
       <View ref={contentRef} collapsable={false} className="gap-6">
         <View className="gap-3">
           <View className="-mx-4 -my-3">
+            <OfflineBanner />
             <Byline lift={lift} />
           </View>
           {lift.hidden && <HiddenRemark own={own} />}

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import type { Lift } from "@sidejudge/core";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
@@ -9,6 +8,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Sheet } from "@/components/ui/sheet";
 import { toast } from "@/components/ui/toast";
 import { PostSheet } from "@/features/analysis/components/PostSheet";
+import { useGoBack } from "@/navigation/useGoBack";
 
 import { CorrectionSheet } from "./CorrectionSheet";
 import { useDeleteLift } from "../hooks/useDeleteLift";
@@ -16,12 +16,12 @@ import { useDeleteLift } from "../hooks/useDeleteLift";
 type Step = "menu" | "edit" | "correct" | "delete" | null;
 
 export function OwnerMenu({ lift }: { lift: Lift }): ReactElement {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const [step, setStep] = useState<Step>(null);
   const close = (): void => setStep(null);
   const deletion = useDeleteLift(lift.id, () => {
     toast.success("Lift deleted");
-    navigation.goBack();
+    goBack();
   });
 
   return (
