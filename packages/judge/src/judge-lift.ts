@@ -24,7 +24,7 @@ import {
 } from "./verdict/conditions";
 import { writeFeedback } from "./verdict/feedback";
 import { findFaults, FULL_SCORE } from "./verdict/findings";
-import { liftBehindPulls } from "./verdict/other-lift";
+import { otherLift } from "./verdict/other-lift";
 
 /** Stored with each verdict. Raise it when a rule changes. */
 const JUDGE_VERSION = 1;
@@ -84,7 +84,7 @@ export function judgeLift(track: PoseTrack, { discipline, claimedReps }: JudgeOp
     callCondition("depth", reps),
     callCondition("lockout", reps),
     repsCondition(reps.length, claimedReps),
-    barCondition(found, discipline === "deadlift" ? liftBehindPulls(track, found) : undefined),
+    barCondition(found, otherLift(track, discipline, found)),
     visibleCondition(track, found, reps, rules),
   ];
   return {

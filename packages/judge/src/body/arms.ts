@@ -1,10 +1,11 @@
 "worklet";
 
-import { medianOf } from "../numbers";
-import { angleDeg, leanDeg } from "./geometry";
-import { bothSides, ELBOW, seenOnBothSides, straightestDeg, VISIBLE } from "./measures";
+import { clamp, medianOf } from "../numbers";
+import { angleDeg, leanDeg, toDegrees } from "./geometry";
+import { above, bothSides, ELBOW, seenOnBothSides, straightestDeg, VISIBLE } from "./measures";
 import type { Posture, Side } from "./posture";
 
+const UPPER_ARM = 0.155;
 const MAX_FOREARM_LEAN_DEG = 50;
 /** Perspective alone widens a grip by a little as the bar nears the camera. */
 const MAX_GRIP_CHANGE = 0.09;
@@ -19,8 +20,11 @@ export function pressingElbowDeg(posture: Posture): number {
   return bothSides(posture, ["shoulder", "elbow"], pressingElbowOf);
 }
 
+/** An elbow that is bent towards the camera looks straight, but can't be far above the shoulder. */
 export function pressedOutDeg(posture: Posture): number {
-  return Math.min(pressingElbowDeg(posture), straightestDeg(posture, ELBOW));
+  const rise = clamp(above(posture, "elbow", "shoulder") / UPPER_ARM, -1, 1);
+  const atMost = Math.max(90 + toDegrees(Math.asin(rise)), straightestDeg(posture, ELBOW));
+  return Math.min(pressingElbowDeg(posture), atMost);
 }
 
 function gripWidth(postures: Posture[]): number | null {

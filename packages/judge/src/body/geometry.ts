@@ -6,7 +6,7 @@ import { clamp } from "../numbers";
 
 export type Point = { x: number; y: number };
 
-function toDegrees(radians: number): number {
+export function toDegrees(radians: number): number {
   return (radians * 180) / Math.PI;
 }
 

@@ -4,10 +4,10 @@ import type { LiftRules } from "../lifts/rules";
 import { medianOf, quantile } from "../numbers";
 import type { Fault } from "./fault";
 import type { Rep } from "../reps/rep";
-import { around, type Sample, shareOfWay } from "../reps/samples";
+import { type Sample, shareOfWay, valueNear } from "../reps/samples";
 import { barHeight, phaseOf } from "../reps/timing";
 
-const SPIKE_MS = 110;
+const SPIKE_MS = 100;
 /** Noise alone makes setbacks of up to this many times its usual size. */
 const JITTER_FACTOR = 4;
 const MAX_SINK = 0.02;
@@ -34,7 +34,9 @@ function setback(samples: Sample[], measure: (posture: Posture) => number): numb
   let best = -Infinity;
   let worst = 0;
   for (const index of samples.keys()) {
-    const value = medianOf(around(samples, index, SPIKE_MS), measure);
+    const value = medianOf([-SPIKE_MS, 0, SPIKE_MS], (offsetMs) =>
+      valueNear(samples, index, offsetMs, measure),
+    );
     best = Math.max(best, value);
     worst = Math.max(worst, best - value);
   }

@@ -12,6 +12,7 @@ import {
   hipExtensionDeg,
   KNEE,
   pictureDeg,
+  shows,
 } from "../body/measures";
 import type { Posture } from "../body/posture";
 import { mostly } from "../numbers";
@@ -20,14 +21,20 @@ import type { LiftRules } from "./rules";
 const ARM = 0.31;
 /** A loaded bar lies about 0.1 below the knees. The rest is the model's error behind a plate. */
 const MIN_HANDS_BELOW_KNEES = 0.03;
-const LOCKED_KNEE_DEG = 155;
+/** At lockout a plate hides the knee from the side, and the model then bends it. */
+const LOCKED_KNEE_DEG = 150;
 const LOCKED_HIP_DEG = 160;
 const HANGING_ELBOW_DEG = 135;
+const MAX_ARM_LEAN_DEG = 25;
 const HANGING_HEAD_DEG = 52;
 
 /** The arms hang straight, so the shoulders tell where the hands are when a plate hides them. */
 function handsBelowKnees(posture: Posture): number {
   return Math.max(above(posture, "knee", "wrist"), ARM - above(posture, "shoulder", "knee"));
+}
+
+function handsAreUnderShoulders(posture: Posture): boolean {
+  return leanDeg(centre(posture, "wrist"), centre(posture, "shoulder")) < MAX_ARM_LEAN_DEG;
 }
 
 function armsHang(posture: Posture): boolean {
@@ -48,10 +55,11 @@ export const DEADLIFT: LiftRules = {
   minTravel: 0.1,
   isInPosition: (posture) => above(posture, "shoulder", "wrist") > 0.1,
   isBottom: (posture) => handsBelowKnees(posture) > -0.1,
-  holdsBar: (bottom, top) => keepsGrip(bottom, top) && mostly(top, armsHang),
+  holdsBar: (bottom, top) =>
+    keepsGrip(bottom, top) && mostly(top, armsHang) && mostly(bottom, handsAreUnderShoulders),
   endsEmptyHanded: true,
   bar: "wrist",
-  legs: ["knee"],
+  showsStance: (posture) => shows(posture, ["knee"]),
   depth: {
     margin: (posture) => handsBelowKnees(posture) - MIN_HANDS_BELOW_KNEES,
     unit: "height",

@@ -2,7 +2,7 @@
 
 import type { LiftRules } from "./rules";
 import { keepsGrip, pressedOutDeg } from "../body/arms";
-import { above, ELBOW, trunkLeanDeg } from "../body/measures";
+import { above, ELBOW, KNEE, shows, trunkLeanDeg } from "../body/measures";
 
 /** The chin is below the mouth, and the bar above the wrists. */
 const WRISTS_BELOW_MOUTH = 0.03;
@@ -19,7 +19,7 @@ export const OVERHEAD_PRESS: LiftRules = {
   isBottom: (posture) => above(posture, "wrist", "elbow") > 0.02,
   holdsBar: keepsGrip,
   bar: "wrist",
-  legs: ["knee", "ankle"],
+  showsStance: (posture) => shows(posture, KNEE),
   depth: {
     margin: (posture) => above(posture, "mouth", "wrist") - WRISTS_BELOW_MOUTH,
     unit: "height",

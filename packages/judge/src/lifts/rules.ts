@@ -56,8 +56,8 @@ export type LiftRules = {
   endsEmptyHanded?: true;
   /** The joints that the bar moves with. */
   bar: JointName;
-  /** What must show for a badge, since it tells this lift from an easier one. */
-  legs: readonly JointName[];
+  /** Whether enough of the legs shows to tell this lift from an easier one. The badge needs it. */
+  showsStance: (posture: Posture) => boolean;
   depth: CallRule;
   lockout: CallRule;
   faults: readonly FaultId[];

@@ -10,6 +10,7 @@ import {
   reach,
   seenOnBothSides,
   seenOnOneSide,
+  shows,
   spaceDeg,
   spread,
   trunkLeanDeg,
@@ -25,7 +26,7 @@ const KNEE_HEIGHT = 0.18;
 const LOCKED_KNEE_DEG = 160;
 /** A bar on the back keeps even an upright lifter leaning a little. */
 const UPRIGHT_HIP_DEG = 148;
-const BENT_KNEE_DEG = 135;
+const BENT_KNEE_DEG = 140;
 const MAX_HAND_TO_SHOULDER = 0.22;
 const MAX_HAND_BELOW_SHOULDER = 0.13;
 
@@ -48,15 +49,12 @@ function handsAreTogether(posture: Posture): boolean {
 }
 
 function handsAreAtShoulders(posture: Posture): boolean {
-  // Hands that can't be seen are behind a plate.
+  if (above(posture, "shoulder", "wrist") > MAX_HAND_BELOW_SHOULDER) return false;
+  // Behind a plate the hands are only guessed at: well enough to tell if they hang, and no more.
   if (!seenOnOneSide(posture, ["wrist"])) return true;
   // A wide grip shows only from the front.
   const furthest = MAX_HAND_TO_SHOULDER + 0.08 * frontality(posture);
-  return (
-    reach(posture, "shoulder", "wrist") < furthest &&
-    above(posture, "shoulder", "wrist") < MAX_HAND_BELOW_SHOULDER &&
-    !handsAreTogether(posture)
-  );
+  return reach(posture, "shoulder", "wrist") < furthest && !handsAreTogether(posture);
 }
 
 export const SQUAT: LiftRules = {
@@ -69,7 +67,7 @@ export const SQUAT: LiftRules = {
   holdsBar: (bottom, top) =>
     mostly(bottom.concat(top), handsAreAtShoulders) && mostly(top, handsAreAtShoulders),
   bar: "shoulder",
-  legs: ["knee"],
+  showsStance: (posture) => shows(posture, KNEE),
   depth: {
     margin: (posture) => above(posture, "knee", "hip") + CREASE_ALLOWANCE - kneeShift(posture),
     unit: "height",

@@ -5,28 +5,25 @@ import type { CallRule } from "../lifts/rules";
 import { mostly } from "../numbers";
 import type { Turn } from "./rep";
 
-export type Ruling = { call: Call; evidence: Evidence };
+type Ruling = { call: Call; evidence: Evidence };
 
-/** The best frame of a turn may be the model's noise, so a call rests on one this far down the order. */
-const BEST_SHARE = 0.25;
+/** The best frames of a turn may be the model's noise: this share is passed over, up to a few. */
+const NOISE_SHARE = 0.25;
+const MAX_NOISE_FRAMES = 3;
 
-export function makeCall(turn: Turn, rule: CallRule): Ruling {
-  const usable = turn.samples.filter(
-    (sample) => sample.plausible && inPicture(sample, rule.joints),
-  );
+export function makeCall({ samples, extreme, whole }: Turn, rule: CallRule): Ruling {
+  const { unit, joints, isDoubtful } = rule;
+  const usable = samples.filter((sample) => sample.plausible && inPicture(sample, joints));
   const ranked = usable
-    .map((sample) => ({ tMs: sample.tMs, margin: rule.margin(sample), unit: rule.unit }))
+    .map((sample) => ({ tMs: sample.tMs, margin: rule.margin(sample), unit }))
     .sort((a, b) => b.margin - a.margin);
-  const evidence = ranked[Math.floor(ranked.length * BEST_SHARE)];
-  if (!evidence)
-    return { call: "unclear", evidence: { tMs: turn.extreme.tMs, margin: null, unit: rule.unit } };
+  const evidence = ranked[Math.min(Math.floor(ranked.length * NOISE_SHARE), MAX_NOISE_FRAMES)];
+  if (!evidence) return { call: "unclear", evidence: { tMs: extreme.tMs, margin: null, unit } };
   if (evidence.margin >= 0) {
-    return {
-      call: rule.isDoubtful && mostly(usable, rule.isDoubtful) ? "unclear" : "pass",
-      evidence,
-    };
+    return { call: isDoubtful && mostly(usable, isDoubtful) ? "unclear" : "pass", evidence };
   }
-  const seen = usable.filter((sample) => seenOnOneSide(sample, rule.joints));
-  const wellSeen = turn.whole && seen.length * 2 > turn.samples.length;
+  // Seeing depth once proves a pass, but a fail needs the whole turn to have been seen.
+  const seen = usable.filter((sample) => seenOnOneSide(sample, joints));
+  const wellSeen = whole && seen.length * 2 > samples.length;
   return { call: wellSeen && evidence.margin < -rule.doubt ? "fail" : "unclear", evidence };
 }

@@ -18,17 +18,25 @@ const CUT_OFF_SHARE = 0.7;
 /** Further than this, in standing heights, the lifter has walked. */
 const STEP = 0.3;
 const SAME_HANDS = 0.035;
+/** Out of position for less than this, the lifter was only misread. */
+const MAX_AWAY_MS = 1200;
 const MAX_HOLD_MS = 8000;
 
 function staysPut(from: Sample, to: Sample): boolean {
   return Math.abs(centre(from, "knee").x - centre(to, "knee").x) < STEP * from.stature;
 }
 
-function isAttempt({ bottom, top, low, high, rising, falling }: Rep, rules: LiftRules): boolean {
-  const keptPosition = rising.length * 2 > top.frameIndex - bottom.frameIndex;
+function keepsPosition(path: Sample[]): boolean {
+  return path.every((sample, index) => {
+    const last = path[index - 1] ?? sample;
+    return sample.frameIndex - last.frameIndex <= 2 || sample.tMs - last.tMs < MAX_AWAY_MS;
+  });
+}
+
+function isAttempt({ low, high, rising, falling }: Rep, rules: LiftRules): boolean {
   return (
     (rules.startsAt === "bottom" || falling.length > 0) &&
-    keptPosition &&
+    keepsPosition(rising) &&
     high.samples.some(({ plausible }) => plausible) &&
     mostly(low.samples, rules.isBottom)
   );

@@ -10,30 +10,34 @@ export type Sample = Posture & {
   height: number;
 };
 
-const SPIKE_MS = 230;
+/** No bar goes there and back in less time than this. */
+const SPIKE_MS = 240;
+const SPIKE_STEPS = [-3, -2, -1, 0, 1, 2, 3];
 
-/** The items within `withinMs` of the one at `index`: equally many on both sides, so a slope keeps its value. */
-export function around<T extends Posture>(items: T[], index: number, withinMs: number): T[] {
-  const tMs = items[index]?.tMs ?? 0;
-  const isNear = (item?: T): boolean => item !== undefined && Math.abs(item.tMs - tMs) <= withinMs;
-  let count = 0;
-  while (isNear(items[index - count - 1]) && isNear(items[index + count + 1])) count += 1;
-  return items.slice(index - count, index + count + 1);
+/** The value `offsetMs` from the item at `index`, on the line between the frames around that moment. */
+export function valueNear<T extends Posture>(
+  items: T[],
+  index: number,
+  offsetMs: number,
+  measure: (item: T) => number,
+): number {
+  const way = offsetMs < 0 ? -1 : 1;
+  const tMs = (items[index]?.tMs ?? 0) + offsetMs;
+  for (let at = index; ; at += way) {
+    const [near, far] = [items[at], items[at + way]];
+    if (!near || !far) return near ? measure(near) : 0;
+    const share = (tMs - near.tMs) / (far.tMs - near.tMs);
+    if (share <= 1) return (1 - share) * measure(near) + share * measure(far);
+  }
 }
 
-/** A median, except that among sparse frames it spares a peak which both sides lead up to. */
-function withoutSpike(raw: Sample[], sample: Sample): number {
-  const nearby = around(raw, sample.index, SPIKE_MS);
-  const usual = medianOf(nearby, ({ height }) => height);
-  const ledUpTo = (way: number): number => {
-    const [near, far] = [raw[sample.index + way], raw[sample.index + 2 * way]];
-    if (!near || !far) return usual;
-    return (
-      near.height + ((near.height - far.height) * (sample.tMs - near.tMs)) / (near.tMs - far.tMs)
-    );
-  };
-  const isSparse = nearby.length <= 3;
-  return isSparse ? median([usual, usual, sample.height, ledUpTo(-1), ledUpTo(1)]) : usual;
+/** A median over time, except that it spares a peak which both sides lead up to. */
+function withoutSpike(raw: Sample[], { index, height }: Sample): number {
+  const at = (offsetMs: number): number =>
+    valueNear(raw, index, offsetMs, (sample) => sample.height);
+  const usual = medianOf(SPIKE_STEPS, (step) => at((step * SPIKE_MS) / 3));
+  const ledUpTo = (offsetMs: number): number => 2 * at(offsetMs) - at(2 * offsetMs);
+  return median([usual, usual, height, ledUpTo(-0.8 * SPIKE_MS), ledUpTo(0.8 * SPIKE_MS)]);
 }
 
 export function readSamples(postures: Posture[], rules: LiftRules): Sample[] {

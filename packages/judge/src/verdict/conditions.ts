@@ -8,7 +8,6 @@ import {
   type Verdict,
 } from "@sidejudge/core";
 
-import { shows } from "../body/measures";
 import type { CallName, LiftRules } from "../lifts/rules";
 import { mostly, sum } from "../numbers";
 import { countText, repsCalled, repsText } from "./wording";
@@ -73,13 +72,13 @@ export function visibleCondition(
   track: PoseTrack,
   reps: Rep[],
   results: RepResult[],
-  { legs }: LiftRules,
+  { showsStance }: LiftRules,
 ): BadgeCondition {
   // The model rates a body highly even with its legs out of the picture.
   if (
     !mostly(
       reps.flatMap(({ rising }) => rising),
-      (sample) => shows(sample, legs),
+      showsStance,
     )
   ) {
     return {

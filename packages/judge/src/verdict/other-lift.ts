@@ -1,4 +1,4 @@
-import type { Discipline, PoseTrack } from "@sidejudge/core";
+import { type Discipline, DISCIPLINES, type PoseTrack } from "@sidejudge/core";
 
 import { LIFTS } from "../lifts";
 import { mostly } from "../numbers";
@@ -13,17 +13,26 @@ function startsBelowParallel({ low }: Rep): boolean {
 function lockedOutReps(track: PoseTrack, discipline: Discipline): number {
   const rules = LIFTS[discipline];
   return findReps(track, rules).filter(
-    ({ holdsBar, high }) => holdsBar && makeCall(high, rules.lockout).call === "pass",
+    ({ holdsBar, high, rising }) =>
+      holdsBar &&
+      makeCall(high, rules.lockout).call === "pass" &&
+      mostly(rising, rules.showsStance),
   ).length;
 }
 
 /**
- * The lift that seeming deadlifts really belong to, if any. A squat with hanging arms moves like
- * one, and any bar that is taken off the floor is deadlifted once.
+ * The lift that the reps really belong to, if it is another. A squat with hanging arms moves like
+ * a deadlift, and a bar is deadlifted and pressed once on its way from the floor to the back.
  */
-export function liftBehindPulls(track: PoseTrack, pulls: Rep[]): Discipline | undefined {
-  if (pulls.length === 0) return undefined;
-  if (mostly(pulls, startsBelowParallel)) return "squat";
-  if (pulls.length > 1) return undefined;
-  return (["squat", "ohp"] as const).find((discipline) => lockedOutReps(track, discipline) > 1);
+export function otherLift(
+  track: PoseTrack,
+  discipline: Discipline,
+  reps: Rep[],
+): Discipline | undefined {
+  if (reps.length === 0 || LIFTS[discipline].startsAt === "top") return undefined;
+  if (discipline === "deadlift" && mostly(reps, startsBelowParallel)) return "squat";
+  if (reps.length > 1) return undefined;
+  // Picking a bar up and putting it down are two deadlifts, so those prove nothing.
+  const rivals = DISCIPLINES.filter((other) => other !== discipline && other !== "deadlift");
+  return rivals.find((other) => lockedOutReps(track, other) > 1);
 }
