@@ -73,7 +73,7 @@ async function examine(
 function conclude(ctx: Context, liftId: string, analysis: Analysis): Promise<void> {
   const { durationS, fingerprint: videoFingerprint, videoKey, thumbKey } = analysis;
   return ctx.db.transaction(async (tx) => {
-    const original = await checkOriginality(tx, liftId, videoFingerprint);
+    const original = await checkOriginality(tx, videoFingerprint);
     const verdict = withConditions(analysis.verdict, [original]);
     const outcome = { verdict, durationS, videoFingerprint, videoKey, thumbKey };
     if (await recordVerdict(ctx, tx, liftId, outcome)) {

@@ -4,7 +4,7 @@ import { API, RAISED_AFTER_POSTING } from "@sidejudge/core";
 import { describe, expect, it } from "vitest";
 
 import { moveStatus } from "./repository";
-import { newLift } from "../../../../test/server";
+import { type Member, newLift, tinyVideo, uploadTake } from "../../../../test/server";
 import { everyPage, idsOf, on } from "../../../../test/server/pages";
 import { EMPTY_TRACK, verdictWith } from "../../../../test/server/scripted-judge";
 import { serverForFile } from "../../../../test/server/suite";
@@ -17,7 +17,7 @@ function score(liftId: string, verdict = verdictWith({})) {
   return server.ctx.db.transaction(async (tx) => {
     await moveStatus(tx, liftId, "uploading");
     await moveStatus(tx, liftId, "analysing");
-    return recordVerdict(server.ctx, tx, liftId, { verdict });
+    return recordVerdict(server.ctx, tx, liftId, { verdict, videoFingerprint: liftId });
   });
 }
 
@@ -179,5 +179,27 @@ describe("deleting a lift", () => {
     expect(await server.storage.size(liftKeys(lift.id).videoKey)).toBeNull();
     expect((await owner.send(API.createLift, { body: newLift({ id: lift.id }) })).status).toBe(409);
     expect((await owner.send(API.getLift, on(lift))).status).toBe(404);
+  });
+
+  it("does not free its video for another badge, nor does deleting the account", async () => {
+    const video = await tinyVideo();
+    async function submit(athlete: Member) {
+      const lift = await athlete.call(API.createLift, { body: newLift() });
+      await uploadTake(athlete, lift.id, { video });
+      await server.finishJobs();
+      return athlete.call(API.getLift, on(lift));
+    }
+    const owner = await server.athlete();
+    const first = await submit(owner);
+    expect(first.verified).toBe(true);
+
+    await owner.call(API.deleteLift, on(first));
+    expect(await submit(owner)).toMatchObject({ status: "scored", verified: false });
+    await owner.call(API.deleteAccount);
+    await server.finishJobs();
+    expect(await submit(await server.athlete())).toMatchObject({
+      status: "scored",
+      verified: false,
+    });
   });
 });

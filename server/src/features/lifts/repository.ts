@@ -1,7 +1,7 @@
 import { type LiftStatus, STATUSES_BEFORE } from "@sidejudge/core";
-import { and, eq, inArray, ne } from "drizzle-orm";
+import { and, eq, inArray } from "drizzle-orm";
 
-import { deletedLifts, type LiftRow, lifts } from "../../db/schema/lifts";
+import { deletedLifts, type LiftRow, lifts, seenVideos } from "../../db/schema/lifts";
 import { gyms } from "../../db/schema/users";
 import type { Database, Transaction } from "../../db/types";
 
@@ -49,12 +49,11 @@ export async function gymExists(db: Database, gymId: string): Promise<boolean> {
   return (await db.$count(gyms, eq(gyms.id, gymId))) > 0;
 }
 
-/** Whether another lift has the same video stream. */
-export async function isFingerprintTaken(
-  db: Database,
-  liftId: string,
-  fingerprint: string,
-): Promise<boolean> {
-  const sameVideo = and(eq(lifts.videoFingerprint, fingerprint), ne(lifts.id, liftId));
-  return (await db.$count(lifts, sameVideo)) > 0;
+/** Whether a lift with this video stream was ever scored, even one that is now deleted. */
+export async function isFingerprintTaken(db: Database, fingerprint: string): Promise<boolean> {
+  return (await db.$count(seenVideos, eq(seenVideos.fingerprint, fingerprint))) > 0;
+}
+
+export async function takeFingerprint(db: Database, fingerprint: string): Promise<void> {
+  await db.insert(seenVideos).values({ fingerprint }).onConflictDoNothing();
 }

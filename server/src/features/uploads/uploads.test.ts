@@ -8,7 +8,7 @@ import { UNFINISHED_UPLOADS_PER_USER } from "./service";
 import { newLift, tinyVideo } from "../../../../test/server";
 import { serverForFile } from "../../../../test/server/suite";
 import { type ChunkForm, chunkForms, padded, sizesOf } from "../../../../test/server/takes";
-import { findLift } from "../lifts/repository";
+import { findLift, isFingerprintTaken } from "../lifts/repository";
 
 const server = await serverForFile();
 const clip = await tinyVideo();
@@ -46,9 +46,10 @@ describe("an upload", () => {
 
     const last = await send(chunks[1]);
     await server.finishJobs();
-    const { videoKey, thumbKey, videoFingerprint } = (await findLift(server.ctx.db, id))!;
+    const { videoKey, thumbKey } = (await findLift(server.ctx.db, id))!;
     expect([last.status, last.body]).toEqual([200, { videoKey, thumbKey }]);
-    expect(videoFingerprint).toBe(createHash("sha256").update(video).digest("hex"));
+    const fingerprint = createHash("sha256").update(video).digest("hex");
+    expect(await isFingerprintTaken(server.ctx.db, fingerprint)).toBe(true);
     expect(storedChunks()).toEqual([]);
   });
 
