@@ -62,6 +62,13 @@ it("leaves out a blocked athlete's row and keeps the ranks", async () => {
   expect((await boardOf(first)).items).toMatchObject([{ rank: 1, athlete: { id: first.id } }]);
 });
 
+it("does not take the town of Malé for the male category", async () => {
+  await server.scoredLift(await server.athlete({ country: "MV" }), { weightKg: 250 });
+  const local = await server.athlete({ country: "MV", town: "Malé" });
+  await server.scoredLift(local);
+  expect((await boardOf(local, { country: undefined, town: "male" })).own?.rank).toBe(1);
+});
+
 describe("the total", () => {
   const TOTAL = { discipline: "total" };
 

@@ -1,6 +1,6 @@
 import { dotsPoints, TOTAL_DISCIPLINES, wearsBadge } from "@sidejudge/core";
 
-import { type Facet, type Scope, SCOPES } from "./scopes";
+import { type Facet, FACETS, type Scope, SCOPES } from "./scopes";
 import type { BoardEntry } from "../../db/schema/board";
 import type { LiftRow } from "../../db/schema/lifts";
 
@@ -90,7 +90,6 @@ function totalsBy(verified: Candidate[], facets: Facet[]): Candidate[] {
  * class, so an athlete who changes class stays on the old board, as with single lifts.
  */
 function bestTotals(verified: Candidate[], facets: Facet[]): Candidate[] {
-  if (verified.length < TOTAL_DISCIPLINES.length) return [];
   const acrossClasses = facets.filter((facet) => facet !== "weightClass");
   const inOneClass = facets.includes("weightClass") ? totalsBy(verified, facets) : [];
   return bestsBy([...totalsBy(verified, ["sex", ...acrossClasses]), ...inOneClass], facets);
@@ -103,14 +102,27 @@ function rowsIn({ verifiedOnly, facets }: Scope, candidates: Candidate[]): Candi
   return [...bestsBy(matching, facets), ...(verifiedOnly ? bestTotals(matching, facets) : [])];
 }
 
+/** A facet on which all of an athlete's lifts agree changes nothing, so most scopes can be merged. */
+function mergedScopes(candidates: Candidate[]): Scope[] {
+  const telling = FACETS.filter((facet) =>
+    candidates.some((each) => each[facet] === null || each[facet] !== candidates[0]?.[facet]),
+  );
+  const merged = new Map<string, Scope>();
+  for (const { bit, verifiedOnly, facets: named } of SCOPES) {
+    const facets = named.filter((facet) => telling.includes(facet));
+    const key = `${verifiedOnly} ${facets.join()}`;
+    merged.set(key, { verifiedOnly, facets, bit: bit + (merged.get(key)?.bit ?? 0) });
+  }
+  return [...merged.values()];
+}
+
 /** From one athlete's public lifts, each lift or total that is their row under some filter. */
 export function boardEntriesOf(publicLifts: RankedLift[]): BoardEntry[] {
   // A lift that is beaten by one just like it wins under no filter.
-  const alike: (keyof Candidate)[] = ["verified", "weightClass", "country", "townKey", "gymId"];
-  const candidates = bestsBy(publicLifts.map(candidateOf), alike);
+  const candidates = bestsBy(publicLifts.map(candidateOf), ["verified", ...FACETS]);
 
   const entries = new Map<string, BoardEntry>();
-  for (const scope of SCOPES) {
+  for (const scope of mergedScopes(candidates)) {
     for (const row of rowsIn(scope, candidates)) {
       const key = row.liftIds.join();
       entries.set(key, { ...row, scopes: (entries.get(key)?.scopes ?? 0) + scope.bit });

@@ -1,14 +1,10 @@
-import type { Board, Sex, WeightClass } from "@sidejudge/core";
+import type { Board } from "@sidejudge/core";
 
-/** What a board can be filtered by. A facet is null where it is not asked for, or not known. */
-export type Facets = {
-  sex: Sex | null;
-  weightClass: WeightClass | null;
-  country: string | null;
-  townKey: string | null;
-  gymId: string | null;
-};
-export type Facet = keyof Facets;
+export const FACETS = ["sex", "weightClass", "country", "townKey", "gymId"] as const;
+export type Facet = (typeof FACETS)[number];
+
+/** What a board is filtered by. A facet is null where it is not asked for, or not known. */
+type Facets = Record<Facet, string | null>;
 
 /** A kind of filter: which facets it names, but not their values. */
 export type Scope = { bit: number; verifiedOnly: boolean; facets: Facet[] };
@@ -49,9 +45,9 @@ export function rankingOf(board: Board, verifiedOnly: boolean, values: Facets): 
   return { board, scope, values };
 }
 
-/** The same for everything that is ranked together, such as `squat|verified|83|DE`. */
+/** The same for everything that is ranked together, such as `squat|verified|country=DE`. */
 export function rankingKey({ board, scope, values }: Ranking): string {
-  const named = scope.facets.map((facet) => values[facet]);
+  const named = scope.facets.map((facet) => `${facet}=${values[facet]}`);
   return [board, scope.verifiedOnly ? "verified" : "all", ...named].join("|");
 }
 
