@@ -6,15 +6,18 @@ import { reactionKindEnum } from "./enums";
 import { lifts } from "./lifts";
 import { users } from "./users";
 
+/** A reference to a user or a lift, whose deletion takes the row along. */
+function goesWith(name: string, parent: typeof users | typeof lifts) {
+  return uuid(name)
+    .notNull()
+    .references(() => parent.id, { onDelete: "cascade" });
+}
+
 export const follows = pgTable(
   "follows",
   {
-    followerId: uuid("follower_id")
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
-    followeeId: uuid("followee_id")
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
+    followerId: goesWith("follower_id", users),
+    followeeId: goesWith("followee_id", users),
     createdAt: instant("created_at").notNull().defaultNow(),
   },
   (table) => [
@@ -28,12 +31,8 @@ export const follows = pgTable(
 export const blocks = pgTable(
   "blocks",
   {
-    blockerId: uuid("blocker_id")
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
-    blockedId: uuid("blocked_id")
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
+    blockerId: goesWith("blocker_id", users),
+    blockedId: goesWith("blocked_id", users),
     createdAt: instant("created_at").notNull().defaultNow(),
   },
   (table) => [
@@ -46,12 +45,8 @@ export const blocks = pgTable(
 export const reactions = pgTable(
   "reactions",
   {
-    liftId: uuid("lift_id")
-      .notNull()
-      .references(() => lifts.id, { onDelete: "cascade" }),
-    userId: uuid("user_id")
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
+    liftId: goesWith("lift_id", lifts),
+    userId: goesWith("user_id", users),
     kind: reactionKindEnum("kind").notNull(),
     createdAt: instant("created_at").notNull().defaultNow(),
   },
@@ -65,12 +60,8 @@ export const comments = pgTable(
   "comments",
   {
     id: uuid("id").primaryKey().defaultRandom(),
-    liftId: uuid("lift_id")
-      .notNull()
-      .references(() => lifts.id, { onDelete: "cascade" }),
-    userId: uuid("user_id")
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
+    liftId: goesWith("lift_id", lifts),
+    userId: goesWith("user_id", users),
     body: text("body").notNull(),
     hidden: boolean("hidden").notNull().default(false),
     createdAt: instant("created_at").notNull().defaultNow(),
