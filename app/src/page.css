@@ -24,3 +24,8 @@ body {
 ::selection {
   background: theme("colors.dimLime");
 }
+
+/* view-shot finds a font's baseline with an inline image, which Tailwind would make a block. */
+body > div > img {
+  display: inline;
+}

@@ -4,7 +4,8 @@ import { API } from "@sidejudge/core";
 
 import { lifterVideo } from "../lifter";
 import { inspectVideo } from "../services/inspect-video";
-import { button, openCamera, PATIENTLY, stageClip } from "./recording";
+import { button } from "./controls";
+import { openCamera, PATIENTLY, stageClip } from "./recording";
 import { expect, expectAccessible, openAs, test } from "./support";
 
 test("acceptance check 5: in airplane mode a lift is local and saved, and uploads on reconnect", async ({

@@ -1,13 +1,18 @@
 import { readFile } from "node:fs/promises";
 
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 import { API, type Lift, type NewLift, SHARE_CARD } from "@sidejudge/core";
+import sharp from "sharp";
 
 import { lifterTrack, lifterVideo } from "../lifter";
 import { type Member, newLift, type TestServer, tinyVideo, uploadTake } from "../server";
 import { inspectVideo } from "../services/inspect-video";
-import { button, PATIENTLY } from "./recording";
+import { button } from "./controls";
+import { PATIENTLY } from "./recording";
 import { expect, expectAccessible, openAs, test } from "./support";
+
+/** A point of the stats card that lies on its lime "Verified" badge. */
+const ON_BADGE = { left: SHARE_CARD.width - 52, top: SHARE_CARD.height - 86 };
 
 const SINGLE = { discipline: "squat", reps: 1 } as const;
 
@@ -49,10 +54,14 @@ test("the result follows the analysis, shows each call's evidence, corrects the 
   await expect(page.getByRole("img", { name: "Verified" })).toBeVisible();
 
   const { tMs } = (await athlete.call(API.getLift, { params })).verdict!.reps[0]!.evidence.depth;
-  const caption = page.getByText(/^Rep 1 · Depth passed · ≈\d+ cm clear$/);
+  const caption = page.getByText(/^Rep 1 · Depth passed · ~\d+ cm clear$/);
   await button(page, /^Rep 1 depth passed/).click();
   await expect(caption).toBeInViewport();
   expect(await positionS(page)).toBeCloseTo(tMs / 1000, 2);
+  const overlay = page.getByRole("group", { name: "Video" }).locator("svg");
+  const sizeOf = (box: Locator) =>
+    box.evaluate(({ clientWidth, clientHeight }) => [clientWidth, clientHeight]);
+  expect(await sizeOf(overlay)).toEqual(await sizeOf(videoOn(page)));
   await button(page, "Next frame").click();
   await expect(caption).toBeHidden();
   expect(await positionS(page)).toBeCloseTo(tMs / 1000 + 1 / 30, 2);
@@ -112,14 +121,50 @@ test("acceptance check 11: Share PR opens the share sheet with the video and the
   }));
   const video = await inspectVideo(bytes);
   const hueAt = (x: number, y: number) => video.colourAt(x, y).map((level) => level > 128);
-  const { x, y, width, height } = SHARE_CARD;
 
   expect(type).toBe("video/mp4");
   expect(video).toMatchObject({ width: 1080, height: 1920, codec: "h264", audioCodec: "aac" });
-  expect(hueAt(x + width - 52, y + height - 86), "the card's lime badge").toEqual([
+  expect(hueAt(SHARE_CARD.x + ON_BADGE.left, SHARE_CARD.y + ON_BADGE.top)).toEqual([
     true,
     true,
     false,
   ]);
   expect(hueAt(540, 1260), "the lift, below the card").toEqual([false, false, true]);
+});
+
+test.describe("with the app kept for offline use", () => {
+  test.use({ serviceWorkers: "allow" });
+
+  test("Share PR gives the card alone offline, and makes the video on reconnect", async ({
+    page,
+    context,
+    server,
+    watchdog,
+  }) => {
+    watchdog.allow(/ERR_INTERNET_DISCONNECTED/);
+    await openRecord(page, server);
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await expect(button(page, "Share PR")).toBeVisible();
+    await context.setOffline(true);
+    await button(page, "Share PR").click();
+
+    const [download] = await Promise.all([
+      page.waitForEvent("download"),
+      button(page, "Download card").click(),
+    ]);
+    const card = sharp(await download.path());
+    expect(await card.metadata()).toMatchObject({
+      width: SHARE_CARD.width,
+      height: SHARE_CARD.height,
+    });
+    const badge = await card
+      .extract({ ...ON_BADGE, width: 1, height: 1 })
+      .removeAlpha()
+      .raw()
+      .toBuffer();
+    expect([...badge]).toEqual([0xcc, 0xff, 0x33]);
+
+    await context.setOffline(false);
+    await expect(button(page, "Download video with card")).toBeEnabled(PATIENTLY);
+  });
 });

@@ -2,6 +2,8 @@ import { EventEmitter } from "node:events";
 
 import { useState } from "react";
 
+import { disk } from "./expo-file-system";
+
 export { View as VideoView } from "react-native";
 
 class Player {
@@ -40,4 +42,14 @@ export function useVideoPlayer(uri: string, setUp?: (player: Player) => void): P
     return created;
   });
   return player;
+}
+
+export function createVideoPlayer() {
+  let source = "";
+  return {
+    replaceAsync: async (uri: string) => void (source = uri),
+    generateThumbnailsAsync: async (timesS: number[]) =>
+      disk.has(source) ? timesS.map(() => ({})) : [],
+    release() {},
+  };
 }

@@ -164,7 +164,11 @@ describe("sending", () => {
 
     const resent = requests(phone).flatMap((step) => chunkOf(step) ?? []);
     expect(resent.map(({ part, index }) => `${part} ${index}`)).toEqual([
-      ...["video 6", "video 7", "video 8", "video 9", "landmarks 0"],
+      "video 6",
+      "video 7",
+      "video 8",
+      "video 9",
+      "landmarks 0",
     ]);
     expect(await liftsOnServer()).toHaveLength(1);
     expect(phone.disk.photos).toHaveLength(1);

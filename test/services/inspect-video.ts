@@ -3,9 +3,9 @@ import path from "node:path";
 
 import sharp from "sharp";
 
+import { runProgram } from "./processes";
 import { withScratchDir } from "../../server/src/services/scratch";
 import { probeVideo, type VideoFacts } from "../../server/src/services/video/probe";
-import { runProgram } from "./processes";
 
 type InspectedVideo = VideoFacts & {
   /** Red, green and blue, in the first frame. */

@@ -3,7 +3,7 @@ import { expect, it } from "vitest";
 import { describeMargin } from "./wording";
 
 it.each([
-  [0.025, "height", 180, "≈5 cm clear"],
+  [0.025, "height", 180, "~5 cm clear"],
   [-0.002, "height", 180, "<1 cm short"],
   [-0.025, "height", null, "2.5% short"],
   [6.4, "deg", null, "6° clear"],

@@ -14,7 +14,7 @@ function amount(size: number, unit: Evidence["unit"], heightCm: number | null): 
   if (unit === "deg") return size < 1 ? "<1°" : `${Math.round(size)}°`;
   if (heightCm === null) return `${(size * 100).toFixed(1)}%`;
   const centimetres = size * heightCm;
-  return centimetres < 1 ? "<1 cm" : `≈${Math.round(centimetres)} cm`;
+  return centimetres < 1 ? "<1 cm" : `~${Math.round(centimetres)} cm`;
 }
 
 /** By how much a call was made. A distance is in centimetres only where the height is known. */

@@ -19,7 +19,7 @@ function nextTry(retryAtMs: number | null, { online, nowMs }: Circumstances): st
   if (!online) return WAITS_FOR_SIGNAL;
   const waitS = Math.ceil((retryAtMs - nowMs) / 1000);
   if (waitS <= 0) return "Retrying";
-  return `Retrying in ${waitS < 60 ? `${waitS} s` : `${Math.ceil(waitS / 60)} min`}`;
+  return `Retrying in ${waitS < 60 ? `${waitS} sec` : `${Math.ceil(waitS / 60)} min`}`;
 }
 
 function percent(fraction: number): string {

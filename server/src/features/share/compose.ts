@@ -6,7 +6,6 @@ import { pngInput, probeVideo, runFfmpeg, videoInput } from "../../services/vide
 /** Kept before the first rep and after the last: the walk-out and the celebration. */
 const AROUND_SET_S = 5;
 const FPS = 30;
-const BACKDROP = "0x09090B";
 const HD_COLOUR = "out_color_matrix=bt709:out_range=tv";
 
 const ENCODING = [
@@ -34,18 +33,25 @@ function roundCorners(radius: number): string {
   return `geq=lum='p(X,Y)':a='255*clip(${radius}+0.5-${pastCorner},0,1)'`;
 }
 
+/** The video itself, dimmed and out of focus. Blurred while tiny. */
+const BACKDROP = [
+  `scale=72:128:force_original_aspect_ratio=increase:flags=fast_bilinear:${HD_COLOUR}`,
+  "crop=72:128,format=yuv420p,boxblur=4",
+  "lutyuv=y=16+(val-16)/2:u=64+val/2:v=64+val/2",
+  `scale=${SHARE_FRAME.width}:${SHARE_FRAME.height}:flags=fast_bilinear,setsar=1`,
+];
+
 function filterGraph({ crop, place }: Layout, hasAudio: boolean): string {
   const lift = [
-    `fps=${FPS}:start_time=0`,
-    // The layout is in the pixels that a player shows, and a file's own need not be square.
-    "scale=ceil(iw*sar):ih",
     `crop=${crop.width}:${crop.height}:${crop.x}:${crop.y}`,
     `scale=${place.width}:${place.height}:flags=bilinear:${HD_COLOUR}`,
-    "setsar=1,format=yuv420p",
-    `pad=${SHARE_FRAME.width}:${SHARE_FRAME.height}:${place.x}:${place.y}:${BACKDROP}`,
   ];
   return [
-    `[0:V:0]${lift.join()}[lift]`,
+    // The layout is in the pixels that a player shows, and a file's own need not be square.
+    `[0:V:0]fps=${FPS}:start_time=0,scale=ceil(iw*sar):ih,split[near][far]`,
+    `[near]${lift.join()}[lifter]`,
+    `[far]${BACKDROP.join()}[backdrop]`,
+    `[backdrop][lifter]overlay=${place.x}:${place.y}[lift]`,
     `[1:v]scale=${HD_COLOUR},format=yuva420p,${roundCorners(SHARE_CARD.radius)}[card]`,
     `[lift][card]overlay=${SHARE_CARD.x}:${SHARE_CARD.y}[picture]`,
     `${hasAudio ? "[0:a:0]apad" : "anullsrc"}[sound]`,

@@ -23,7 +23,7 @@ function phasesOf(timing: RepTiming, heightCm: number | null): { label: string; 
   if (heightCm === null || ascentSpeed === null) return times;
   return [
     ...times,
-    { label: "Speed", value: `≈${((ascentSpeed * heightCm) / 100).toFixed(2)} m/s` },
+    { label: "Speed", value: `~${((ascentSpeed * heightCm) / 100).toFixed(2)} m/s` },
   ];
 }
 
@@ -63,11 +63,11 @@ function RepRow(props: RepProps): ReactElement {
   const { rep, heightCm, onFocus } = props;
   const deciding = rep.depthOk && !rep.lockoutOk ? "lockout" : "depth";
   return (
-    <View role="listitem" className="gap-1 border-b border-divider pb-3 pt-1">
+    <View role="listitem" className="gap-1 border-b border-divider pb-3 pt-2">
       <Pressable
         role="button"
         onPress={() => onFocus({ repIndex: rep.repIndex, call: deciding })}
-        className="min-h-12 flex-row flex-wrap items-center gap-x-4 active:opacity-60"
+        className="min-h-12 flex-row flex-wrap content-center items-center gap-x-4 active:opacity-60"
       >
         <Text variant="row" className="grow">{`Rep ${rep.repIndex + 1}`}</Text>
         {phasesOf(rep.timing, heightCm).map(({ label, value }) => (

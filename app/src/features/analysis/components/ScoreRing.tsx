@@ -6,7 +6,7 @@ import Svg, { Circle } from "react-native-svg";
 import { Text } from "@/components/ui/text";
 import { COLORS } from "@/lib/theme";
 
-const SIZE = 96;
+const SIZE = 92;
 const STROKE = 7;
 const CENTRE = SIZE / 2;
 const RING = { cx: CENTRE, cy: CENTRE, r: CENTRE - STROKE / 2, strokeWidth: STROKE, fill: "none" };
@@ -36,7 +36,7 @@ export function ScoreRing({ score, provisional }: ScoreRingProps): ReactElement 
         )}
       </Svg>
       <View className="absolute inset-0 items-center justify-center">
-        <Text variant="headline" allowFontScaling={false} className="text-[34px]">
+        <Text variant="headline" allowFontScaling={false} className="text-[32px]">
           {score}
         </Text>
         <Text variant="detail" allowFontScaling={false}>

@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from "react-native";
 import { usePlayback } from "../hooks/usePlayback";
 import type { CallFocus, JudgedSet } from "../types";
 import { JudgedOverlay } from "./JudgedOverlay";
+import { PlayerCaption } from "./PlayerCaption";
 import { PlayerControls } from "./PlayerControls";
 import { Scrubber } from "./Scrubber";
 
@@ -72,6 +73,7 @@ export function PlayerDeck({ uri, set, focus, startMs, onError }: PlayerDeckProp
           <JudgedOverlay set={{ ...set, track }} playhead={transport.playhead} focus={focus} />
         )}
       </Stage>
+      {reps.length > 0 && <PlayerCaption set={set} playhead={transport.playhead} focus={focus} />}
       <Scrubber
         transport={transport}
         durationMs={playback.durationMs ?? track?.frames.at(-1)?.tMs ?? 0}

@@ -14,6 +14,23 @@ import { useTakeDescription } from "../hooks/useTakeDescription";
 import { useTakeUri } from "../hooks/useTakeMedia";
 import type { Take } from "../types";
 
+function TakeThumbnail({ take }: { take: Take }): ReactElement {
+  const thumbnailUri = useTakeUri(take, "thumbnail");
+  return (
+    <View className="size-10 items-center justify-center overflow-hidden rounded-inner bg-raised">
+      <Icon name="video" size={16} />
+      {thumbnailUri ? (
+        <Image
+          accessibilityLabel=""
+          source={{ uri: thumbnailUri }}
+          cachePolicy="none"
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
+    </View>
+  );
+}
+
 type TakeRowProps = {
   take: Take;
   /** How many other takes the row stands for. */
@@ -25,7 +42,6 @@ export function TakeRow({ take, others = 0 }: TakeRowProps): ReactElement {
   const navigation = useNavigation();
   const title = liftTitle(take.lift, useUnit());
   const { status, tone, next, progress } = useTakeDescription(take);
-  const thumbnailUri = useTakeUri(take, "thumbnail");
   const screen = take.status === "draft" ? "TakePreview" : "AnalysisResult";
 
   return (
@@ -35,17 +51,8 @@ export function TakeRow({ take, others = 0 }: TakeRowProps): ReactElement {
         onPress={() => navigation.navigate(screen, { liftId: take.lift.id })}
         className="min-h-[60px] flex-row items-center gap-3 px-4 py-2 active:bg-raised"
       >
-        <View className="size-10 items-center justify-center overflow-hidden rounded-inner bg-raised">
-          <Icon name="video" size={16} />
-          {thumbnailUri ? (
-            <Image
-              accessibilityLabel=""
-              source={{ uri: thumbnailUri }}
-              cachePolicy="none"
-              style={StyleSheet.absoluteFill}
-            />
-          ) : null}
-        </View>
+        {/* The thumbnail is made after the take is kept, so it is looked for again. */}
+        <TakeThumbnail key={`${take.status === "draft"} ${!take.provisional}`} take={take} />
         <View className="flex-1 gap-0.5">
           <Text variant="row" numberOfLines={1}>
             {title}

@@ -27,7 +27,14 @@ export function SharePreview({ lift, cardUri, videoUri }: SharePreviewProps): Re
     >
       {videoUri ? <FinishedVideo uri={videoUri} /> : null}
       {!videoUri && lift.thumbUrl ? (
-        <ServerImage path={lift.thumbUrl} style={{ ...FILL, opacity: 0.35 }} />
+        <ServerImage
+          path={lift.thumbUrl}
+          style={{
+            flex: 1,
+            marginTop: (SHARE_CARD.y + SHARE_CARD.height / 2) * scale,
+            opacity: 0.5,
+          }}
+        />
       ) : null}
       {!videoUri && cardUri ? (
         <Image
