@@ -21,6 +21,7 @@ test("case 8: opened offline with an expired token, the app is still signed in",
 
   await (await context.newCDPSession(page)).send("Network.clearBrowserCache");
   await context.setOffline(true);
+  await expect(context.serviceWorkers()[0]?.evaluate(() => fetch("/health"))).rejects.toThrow();
   server.advanceClock(24 * 60 * 60 * 1000);
   await page.reload();
   await expect(page.getByText("Showing what was saved")).toBeVisible();

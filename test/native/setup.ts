@@ -1,11 +1,20 @@
 // The doubles that every native test shares.
 import "react-native-gesture-handler/jestSetup";
 
+import { timeoutManager } from "@tanstack/query-core";
 import { configure } from "@testing-library/react-native";
 
 process.env.EXPO_PUBLIC_API_URL = "https://sidejudge.test";
 
 configure({ asyncUtilTimeout: 30_000 });
+
+// The cache's clean-up timers run for minutes, and must not keep Jest from ending.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (run, delayMs) => setTimeout(run, delayMs).unref(),
+  setInterval: (run, delayMs) => setInterval(run, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(Number(timer)),
+  clearInterval: (timer) => clearInterval(Number(timer)),
+});
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
@@ -29,3 +38,4 @@ jest.mock("@mediapipe/pose/pose_landmark_lite.tflite", () => "file:///bundle/lan
 jest.mock("@mediapipe/pose/pose_solution_packed_assets.data", () => "file:///bundle/detector.data");
 jest.mock("expo-audio", () => jest.requireActual("./voice"));
 jest.mock("expo-speech", () => jest.requireActual("./voice"));
+jest.mock("expo-image-manipulator", () => jest.requireActual("./expo-image-manipulator"));

@@ -12,7 +12,7 @@ import type { z } from "zod";
 import { ApiError, messageOf } from "@/services/api/errors";
 
 /** Shows a failed save beside the fields at fault, or else as the form's `root` error. */
-export function showRefusal<Values extends FieldValues>(
+function showRefusal<Values extends FieldValues>(
   form: Pick<UseFormReturn<Values>, "getValues" | "setError">,
   error: unknown,
 ): void {

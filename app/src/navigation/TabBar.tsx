@@ -16,7 +16,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       <QueueStrip />
       <View className="border-t border-line bg-bar" style={{ paddingBottom: insets.bottom }}>
         <View role="navigation" className={PAGE_COLUMN}>
-          <View role="tablist" className="h-[62px] flex-row">
+          <View role="tablist" className="h-[62px] flex-row overflow-hidden">
             {state.routes.map(({ key, name }, index) => (
               <TabButton
                 key={key}

@@ -35,7 +35,10 @@ export function Confirmation({
       <AlertDialog.Portal>
         <Layer>
           <View className="w-full max-w-[400px] flex-1 justify-center self-center p-6">
-            <AlertDialog.Content className="gap-2 rounded-card border border-firm bg-card p-5">
+            <AlertDialog.Content
+              aria-modal
+              className="gap-2 rounded-card border border-firm bg-card p-5"
+            >
               <AlertDialog.Title className="font-title text-[17px] text-ink">
                 {title}
               </AlertDialog.Title>

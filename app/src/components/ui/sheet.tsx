@@ -17,6 +17,7 @@ type SheetProps = {
   footer?: ReactNode;
   /** Turn off for a list that scrolls by itself. The sheet then stands at its full height. */
   scroll?: boolean;
+  /** On a phone these are drawn at the app's root, without the contexts around the sheet. */
   children: ReactNode;
 };
 

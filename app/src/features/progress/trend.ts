@@ -52,7 +52,7 @@ type Period = keyof typeof PERIODS;
 const MOST_POINTS = 40;
 
 export type TrendPoint = { timeMs: number; value: number; label: string; tick: string };
-export type Trend = { points: TrendPoint[]; caption: string };
+type Trend = { points: TrendPoint[]; caption: string };
 
 type Bucket = { moment: DateTime; values: number[] };
 

@@ -8,7 +8,6 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { PortalHost } from "@rn-primitives/portal";
-import { timeoutManager } from "@tanstack/react-query";
 import {
   act,
   fireEvent,
@@ -39,14 +38,6 @@ import { QueueStrip } from "./components/QueueStrip";
 import { useQueueRunner } from "./hooks/useQueueRunner";
 import { useSpaceWarning } from "./hooks/useSpaceWarning";
 import { takeQueueOf } from "./repositories/takeRepository";
-
-// The cache's clean-up timers run for minutes, and must not keep Jest from ending.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (run, delayMs) => setTimeout(run, delayMs).unref(),
-  setInterval: (run, delayMs) => setInterval(run, delayMs).unref(),
-  clearTimeout,
-  clearInterval,
-});
 
 const Stack = createNativeStackNavigator<StackParams>();
 

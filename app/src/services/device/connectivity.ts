@@ -5,11 +5,11 @@ import { watchNetwork } from "./network";
 
 onlineManager.setEventListener(watchNetwork);
 
-export function isOnline(): boolean {
+function isOnline(): boolean {
   return onlineManager.isOnline();
 }
 
-export function watchOnline(onChange: (online: boolean) => void): () => void {
+function watchOnline(onChange: (online: boolean) => void): () => void {
   return onlineManager.subscribe(onChange);
 }
 

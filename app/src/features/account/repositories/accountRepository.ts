@@ -4,7 +4,7 @@ import { callApi, downloadText, sendForm } from "@/services/api";
 import type { FormFile } from "@/services/api/client";
 import { rememberUser } from "@/services/session/store";
 
-export type PasswordChange = { currentPassword?: string; password: string };
+type PasswordChange = { currentPassword?: string; password: string };
 
 export function fetchAccount(signal: AbortSignal): Promise<User> {
   return callApi(API.getMe, {}, { signal }).then(rememberUser);

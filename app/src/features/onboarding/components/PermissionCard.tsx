@@ -16,7 +16,7 @@ const EXPLANATIONS: Record<PermissionKind, Explanation> = {
     icon: "video",
     title: "Camera",
     why: "Films your set and tracks your joints, to call depth and lockout.",
-    without: "You can follow other lifters, but not record, until you allow it in your settings.",
+    without: "Without it you can follow other lifters, but not record.",
   },
   microphone: {
     icon: "mic",
