@@ -2,6 +2,8 @@ import { fileURLToPath } from "node:url";
 
 import { defineConfig } from "vitest/config";
 
+/** These run twice: on the embedded database, and on a real PostgreSQL. */
+const ON_A_DATABASE = "server/src/{features,socket,services/jobs}/**/*.test.ts";
 const POSTGRES_ONLY = "{server/src,test}/**/*.postgres.test.ts";
 
 const resolve = { alias: { "@": fileURLToPath(new URL("app/src", import.meta.url)) } };
@@ -17,16 +19,25 @@ export default defineConfig({
           ...patience,
           name: "main",
           include: ["{app/src,packages/*/src,server/src,test,dev}/**/*.test.ts"],
-          exclude: ["**/*.native.test.ts", POSTGRES_ONLY],
+          exclude: ["**/*.native.test.ts", ON_A_DATABASE, POSTGRES_ONLY],
         },
       },
-      // The server's tests once more, on a real PostgreSQL in place of the embedded database.
+      // Each of these files starts a server of its own, so they can share loaded modules.
       {
-        resolve,
+        test: {
+          ...patience,
+          name: "embedded",
+          include: [ON_A_DATABASE],
+          exclude: [POSTGRES_ONLY],
+          isolate: false,
+        },
+      },
+      {
         test: {
           ...patience,
           name: "postgres",
-          include: ["server/src/{features,socket,services/jobs}/**/*.test.ts", POSTGRES_ONLY],
+          include: [ON_A_DATABASE, POSTGRES_ONLY],
+          isolate: false,
           globalSetup: "test/setup/postgres.ts",
           env: { TEST_DATABASE: "postgres" },
         },

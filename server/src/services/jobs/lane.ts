@@ -25,7 +25,8 @@ function taskFor(ctx: Context, { name, handle }: Job, running: Set<string>): Tas
       await handle({ ...ctx, log }, payload, { attempt, signal });
       log.info({ tookMs: Math.round(performance.now() - startedMs) }, "Finished a job");
     } catch (err) {
-      log.error({ err }, "A job failed and will run again");
+      if (signal.aborted) log.info("Handed a job back to the queue");
+      else log.error({ err }, "A job failed and will run again");
       // The queue stores and logs this message, and the original may hold a query's parameters.
       throw new Error("See the log.");
     } finally {
