@@ -2,7 +2,6 @@ import "../../../../test/native/networking";
 
 import { execFileSync } from "node:child_process";
 import { randomUUID } from "node:crypto";
-import { clearInterval, clearTimeout, setInterval, setTimeout } from "node:timers";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { NavigationContainer } from "@react-navigation/native";
@@ -27,6 +26,10 @@ import { AccountCacheProvider } from "@/services/query/AccountCacheProvider";
 import { replaceSession, useSession } from "@/services/session/store";
 import { useSocketConnection } from "@/services/socket/hooks";
 
+import { QueueStrip } from "./components/QueueStrip";
+import { useQueueRunner } from "./hooks/useQueueRunner";
+import { useSpaceWarning } from "./hooks/useSpaceWarning";
+import { takeQueueOf } from "./repositories/takeRepository";
 import { device, disk, moveContainer, Paths } from "../../../../test/native/expo-file-system";
 import { photoLibrary } from "../../../../test/native/expo-media-library";
 import { shareSheets } from "../../../../test/native/expo-sharing";
@@ -34,10 +37,6 @@ import { players } from "../../../../test/native/expo-video";
 import { setConnected } from "../../../../test/native/netinfo";
 import { testServer } from "../../../../test/native/relay";
 import { type NativeServer, startNativeServer } from "../../../../test/native/server";
-import { QueueStrip } from "./components/QueueStrip";
-import { useQueueRunner } from "./hooks/useQueueRunner";
-import { useSpaceWarning } from "./hooks/useSpaceWarning";
-import { takeQueueOf } from "./repositories/takeRepository";
 
 const Stack = createNativeStackNavigator<StackParams>();
 
