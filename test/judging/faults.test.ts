@@ -66,10 +66,7 @@ it("explains the whole score, and puts the worst first", () => {
   const faults = ["heelsLift", "hipsRiseFirst", "barSinks"] as const;
   const verdict = verdictOf({
     discipline: "squat",
-    reps: [
-      { faults, ascentS: 2 },
-      { depthCm: -12, lockout: false },
-    ],
+    reps: [{ faults, ascentS: 2 }, { depthCm: -12 }, { lockout: false }],
   });
   expect(verdict.deductions.reduce((left, { points }) => left - points, 100)).toBe(verdict.score);
   expect(verdict.deductions.every(({ points }) => points > 0)).toBe(true);

@@ -25,16 +25,11 @@ const MIN_HANDS_BELOW_KNEES = 0.03;
 const LOCKED_KNEE_DEG = 150;
 const LOCKED_HIP_DEG = 160;
 const HANGING_ELBOW_DEG = 135;
-const MAX_ARM_LEAN_DEG = 25;
 const HANGING_HEAD_DEG = 52;
 
 /** The arms hang straight, so the shoulders tell where the hands are when a plate hides them. */
 function handsBelowKnees(posture: Posture): number {
   return Math.max(above(posture, "knee", "wrist"), ARM - above(posture, "shoulder", "knee"));
-}
-
-function handsAreUnderShoulders(posture: Posture): boolean {
-  return leanDeg(centre(posture, "wrist"), centre(posture, "shoulder")) < MAX_ARM_LEAN_DEG;
 }
 
 function armsHang(posture: Posture): boolean {
@@ -55,8 +50,7 @@ export const DEADLIFT: LiftRules = {
   minTravel: 0.1,
   isInPosition: (posture) => above(posture, "shoulder", "wrist") > 0.1,
   isBottom: (posture) => handsBelowKnees(posture) > -0.1,
-  holdsBar: (bottom, top) =>
-    keepsGrip(bottom, top) && mostly(top, armsHang) && mostly(bottom, handsAreUnderShoulders),
+  holdsBar: (bottom, top) => keepsGrip(bottom, top) && mostly(top, armsHang),
   endsEmptyHanded: true,
   bar: "wrist",
   showsStance: (posture) => shows(posture, ["knee"]),

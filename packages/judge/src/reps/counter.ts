@@ -2,7 +2,7 @@
 
 import type { Posture } from "../body/posture";
 import type { LiftRules } from "../lifts/rules";
-import { median, mostly } from "../numbers";
+import { clamp, median, mostly } from "../numbers";
 import { followSwing, startSwing, type Swing } from "./swing";
 
 /** A height, with the frames that it was smoothed over. */
@@ -76,7 +76,12 @@ export function countFrame(counter: RepCounter, posture: Posture, rules: LiftRul
   if (turn) counter.bottom = swing.direction === "up" && mayRise ? turn : null;
   if (counter.bottom && completes(counter, counter.bottom, now, rules)) {
     counter.reps += 1;
-    counter.longest = Math.max(counter.longest, now.height - counter.bottom.height);
+    // Capped, so that one misread bottom can't dwarf the reps after it.
+    counter.longest = clamp(
+      now.height - counter.bottom.height,
+      counter.longest,
+      3 * rules.minTravel,
+    );
     counter.bottom = null;
   }
 }

@@ -2,11 +2,11 @@ import type { PoseTrack } from "@sidejudge/core";
 
 import { above, beside, centre, spread } from "../body/measures";
 import type { Posture } from "../body/posture";
-import type { LiftRules } from "../lifts/rules";
+import type { CallRule, LiftRules } from "../lifts/rules";
 import { medianOf, mostly } from "../numbers";
 import { findAscents, travelOf } from "./ascents";
 import { makeCall } from "./calls";
-import { describeRep, type Rep } from "./rep";
+import { describeRep, type Rep, type Turn } from "./rep";
 import { readSamples, type Sample } from "./samples";
 import { phaseOf } from "./timing";
 import { readPostures } from "../body/postures";
@@ -80,10 +80,21 @@ function openingTravel(rep: Rep, { startsAt }: LiftRules): number {
   return startsAt === "top" && rep.before ? rep.before.height - rep.bottom.height : travelOf(rep);
 }
 
+function reachesAnEnd({ low, high }: Rep, { depth, lockout }: LiftRules): boolean {
+  const nearlyPasses = (turn: Turn, rule: CallRule): boolean =>
+    (makeCall(turn, rule).evidence.margin ?? -Infinity) > -rule.doubt;
+  return nearlyPasses(low, depth) || nearlyPasses(high, lockout);
+}
+
+/** Those that pass the test, or all of them where none does. */
+function preferring(reps: Rep[], test: (rep: Rep) => boolean): Rep[] {
+  return reps.some(test) ? reps.filter(test) : reps;
+}
+
 /** Drops what comes before and after the set: unracking, and moving about with empty hands. */
 function trimToSet(attempts: Rep[], rules: LiftRules): Rep[] {
-  const barred = attempts.filter((rep) => rep.holdsBar);
-  const candidates = new Set(barred.length > 0 ? barred : attempts);
+  const barred = preferring(attempts, (rep) => rep.holdsBar);
+  const candidates = new Set(preferring(barred, (rep) => reachesAnEnd(rep, rules)));
   const longest = Math.max(...Array.from(candidates, travelOf));
   const isCutOff = (rep: Rep): boolean =>
     !rep.after && !rep.high.whole && travelOf(rep) < CUT_OFF_SHARE * longest;

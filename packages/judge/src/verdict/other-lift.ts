@@ -22,17 +22,19 @@ function lockedOutReps(track: PoseTrack, discipline: Discipline): number {
 
 /**
  * The lift that the reps really belong to, if it is another. A squat with hanging arms moves like
- * a deadlift, and a bar is deadlifted and pressed once on its way from the floor to the back.
+ * a deadlift, and so does getting up from a bench. A bar on its way from the floor to the back is
+ * deadlifted once and pressed once.
  */
 export function otherLift(
   track: PoseTrack,
   discipline: Discipline,
   reps: Rep[],
 ): Discipline | undefined {
-  if (reps.length === 0 || LIFTS[discipline].startsAt === "top") return undefined;
+  if (reps.length === 0 || discipline === "bench") return undefined;
   if (discipline === "deadlift" && mostly(reps, startsBelowParallel)) return "squat";
   if (reps.length > 1) return undefined;
   // Picking a bar up and putting it down are two deadlifts, so those prove nothing.
   const rivals = DISCIPLINES.filter((other) => other !== discipline && other !== "deadlift");
-  return rivals.find((other) => lockedOutReps(track, other) > 1);
+  // Nobody lies down and presses by the way, so one such rep is enough.
+  return rivals.find((other) => lockedOutReps(track, other) > (other === "bench" ? 0 : 1));
 }
