@@ -11,7 +11,7 @@ export type AnyRequest = {
   headers?: Record<string, string>;
 };
 
-export type Answer<Body = unknown> = {
+type Answer<Body = unknown> = {
   status: number;
   headers: Headers;
   text: string;

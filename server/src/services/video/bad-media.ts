@@ -17,7 +17,7 @@ export const REFUSALS = {
 
 const COMPLAINTS: [RegExp, string][] = [
   [/exceeds specified max pixel count/, REFUSALS.tooManyPixels],
-  [/Format not on whitelist|detected only with low score/, REFUSALS.notVideo],
+  [/Format not on whitelist|detected only with low score|^file: Invalid data/, REFUSALS.notVideo],
   [/Codec \(.*\) not on whitelist/, REFUSALS.codec],
   [/moov atom not found|partial file|ended prematurely|End of file|corrupt/i, REFUSALS.truncated],
   [/Invalid data found/, REFUSALS.truncated],
