@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { EmptyView } from "@/components/common/EmptyView";
@@ -11,6 +12,8 @@ import type { ScreenProps } from "@/navigation/routes";
 export function CameraScreen({ navigation }: ScreenProps<"Camera">): ReactElement {
   const [plan] = useSetPlan();
   const { access, refresh } = useCaptureAccess("request");
+  // A link can open another screen over this one, and nothing may film unseen beneath it.
+  if (!useIsFocused()) return <Screen kind="bare" />;
 
   if (!plan) {
     const setUp = (): void => navigation.popTo("Tabs", { screen: "Record" });

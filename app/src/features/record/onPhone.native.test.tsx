@@ -2,12 +2,17 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { NavigationContainer } from "@react-navigation/native";
 import { PortalHost } from "@rn-primitives/portal";
 import { JOINT } from "@sidejudge/core";
+import type { PixelImage } from "@sidejudge/pose";
 import { act, render, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { Profiler } from "react";
 import { AppState, type AppStateStatus, Linking } from "react-native";
 
 import { toast } from "@/components/ui/toast";
-import { readTakeTrack, takeQueueOf } from "@/features/queue/repositories/takeRepository";
+import {
+  openTakePart,
+  readTakeTrack,
+  takeQueueOf,
+} from "@/features/queue/repositories/takeRepository";
 import { RootStack } from "@/navigation/RootStack";
 import { AccountCacheProvider } from "@/services/query/AccountCacheProvider";
 import { replaceSession } from "@/services/session/store";
@@ -57,17 +62,21 @@ async function openCamera() {
   await screen.findByRole("button", { name: "Start recording", disabled: false });
 }
 
-/** Shows the camera a stretch of the squat. The app's clock keeps pace, however slow the machine. */
+/** The app's clock moves by one frame, however slow the machine is. */
+async function show(picture: PixelImage) {
+  await act(async () => {
+    const instantModel = jest.spyOn(Date, "now").mockReturnValue(0);
+    deliverFrame(picture, clockMs);
+    instantModel.mockRestore();
+  });
+  clockMs += 1000 / SQUAT.fps;
+}
+
 async function film(fromS = 0, toS = Infinity) {
   await waitFor(() => expect(phoneCamera.processor).toBeDefined());
   for (const [index, tS] of frameTimesS.entries()) {
     if (tS < fromS || tS >= toS) continue;
-    await act(async () => {
-      const instantModel = jest.spyOn(Date, "now").mockReturnValue(Date.now());
-      deliverFrame(PICTURES[index]!, clockMs);
-      instantModel.mockRestore();
-    });
-    clockMs += 1000 / SQUAT.fps;
+    await show(PICTURES[index]!);
   }
 }
 
@@ -124,6 +133,17 @@ test("acceptance check 3: below parallel the light turns green, and the knee ang
   expect(phoneCamera.undisposedFrames).toBe(0);
 });
 
+test("a lifter who is not all in the picture is told to step back", async () => {
+  const hint = "Step back so your whole body is in frame";
+  await openCamera();
+  await film(0, 0.5);
+  expect(screen.queryByText(hint)).toBeNull();
+
+  const aboveTheWaist = { ...PICTURES[0]!, height: PICTURES[0]!.height * 0.3 };
+  for (let count = 0; count < 3; count++) await show(aboveTheWaist);
+  expect(screen.getByText(hint)).toBeOnTheScreen();
+});
+
 test("frames reach the screen without a render", async () => {
   await openCamera();
   await film(0, 0.5);
@@ -142,6 +162,7 @@ test("a take keeps landmarks that lie on the lifter, in the video's time, and is
   const { localVideoPath, frameSize } = await keptTake();
   expect(screen.getByText("Provisional")).toBeOnTheScreen();
   expect(screen.getByText("1 of 1 rep passed")).toBeOnTheScreen();
+  expect(await openTakePart(localVideoPath, "thumbnail")).not.toBeNull();
   const { frames } = (await readTakeTrack(localVideoPath, frameSize!))!;
   const truth = lifterTrack(SQUAT).frames;
   expect(frames.map(({ tMs }) => tMs)).toEqual(truth.map(({ tMs }) => Math.round(tMs)));
@@ -202,6 +223,17 @@ test("leaving the app in mid-set keeps the take", async () => {
   await tap("Start recording");
   await changeAppState("background");
   expect(await keptTake()).toMatchObject({ status: "draft", lift: { weightKg: 200 } });
+});
+
+test("a recording that left no file says so, and the camera opens again", async () => {
+  phoneCamera.video = new Uint8Array();
+  await openCamera();
+  await tap("Start recording");
+  await tap("Stop recording");
+  expect(await screen.findByText(/before anything was recorded/)).toBeOnTheScreen();
+  await tap("Try again");
+  await tap("Start recording");
+  expect(phoneCamera.take).not.toBeNull();
 });
 
 test("going back in mid-set keeps the take, and offers it", async () => {

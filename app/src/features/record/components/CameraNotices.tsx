@@ -12,7 +12,7 @@ function trackingNotice({ tracking, sight }: Filming): string | null {
   if (tracking === "failed") {
     return "Live tracking didn't start. The set is still scored, but can't earn the badge.";
   }
-  if (!sight) return "Starting live tracking…";
+  if (!sight) return "Starting live tracking, which the badge needs…";
   if (sight.framing === "whole") return null;
   // Whoever can read the screen is near it, so an empty frame means that they stand too close.
   return FRAMING_ADVICE[sight.framing === "nobody" ? "tooClose" : sight.framing];

@@ -10,6 +10,7 @@ import type {
 import type { Sight } from "../handsFree";
 import type { SetPlan } from "../setPlan";
 import { useHandsFree } from "./useHandsFree";
+import { useInBackground } from "./useInBackground";
 import { type Setback, useKeepShot } from "./useKeepShot";
 import { type LiveReadout, useLiveReadout } from "./useLiveReadout";
 import { type Recorder, useRecorder } from "./useRecorder";
@@ -49,13 +50,14 @@ export function useFilming({ plan, microphoneAllowed, onKept }: FilmingOptions):
 
   const readout = useLiveReadout(plan.discipline);
   const keeper = useKeepShot(plan, onKept);
-  const recorder = useRecorder(camera, keeper.keep);
+  const inBackground = useInBackground();
+  const recorder = useRecorder({ camera, inBackground, onShot: keeper.keep, onFailure });
   const sight = tracking === "ready" ? readout.sight : null;
 
   const waiting = recorder.phase === "idle" && camera !== null && tracking !== "loading";
   const task = recorder.phase === "recording" ? "follow" : waiting ? "wait" : null;
   const countdownS = useHandsFree({
-    task: handsFree ? task : null,
+    task: handsFree && !inBackground ? task : null,
     sight,
     plannedReps: plan.reps,
     start: recorder.start,

@@ -6,8 +6,9 @@ import { useState } from "react";
 import { toast } from "@/components/ui/toast";
 import { useAthleteAccount } from "@/features/account/hooks/useAccount";
 import { useTakeActions } from "@/features/queue/hooks/useTakeActions";
-import { videoStill } from "@/services/device/videoStill";
+import { useTakeQueue } from "@/features/queue/hooks/useTakeQueue";
 
+import { takeThumbnail } from "../repositories/takeThumbnail";
 import type { SetPlan } from "../setPlan";
 import type { Shot } from "./useRecorder";
 
@@ -23,13 +24,15 @@ type ShotKeeper = {
 export function useKeepShot(plan: SetPlan, onKept: (liftId: string) => void): ShotKeeper {
   const { sex, country, town, gymId } = useAthleteAccount();
   const takes = useTakeActions();
+  const queue = useTakeQueue();
   const [id] = useState(randomUUID);
 
-  async function annotate({ uri, track }: Shot): Promise<void> {
+  async function annotate({ track }: Shot): Promise<void> {
     const provisional =
       track && judgeLift(track, { discipline: plan.discipline, claimedReps: plan.reps });
     const firstBottomMs = provisional?.reps[0]?.evidence.depth.tMs ?? 0;
-    const thumbnailUri = await videoStill(uri, firstBottomMs / 1000).catch(() => null);
+    const take = queue.state.getState().takes.find(({ lift }) => lift.id === id);
+    const thumbnailUri = take ? await takeThumbnail(take, firstBottomMs) : null;
     await takes.annotate(id, { provisional, thumbnailUri });
   }
 
@@ -44,7 +47,8 @@ export function useKeepShot(plan: SetPlan, onKept: (liftId: string) => void): Sh
         frames: track?.frames ?? [],
         frameSize: track && { width: track.width, height: track.height },
       });
-      // The server judges the take and makes a thumbnail in any case.
+      shot.release?.();
+      // The take is safe by now, and the server judges it in any case.
       await annotate(shot).catch(() => {});
       if (shot.interrupted) toast.info("Recording was interrupted. What was filmed is kept.");
     },

@@ -1,9 +1,7 @@
 import type { PoseTrack } from "@sidejudge/core";
 import { DateTime } from "luxon";
 import { useEffect, useRef, useState } from "react";
-import { AppState } from "react-native";
 
-import { toast } from "@/components/ui/toast";
 import type { Footage, OpenCamera, Recording, TrackedFrame } from "@/services/device/camera/types";
 
 import { takeTrack } from "../takeTrack";
@@ -21,8 +19,20 @@ export type Recorder = RecorderState & {
   note(frame: TrackedFrame): void;
 };
 
+type RecorderOptions = {
+  camera: OpenCamera | null;
+  inBackground: boolean;
+  onShot: (shot: Shot) => void;
+  onFailure: (message: string) => void;
+};
+
 /** Films one take. However it ends, even with the screen closed, `onShot` gets what was filmed. */
-export function useRecorder(camera: OpenCamera | null, onShot: (shot: Shot) => void): Recorder {
+export function useRecorder({
+  camera,
+  inBackground,
+  onShot,
+  onFailure,
+}: RecorderOptions): Recorder {
   const [state, setState] = useState<RecorderState>({ phase: "idle" });
   const tracked = useRef<TrackedFrame[] | null>(null);
 
@@ -40,7 +50,7 @@ export function useRecorder(camera: OpenCamera | null, onShot: (shot: Shot) => v
       onShot({ ...footage, recordedAt, track: takeTrack(frames, startedAtMs) });
       setState({ phase: "ended" });
     } catch {
-      toast.error("The camera recorded nothing. Try again.");
+      onFailure("The camera stopped before anything was recorded.");
       setState({ phase: "idle" });
     } finally {
       tracked.current = null;
@@ -49,15 +59,9 @@ export function useRecorder(camera: OpenCamera | null, onShot: (shot: Shot) => v
 
   const recording = state.phase === "recording" ? state.recording : null;
   useEffect(() => {
-    if (!recording) return undefined;
-    const watcher = AppState.addEventListener("change", (appState) => {
-      if (appState === "background") recording.stop();
-    });
-    return () => {
-      watcher.remove();
-      recording.stop();
-    };
-  }, [recording]);
+    if (inBackground) recording?.stop();
+    return recording?.stop;
+  }, [recording, inBackground]);
 
   return {
     ...state,

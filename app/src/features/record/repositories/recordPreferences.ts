@@ -3,6 +3,7 @@ import { createJSONStorage, persist } from "zustand/middleware";
 import { createStore } from "zustand/vanilla";
 
 import type { Facing } from "@/services/device/camera/types";
+import { useSession } from "@/services/session/store";
 
 import type { SetPlan } from "../setPlan";
 
@@ -20,3 +21,8 @@ export const recordPreferences = createStore(
     storage: createJSONStorage(() => AsyncStorage),
   }),
 );
+
+// A bodyweight is personal, so it leaves the device with the sign-in.
+useSession.subscribe((session, before) => {
+  if (before.accountId && !session.accountId) recordPreferences.setState({ lastSet: null });
+});

@@ -1,6 +1,6 @@
 import { LIMITS } from "@sidejudge/core";
 
-import { NOTHING_RECORDED, VIDEO_BITS_PER_S } from "./recordingSettings";
+import { VIDEO_BITS_PER_S } from "./recordingSettings";
 import type { Footage, Recording } from "./types";
 
 /** H.264 in MP4 plays everywhere and states its duration. Firefox records only WebM. */
@@ -25,8 +25,9 @@ export async function recordStream(stream: MediaStream): Promise<Recording> {
   const footage = new Promise<Footage>((resolve, reject) => {
     recorder.ondataavailable = ({ data }) => {
       clearTimeout(limit);
-      if (data.size === 0) reject(new Error(NOTHING_RECORDED));
-      else resolve({ uri: URL.createObjectURL(data), interrupted });
+      if (data.size === 0) return reject(new Error("The recorder gave no data."));
+      const uri = URL.createObjectURL(data);
+      resolve({ uri, interrupted, release: () => URL.revokeObjectURL(uri) });
     };
   });
   return { stop, footage };

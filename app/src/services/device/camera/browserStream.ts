@@ -11,6 +11,8 @@ export async function openStream(facing: Facing, withSound: boolean): Promise<Me
     facingMode: facing === "front" ? "user" : "environment",
     width: 1280,
     height: 720,
+    // The nearest size that the camera has. Cropping it to shape would cut off head and feet.
+    resizeMode: "none",
   };
   // Voice processing would treat the gym as noise, and duck the lifter's music.
   const audio = withSound && { echoCancellation: false, noiseSuppression: false };

@@ -2,12 +2,11 @@ import { LIMITS } from "@sidejudge/core";
 import { File } from "expo-file-system";
 import type { CameraVideoOutput } from "react-native-vision-camera";
 
-import { NOTHING_RECORDED } from "./recordingSettings";
 import type { Footage, Recording } from "./types";
 
 function footageAt(path: string, interrupted: boolean): Footage {
   const file = new File(`file://${path}`);
-  if (!file.exists || file.size === 0) throw new Error(NOTHING_RECORDED);
+  if (!file.exists || file.size === 0) throw new Error("The recorder left no file.");
   return { uri: file.uri, interrupted };
 }
 

@@ -19,6 +19,8 @@ export type Footage = {
   uri: string;
   /** Whether something other than `stop` or the time limit ended it, such as a call. */
   interrupted: boolean;
+  /** Frees the memory that holds it in a browser, once it is stored. */
+  release?: () => void;
 };
 
 export type Recording = {
