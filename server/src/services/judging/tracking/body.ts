@@ -9,19 +9,19 @@ export function bothSides(joint: Joint): [number, number] {
   return [JOINT[`left${joint}`], JOINT[`right${joint}`]];
 }
 
-const LEGS = (["Shoulder", "Hip", "Knee", "Ankle"] as const).map(bothSides);
-const ARMS = (["Hip", "Shoulder", "Elbow", "Wrist"] as const).map(bothSides);
+const TRUNK_AND_LEGS = (["Shoulder", "Hip", "Knee", "Ankle"] as const).flatMap(bothSides);
+const LIMBS = [...TRUNK_AND_LEGS, ...bothSides("Elbow"), ...bothSides("Wrist")];
 
-/** The joints on which each lift's calls rest. */
-export const WORKING_JOINTS: Record<Discipline, [number, number][]> = {
-  squat: LEGS,
-  deadlift: LEGS,
-  bench: ARMS,
-  ohp: ARMS,
+/** The joints whose rise and fall make a rep. */
+export const MOVING_JOINTS: Record<Discipline, Joint[]> = {
+  squat: ["Shoulder", "Hip"],
+  deadlift: ["Shoulder", "Hip"],
+  bench: ["Elbow", "Wrist"],
+  ohp: ["Elbow", "Wrist"],
 };
 
-/** Below the first, the model is guessing. From the second on, it plainly sees the joints. */
-export const CLARITY = { guessed: 0.3, plain: 0.55 };
+/** Joints that the model makes up, that it may have misplaced, and that it plainly sees. */
+export const CLARITY = { guessed: 0.3, doubtful: 0.45, plain: 0.55 };
 
 /** How far a body can differ: its hips in region sides, its size as a ratio, its lean in radians. */
 export type Leeway = { distance: number; scale: number; lean: number };
@@ -44,8 +44,14 @@ export function isWithin(leeway: Leeway, a: Region, b: Region): boolean {
   );
 }
 
+/** Arms count only in the presses: in the other lifts a plate hides them, and no harm is done. */
 export function workingClarity({ clarity }: Sighting, discipline: Discipline): number {
-  return mean(WORKING_JOINTS[discipline].flat().map((joint) => clarity[joint]!));
+  const joints = MOVING_JOINTS[discipline].includes("Wrist") ? LIMBS : TRUNK_AND_LEGS;
+  return mean(joints.map((joint) => clarity[joint]!));
+}
+
+export function limbClarity({ clarity }: Sighting): number {
+  return mean(LIMBS.map((joint) => clarity[joint]!));
 }
 
 /** How far apart one joint is in two sightings, in region sides. */

@@ -1,7 +1,7 @@
 import type { Discipline } from "@sidejudge/core";
 import type { Region, Sighting, Size } from "@sidejudge/pose";
 
-import { jointDistance, WORKING_JOINTS } from "./body";
+import { bothSides, CLARITY, jointDistance, MOVING_JOINTS } from "./body";
 import type { PoseReader } from "./pose-reader";
 import type { Find } from "./survey";
 import {
@@ -14,34 +14,43 @@ import {
   worth,
 } from "./trail";
 
-/** The next frame is chosen so that the fastest joint moves this far, in region sides: about 9 cm. */
-const STRIDE = 0.04;
+/** The next frame is chosen so that the fastest joint moves this far, in region sides: about 7 cm. */
+const STRIDE = 0.03;
 const OVERSTRIDE = 2.5 * STRIDE;
 /** A still lifter gets the longest gap, which is far shorter than any rep. */
 const GAP_MS = { usual: 160, longest: 340, lost: 600 };
 const FRAME_SLACK_MS = 30;
+const SEARCH_MS = 500;
 
 /** How far the fastest joint moved. Of a pair the calmer counts, as the hidden one jitters. */
 function travel({ last, discipline }: Trail, sighting: Sighting, size: Size): number {
-  const pairs = WORKING_JOINTS[discipline].map((pair) =>
-    Math.min(...pair.map((joint) => jointDistance(last.sighting, sighting, joint, size))),
-  );
+  const pairs = MOVING_JOINTS[discipline]
+    .map(bothSides)
+    .map((pair) =>
+      Math.min(...pair.map((joint) => jointDistance(last.sighting, sighting, joint, size))),
+    );
   return Math.max(...pairs);
 }
 
-async function* aims(reader: PoseReader, index: number, trail: Trail): AsyncGenerator<Region> {
-  yield* nextAims(trail, reader.timesMs[index]!);
-  if (trail.missed === 0) return;
-  const detections = await reader.detect(index, trail.missed % 4);
-  yield* detections.map(({ region }) => region).filter((region) => isInReach(trail, region));
+/** Whether this step enters another period in which the detector may be asked. */
+function maySearch({ last, missed }: Trail, tMs: number): boolean {
+  return missed > 0 || Math.floor(tMs / SEARCH_MS) !== Math.floor(last.tMs / SEARCH_MS);
 }
 
 async function look(reader: PoseReader, index: number, trail: Trail): Promise<Sighting | null> {
+  const tMs = reader.timesMs[index]!;
   let best: Sighting | null = null;
-  for await (const aim of aims(reader, index, trail)) {
+  async function tryAim(aim: Region): Promise<void> {
     const sighting = await reader.sight(index, aim);
     if (worth(trail, sighting) > worth(trail, best)) best = sighting;
-    if (isConvincing(trail, best)) break;
+  }
+
+  for (const aim of nextAims(trail, tMs)) if (!isConvincing(trail, best)) await tryAim(aim);
+  // Each crop comes from the reading before, so a wrong one can last. The detector starts afresh.
+  if (worth(trail, best) < CLARITY.doubtful && maySearch(trail, tMs)) {
+    const detections = await reader.detect(index, index % 4);
+    const near = detections.find(({ region }) => isInReach(trail, region));
+    if (near) await tryAim(near.region);
   }
   return best;
 }

@@ -1,15 +1,8 @@
 import { type Discipline, JOINT, type PoseFrame } from "@sidejudge/core";
-import { prominence, type Region, type Sighting, type Size } from "@sidejudge/pose";
+import { prominence, type Region, regionDistance, type Sighting } from "@sidejudge/pose";
 
-import { spread, sum } from "../statistics";
-import {
-  CLARITY,
-  isWithin,
-  jointDistance,
-  SAME_POSTURE,
-  stationLeeway,
-  workingClarity,
-} from "./body";
+import { maxBy, spread, sum } from "../statistics";
+import { CLARITY, isWithin, jointDistance, limbClarity, SAME_POSTURE, stationLeeway } from "./body";
 import type { PoseReader } from "./pose-reader";
 
 /** Someone found in one frame. */
@@ -30,8 +23,8 @@ const CONTENDERS = 3;
 const CONVINCING_CLAIM = 0.25;
 /** With less than this share of the favourite's support, someone is plainly not being filmed. */
 const RIVAL_SUPPORT = 0.2;
-const SAME_FACE_DISTANCE = 0.1;
-const CLEARER_BY = 0.1;
+const SAME_BODY_DISTANCE = 0.1;
+const CLEARER_BY = 0.05;
 const DEVICE_CLOCK_MS = 500;
 const DEVICE_FAVOUR = 1.5;
 
@@ -44,20 +37,22 @@ function followedByDevice({ reader, deviceFrames }: Survey, { index, sighting }:
   });
 }
 
-/** One face has one body, so of two readings of it only the clearer counts. */
-function isMisread({ reader, finds, discipline }: Survey, { index, sighting }: Find): boolean {
+/** Two readings that share a face or hips are of one body, and only the clearer counts. */
+function isMisread({ reader, finds }: Survey, { index, sighting }: Find): boolean {
   return finds.some(
     (other) =>
       other.index === index &&
-      jointDistance(other.sighting, sighting, JOINT.nose, reader.size) < SAME_FACE_DISTANCE &&
-      workingClarity(other.sighting, discipline) >
-        workingClarity(sighting, discipline) + CLEARER_BY,
+      Math.min(
+        jointDistance(other.sighting, sighting, JOINT.nose, reader.size),
+        regionDistance(other.sighting.region, sighting.region),
+      ) < SAME_BODY_DISTANCE &&
+      limbClarity(other.sighting) > limbClarity(sighting) + CLEARER_BY,
   );
 }
 
 function claim(survey: Survey, find: Find): number {
   if (isMisread(survey, find)) return 0;
-  const clarity = workingClarity(find.sighting, survey.discipline);
+  const clarity = limbClarity(find.sighting);
   // Capped, or a spotter in plain view would outweigh a lifter behind a plate.
   const evidence = Math.min(1, (clarity - CLARITY.guessed) / (CLARITY.plain - CLARITY.guessed));
   return (
@@ -108,11 +103,17 @@ async function scan(survey: Survey, index: number, quarterTurns: number): Promis
     await lookAt(survey, index, region, 1);
 }
 
-/** Where a well-framed lifter would be: standing in the middle, or lying either way. */
-function usualPlaces({ width, height }: Size, discipline: Discipline): Region[] {
+/** Where a lifter would be: in the middle, and on the bench lying either way. */
+function usualPlaces(survey: Survey): Region[] {
+  const { width, height } = survey.reader.size;
   const middle = { x: width / 2, y: 0.58 * height };
-  if (discipline !== "bench") return [{ ...middle, side: height, angle: 0 }];
-  const side = 1.2 * Math.min(width, height);
+  if (survey.discipline !== "bench") return [{ ...middle, side: height, angle: 0 }];
+  // Whoever shows best, be it the spotter or the lifter sitting up, tells how large people are here.
+  const clearest = maxBy(survey.finds, ({ sighting }) => limbClarity(sighting));
+  const side = Math.min(
+    1.2 * Math.min(width, height),
+    Math.max(height / 2, clearest?.sighting.region.side ?? Infinity),
+  );
   return [1.4, -1.4].map((angle) => ({ ...middle, side, angle }));
 }
 
@@ -125,9 +126,9 @@ export async function surveyPeople(reader: PoseReader, hints: LifterHints): Prom
 
   // The detector needs a face, and plates hide faces.
   if ((contenders(survey)[0]?.support ?? 0) < CONVINCING_CLAIM * indices.length) {
+    const places = usualPlaces(survey);
     for (const index of spread(indices, 3)) {
-      for (const aim of usualPlaces(reader.size, hints.discipline))
-        await lookAt(survey, index, aim, 3);
+      for (const aim of places) await lookAt(survey, index, aim, 3);
     }
   }
 
@@ -137,5 +138,7 @@ export async function surveyPeople(reader: PoseReader, hints: LifterHints): Prom
     const missed = indices.filter((index) => !finds.some((find) => find.index === index));
     for (const index of missed) await lookAt(survey, index, finds[0]!.sighting.region, 1);
   }
-  return contenders(survey).map(({ finds }) => finds[0]!);
+  return contenders(survey).map(({ finds }) =>
+    maxBy(finds, ({ sighting }) => limbClarity(sighting))!,
+  );
 }

@@ -3,6 +3,7 @@ import { isUpsideDown, type Region, type Sighting } from "@sidejudge/pose";
 
 import {
   blendRegions,
+  CLARITY,
   isWithin,
   type Leeway,
   SAME_STATION,
@@ -70,7 +71,8 @@ export function nextAims(
 
 /** Whether the lifter can be there, given where they lift and where they last were. */
 export function isInReach(trail: Trail, region: Region): boolean {
-  const leeway = trail.missed > 0 ? SAME_STATION : ONE_STEP;
+  const leeway =
+    trail.missed > 0 || trail.discipline === "bench" ? stationLeeway(trail.discipline) : ONE_STEP;
   return (
     !isUpsideDown(region) &&
     (isAtStation(trail, region) || isWithin(leeway, trail.last.sighting.region, region))
@@ -94,13 +96,17 @@ export function extendTrail(trail: Trail, tMs: number, sighting: Sighting | null
   if (!sighting) return { ...trail, missed: trail.missed + 1 };
   const { discipline, last, station, clarity } = trail;
   const offTheBench = discipline === "bench" && !isAtStation(trail, sighting.region);
-  const drift = offTheBench ? 0 : Math.min(0.2, Math.abs(tMs - last.tMs) / STATION_DRIFT_MS);
+  const seen = workingClarity(sighting, discipline);
+  const drift =
+    offTheBench || seen < Math.min(clarity, CLARITY.doubtful)
+      ? 0
+      : Math.min(0.2, Math.abs(tMs - last.tMs) / STATION_DRIFT_MS);
   return {
     discipline,
     last: { tMs, sighting },
     beforeLast: last,
     station: blendRegions(station, sighting.region, drift),
-    clarity: clarity + (workingClarity(sighting, discipline) - clarity) * CLARITY_DRIFT,
+    clarity: clarity + (seen - clarity) * CLARITY_DRIFT,
     missed: 0,
   };
 }
