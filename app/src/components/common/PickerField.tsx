@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Keyboard, Pressable, View } from "react-native";
+import { Pressable, View } from "react-native";
 
 import { Field, FIELD_BOX, type FieldProps } from "@/components/ui/field";
 import { Icon } from "@/components/ui/icon";
@@ -29,10 +29,7 @@ export function PickerField({
         <Pressable
           role="button"
           aria-label={`${field.label}: ${value ?? placeholder}`}
-          onPress={() => {
-            Keyboard.dismiss();
-            onPress();
-          }}
+          onPress={onPress}
           className="min-h-12 flex-1 flex-row items-center gap-2 rounded-control px-3.5 active:opacity-60"
         >
           <Text tone={value ? "ink" : "label"} numberOfLines={1} className="flex-1 text-[16px]">

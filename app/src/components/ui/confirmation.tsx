@@ -1,6 +1,6 @@
 import * as AlertDialog from "@rn-primitives/alert-dialog";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { ScrollView } from "react-native";
 
 import { Button } from "./button";
 import { Layer } from "./layer";
@@ -34,7 +34,8 @@ export function Confirmation({
     <AlertDialog.Root open onOpenChange={onClose} className="absolute">
       <AlertDialog.Portal>
         <Layer>
-          <View className="w-full max-w-[400px] flex-1 justify-center self-center p-6">
+          {/* In large type the message can push the buttons beyond the screen. */}
+          <ScrollView contentContainerClassName="w-full max-w-[400px] grow justify-center self-center px-6 py-16">
             <AlertDialog.Content
               aria-modal
               className="gap-2 rounded-card border border-firm bg-card p-5"
@@ -55,7 +56,7 @@ export function Confirmation({
                 onPress={onConfirm}
               />
             </AlertDialog.Content>
-          </View>
+          </ScrollView>
         </Layer>
       </AlertDialog.Portal>
     </AlertDialog.Root>

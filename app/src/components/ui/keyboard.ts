@@ -1,7 +1,12 @@
-// A phone's system does for a keyboard what the web's twin of this file has to.
+import { useLayoutEffect } from "react";
+import { Keyboard } from "react-native";
 
+/** A phone's system does this by itself. */
 export function pressOnSpace(_press: () => void): object {
   return {};
 }
 
-export function useFocusReturn(): void {}
+/** Closes a keyboard that would cover the new layer, before a field in it can take the focus. */
+export function useLayerFocus(): void {
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+}

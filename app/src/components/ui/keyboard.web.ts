@@ -12,7 +12,7 @@ export function pressOnSpace(press: () => void): object {
 }
 
 /** On unmounting, gives the focus back to what had it before. */
-export function useFocusReturn(): void {
+export function useLayerFocus(): void {
   const [opener] = useState(() => document.activeElement);
   useEffect(
     () => () => {

@@ -46,6 +46,8 @@ export function Sheet({
             pointerEvents="box-none"
           >
             <Dialog.Content
+              // By default it claims every touch, and a phone scrolls nothing inside a view that has.
+              onStartShouldSetResponder={undefined}
               className="shrink rounded-t-[20px] border border-b-0 border-line bg-card"
               style={{
                 maxHeight: tallest,
