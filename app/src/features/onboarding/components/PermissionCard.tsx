@@ -35,7 +35,7 @@ const EXPLANATIONS: Record<PermissionKind, Explanation> = {
 type PermissionCardProps = {
   kind: PermissionKind;
   status: PermissionStatus | undefined;
-  onAsk: () => void;
+  onAsk?: () => void;
 };
 
 export function PermissionCard({ kind, status, onAsk }: PermissionCardProps): ReactElement {
@@ -48,7 +48,7 @@ export function PermissionCard({ kind, status, onAsk }: PermissionCardProps): Re
         <Text variant="row" className="flex-1">
           {title}
         </Text>
-        {status === "undetermined" && (
+        {status === "undetermined" && onAsk && (
           <Button variant="outline" label="Allow" aria-label={`Allow ${title}`} onPress={onAsk} />
         )}
         {granted && <Tag tone="lime" icon="check" label="Allowed" />}
