@@ -29,6 +29,12 @@ import { Tabs } from "./Tabs";
 
 const Stack = createNativeStackNavigator<StackParams>();
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 a swipe anywhere goes back, which would take the drag from the video's timeline.
+  fullScreenGestureEnabled: false,
+};
+
 const NO_SWIPE_BACK = { gestureEnabled: false };
 
 const SCREENS: Record<Stage, ReactElement> = {
@@ -62,7 +68,7 @@ type RootStackProps = { stage: Stage; accountId: string | null };
 
 export function RootStack({ stage, accountId }: RootStackProps): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       {/* A change of key closes every screen that the last account had open. */}
       <Stack.Group navigationKey={accountId ?? "nobody"} {...COVERED_SCREENS}>
         {SCREENS[stage]}
