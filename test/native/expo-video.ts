@@ -45,9 +45,12 @@ export function useVideoPlayer(uri: string, setUp?: (player: Player) => void): P
 }
 
 export function createVideoPlayer() {
+  const events = new EventEmitter();
   let source = "";
   return {
-    replaceAsync: async (uri: string) => void (source = uri),
+    addListener: events.on.bind(events),
+    replaceAsync: async (uri: string) =>
+      void setTimeout(() => events.emit("sourceLoad", (source = uri))),
     generateThumbnailsAsync: async (timesS: number[]) =>
       disk.has(source) ? timesS.map(() => ({})) : [],
     release() {},

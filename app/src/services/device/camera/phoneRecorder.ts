@@ -11,8 +11,8 @@ function footageAt(path: string, interrupted: boolean): Footage {
 }
 
 export async function recordOutput(output: CameraVideoOutput): Promise<Recording> {
-  // iOS would choose HEVC, which many browsers cannot play.
-  await output.setOutputSettings({ codec: "h264" });
+  // iOS prefers HEVC, which the server must convert. It refuses where a camera has nothing else.
+  await output.setOutputSettings({ codec: "h264" }).catch(() => {});
   const recorder = await output.createRecorder({ maxDuration: LIMITS.takeS });
 
   let end: (interrupted: boolean) => void;
