@@ -4,9 +4,9 @@ import type { ReadableStream } from "node:stream/web";
 
 import { S3mini, S3ServiceError } from "s3mini";
 
+import type { Storage } from "./storage";
 import type { Config } from "../../config";
 import { OperatorError } from "../../operator-error";
-import type { Storage } from "./storage";
 
 const LIST_BATCH = 1000;
 const ANSWER_WITHIN_MS = 30_000;

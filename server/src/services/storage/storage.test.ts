@@ -5,13 +5,13 @@ import { buffer, text } from "node:stream/consumers";
 
 import { afterAll, describe, expect, test } from "vitest";
 
+import { createFolderStorage } from "./folder";
+import { openS3Storage } from "./s3";
+import type { Storage } from "./storage";
 import { createMemoryStorage } from "../../../../test/server/memory-storage";
 import { findSeaweedFs, startSeaweedFs } from "../../../../test/services/seaweedfs";
 import { dirForFile } from "../../../../test/services/temporary-dir";
 import { readConfig } from "../../config";
-import { createFolderStorage } from "./folder";
-import { openS3Storage } from "./s3";
-import type { Storage } from "./storage";
 
 const dir = dirForFile();
 const weed = await findSeaweedFs();
