@@ -38,7 +38,7 @@ export async function openCamera(
 }
 
 /** However long the model took to load, a camera that is opened again plays from the start. */
-export async function rewindCamera(page: Page): Promise<void> {
+async function rewindCamera(page: Page): Promise<void> {
   await expect(button(page, "Start recording")).toBeEnabled();
   await button(page, "Back").click();
   await button(page, "Open camera").click();

@@ -5,6 +5,8 @@ export const heard: string[] = [];
 
 export const setAudioModeAsync = jest.fn(async () => {});
 
+export const playTone = jest.fn(() => heard.push("tone"));
+
 export async function stop(): Promise<void> {}
 
 export function speak(text: string): void {
@@ -12,5 +14,5 @@ export function speak(text: string): void {
 }
 
 export function createAudioPlayer() {
-  return { seekTo: async () => {}, play: () => heard.push("tone"), remove() {} };
+  return { seekTo: async () => {}, play: playTone, remove() {} };
 }

@@ -26,7 +26,7 @@ import { device, disk, File, Paths } from "../../../../test/native/expo-file-sys
 import { loadTensorflowModel, stopModels } from "../../../../test/native/fast-tflite";
 import { setConnected } from "../../../../test/native/netinfo";
 import { deliverFrame, phoneCamera, resetCamera } from "../../../../test/native/vision-camera";
-import { heard, setAudioModeAsync } from "../../../../test/native/voice";
+import { heard, playTone, setAudioModeAsync } from "../../../../test/native/voice";
 
 const SQUAT = { discipline: "squat", reps: 1, fps: 6 } as const;
 const { frameTimesS, reps } = lifterTimeline(SQUAT);
@@ -208,8 +208,14 @@ test("with the microphone refused, the set is recorded without sound", async () 
 
 test("a call in mid-set keeps the take", async () => {
   const told = jest.spyOn(toast, "info").mockImplementation();
+  playTone.mockImplementationOnce(() => {
+    throw new Error("The audio session could not be activated.");
+  });
+  recordPreferences.setState({ handsFree: true });
   await openCamera();
   await tap("Start recording");
+  await film(0, BOTTOM_S + 0.1);
+  expect(playTone).toHaveBeenCalled();
   await act(async () => {
     phoneCamera.view!.onInterruptionStarted!("audio-device-in-use-by-another-client");
     phoneCamera.take!.end(new Error("Recording Stopped"));
