@@ -1,10 +1,11 @@
-import { DISCIPLINES, verdictSchema } from "@sidejudge/core";
+import { DISCIPLINES, JOINT, verdictSchema } from "@sidejudge/core";
 import { decidingSpans, judgeLift, withClaimedReps, withConditions } from "@sidejudge/judge";
 import { describe, expect, it } from "vitest";
 
 import { lifterTimeline } from "../lifter";
 import {
   callsOf,
+  changeLandmarks,
   faultsOf,
   framesWhere,
   inSuccession,
@@ -104,6 +105,27 @@ it.each(VIEWS.flatMap((view) => [0.15, 1.5].map((cameraHeightM) => ({ view, came
     expect(reps.map(({ depthOk }) => depthOk)).toEqual([true, false]);
   },
 );
+
+it("gives no badge to a squat with the hands behind the head", () => {
+  const script = { discipline: "squat", view: "front", reps: 1 } as const;
+  const track = changeLandmarks(trackOf(script), (_, index, { landmarks }) => {
+    const side = index - JOINT.leftWrist;
+    return side === 0 || side === 1 ? landmarks[JOINT.leftEar + side]! : {};
+  });
+  expect(unmetOf(verdictOf(script, track))).toEqual(["bar"]);
+});
+
+it("gives no deadlift badge for picking up the bar to press it", () => {
+  const pickUp = { discipline: "deadlift", reps: 1 } as const;
+  const track = inSuccession(trackOf(pickUp), trackOf({ discipline: "ohp", reps: 2 }));
+  expect(verdictOf(pickUp, track).feedback[0]?.text).toBe(
+    "This looks like another lift: overhead press.",
+  );
+  expect(judgeLift(track, { discipline: "ohp" })).toMatchObject({
+    verified: true,
+    reps: { length: 2 },
+  });
+});
 
 describe("what is not a rep", () => {
   it("leaves out the dips of unracking and racking a squat", () => {

@@ -34,6 +34,18 @@ describe.each(DISCIPLINES)("%s, live", (discipline) => {
   );
 });
 
+it("counts squats without a bar, but not bending down with empty hands", () => {
+  const count = (discipline: Discipline) =>
+    watch(discipline, trackOf({ discipline, view: "front", reps: 2, bar: false })).at(-1)?.reps;
+  expect([count("squat"), count("deadlift")]).toEqual([2, 0]);
+});
+
+it("does not count unracking a squat", () => {
+  expect(
+    watch("squat", trackOf({ discipline: "squat", reps: [{ depthCm: -28 }, {}] })).at(-1)?.reps,
+  ).toBe(1);
+});
+
 describe("the depth light", () => {
   const lights = (depthCm: number) =>
     changes(

@@ -27,6 +27,10 @@ export function pressedOutDeg(posture: Posture): number {
   return Math.min(pressingElbowDeg(posture), atMost);
 }
 
+export function forearmsPointUp(posture: Posture): boolean {
+  return above(posture, "wrist", "elbow") > 0.03;
+}
+
 function gripWidth(postures: Posture[]): number | null {
   const seen = postures.filter((posture) => seenOnBothSides(posture, ["wrist"]));
   if (seen.length * 2 <= postures.length) return null;

@@ -1,6 +1,7 @@
 import {
   above,
   backwardLeanDeg,
+  beside,
   centre,
   seenOnBothSides,
   shows,
@@ -65,14 +66,21 @@ function heelRise({ high, low }: Rep): number {
 }
 
 /** How far the bar bows out from the straight line between its bottom and its top. */
-function barBow(rep: Rep, { bar }: LiftRules): number {
-  const place: Measure = (sample) => centre(sample, bar).x / rep.bottom.stature;
+function bow(rep: Rep, bar: JointName, place: Measure): number {
   const start = medianOf(rep.low.samples, place);
   const end = medianOf(rep.high.samples, place);
   const offLine: Measure = (sample) =>
     place(sample) - start - (end - start) * shareOfWay(sample, rep.bottom, rep.top);
   return Math.abs(
     change(onOneSide(rep.low.samples, bar), onOneSide(stickingPart(rep), bar), offLine),
+  );
+}
+
+/** Both in the picture and from the feet: either alone may be a moving phone or a misread foot. */
+function barBow(rep: Rep, { bar }: LiftRules): number {
+  return Math.min(
+    bow(rep, bar, (sample) => centre(sample, bar).x / rep.bottom.stature),
+    bow(rep, bar, (sample) => beside(sample, bar, "ankle")),
   );
 }
 

@@ -5,6 +5,7 @@ import { leanDeg } from "../body/geometry";
 import {
   above,
   backwardLeanDeg,
+  beside,
   centre,
   ELBOW,
   extensionDeg,
@@ -29,7 +30,8 @@ const HANGING_HEAD_DEG = 52;
 
 /** The arms hang straight, so the shoulders tell where the hands are when a plate hides them. */
 function handsBelowKnees(posture: Posture): number {
-  return Math.max(above(posture, "knee", "wrist"), ARM - above(posture, "shoulder", "knee"));
+  const hang = Math.sqrt(Math.max(0, ARM ** 2 - beside(posture, "wrist", "shoulder") ** 2));
+  return Math.max(above(posture, "knee", "wrist"), hang - above(posture, "shoulder", "knee"));
 }
 
 function armsHang(posture: Posture): boolean {

@@ -1,7 +1,7 @@
 "worklet";
 
 import type { LiftRules } from "./rules";
-import { keepsGrip, pressedOutDeg } from "../body/arms";
+import { forearmsPointUp, keepsGrip, pressedOutDeg } from "../body/arms";
 import { above, ELBOW, KNEE, shows, trunkLeanDeg } from "../body/measures";
 
 /** The chin is below the mouth, and the bar above the wrists. */
@@ -16,7 +16,7 @@ export const OVERHEAD_PRESS: LiftRules = {
   minTravel: 0.1,
   isInPosition: (posture) =>
     trunkLeanDeg(posture) < 40 && above(posture, "shoulder", "wrist") < MAX_WRISTS_BELOW_SHOULDERS,
-  isBottom: (posture) => above(posture, "wrist", "elbow") > 0.02,
+  isBottom: forearmsPointUp,
   holdsBar: keepsGrip,
   bar: "wrist",
   showsStance: (posture) => shows(posture, KNEE),

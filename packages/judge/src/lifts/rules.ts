@@ -52,6 +52,8 @@ export type LiftRules = {
   isBottom: (posture: Posture) => boolean;
   /** Whether the hands are on a bar, given the frames at both ends of a rep. */
   holdsBar: (bottom: Posture[], top: Posture[]) => boolean;
+  /** Whether a bottom with empty hands can only be a rep for practice, which the live count takes. */
+  isPractice?: (posture: Posture) => boolean;
   /** Whether a lifter who has put the bar down goes through the same motion once more. */
   endsEmptyHanded?: true;
   /** The joints that the bar moves with. */

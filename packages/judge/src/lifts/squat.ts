@@ -2,13 +2,12 @@
 
 import {
   above,
+  beside,
   extensionDeg,
   frontality,
   hipExtensionDeg,
   inPicture,
   KNEE,
-  reach,
-  seenOnBothSides,
   seenOnOneSide,
   shows,
   spaceDeg,
@@ -27,8 +26,7 @@ const LOCKED_KNEE_DEG = 160;
 /** A bar on the back keeps even an upright lifter leaning a little. */
 const UPRIGHT_HIP_DEG = 148;
 const BENT_KNEE_DEG = 140;
-const MAX_HAND_TO_SHOULDER = 0.22;
-const MAX_HAND_BELOW_SHOULDER = 0.13;
+const HANDS_FROM_SHOULDERS = { below: 0.13, above: 0.22, ahead: 0.11, wide: 0.14 };
 
 /**
  * From the front or the rear the knee is not as far away as the hip, so a high or a low phone moves
@@ -39,22 +37,31 @@ function kneeShift(posture: Posture): number {
   return (frontality(posture) ** 4 * (above(posture, "knee", "ankle") - KNEE_HEIGHT)) / 2;
 }
 
+/** Behind the head, or clasped before the chest. */
 function handsAreTogether(posture: Posture): boolean {
-  if (frontality(posture) < 0.9 || !seenOnBothSides(posture, ["wrist"])) return false;
   // Crossed arms carry a front squat's bar with the elbows up and ahead, not out or down.
   const armsCrossed =
     above(posture, "shoulder", "elbow") < 0.06 &&
     spread(posture, "elbow") < 1.5 * spread(posture, "shoulder");
-  return !armsCrossed && spread(posture, "wrist") < 0.8 * spread(posture, "shoulder");
+  return (
+    frontality(posture) > 0.7 &&
+    !armsCrossed &&
+    spread(posture, "wrist") < 0.6 * spread(posture, "elbow")
+  );
 }
 
-function handsAreAtShoulders(posture: Posture): boolean {
-  if (above(posture, "shoulder", "wrist") > MAX_HAND_BELOW_SHOULDER) return false;
+function handsAreOnBar(posture: Posture): boolean {
+  const height = above(posture, "wrist", "shoulder");
+  if (height < -HANDS_FROM_SHOULDERS.below) return false;
   // Behind a plate the hands are only guessed at: well enough to tell if they hang, and no more.
   if (!seenOnOneSide(posture, ["wrist"])) return true;
-  // A wide grip shows only from the front.
-  const furthest = MAX_HAND_TO_SHOULDER + 0.08 * frontality(posture);
-  return reach(posture, "shoulder", "wrist") < furthest && !handsAreTogether(posture);
+  const furthest =
+    HANDS_FROM_SHOULDERS.ahead + HANDS_FROM_SHOULDERS.wide * frontality(posture) ** 2;
+  return (
+    height < HANDS_FROM_SHOULDERS.above &&
+    Math.abs(beside(posture, "wrist", "shoulder")) < furthest &&
+    !handsAreTogether(posture)
+  );
 }
 
 export const SQUAT: LiftRules = {
@@ -64,8 +71,10 @@ export const SQUAT: LiftRules = {
   minTravel: 0.07,
   isInPosition: (posture) => trunkLeanDeg(posture) < 90,
   isBottom: (posture) => spaceDeg(posture, KNEE) < BENT_KNEE_DEG,
-  holdsBar: (bottom, top) =>
-    mostly(bottom.concat(top), handsAreAtShoulders) && mostly(top, handsAreAtShoulders),
+  // At the bottom the plate is over the arms, and the model puts them anywhere.
+  holdsBar: (_bottom, top) => mostly(top, handsAreOnBar),
+  // Hands that go down to the floor are picking something up.
+  isPractice: (posture) => above(posture, "wrist", "ankle") > 0.12,
   bar: "shoulder",
   showsStance: (posture) => shows(posture, KNEE),
   depth: {

@@ -1,13 +1,17 @@
-import { between, highest, lowest, partWay, type Sample } from "./samples";
+import { between, highest, lowest, partWay, type Sample, shareOfWay, valueNear } from "./samples";
 import { followSwing, startSwing } from "./swing";
-import type { LiftRules } from "../lifts/rules";
+import type { CallRule, LiftRules } from "../lifts/rules";
+import { median, quantile } from "../numbers";
 
 /** One way up. `before` is the top that it came down from, `after` the bottom that it went on to. */
 export type Ascent = { before?: Sample; bottom: Sample; top: Sample; after?: Sample };
 
 /** Beside a full rep, a swing smaller than this share of it is a wobble. */
 const WOBBLE_SHARE = 0.35;
+
 const QUICKEST_REP_MS = 700;
+/** A top that misses lockout by this many times the model's error was never meant as the end. */
+const FAR_DOUBTS = 4;
 const SETTLE_MS = 1000;
 const LIFT_OFF_MS = 2500;
 
@@ -31,22 +35,29 @@ export function travelOf({ bottom, top }: Ascent): number {
   return top.height - bottom.height;
 }
 
-/** Whether `next` only takes up again where the bar sank, short of both lockout and depth. */
-function resumes(first: Ascent, next: Ascent, rules: LiftRules): boolean {
-  const stalled =
-    rules.lockout.margin(first.top) < 0 && next.top.height > partWay(first.bottom, first.top, 1.15);
-  const stayedUp =
-    rules.depth.margin(next.bottom) < 0 &&
-    (rules.depth.margin(first.bottom) >= 0 ||
-      next.bottom.height > partWay(first.bottom, first.top, 0.3));
-  return (stalled && stayedUp) || next.bottom.tMs - first.bottom.tMs < QUICKEST_REP_MS;
+function marginsAround(samples: Sample[], { index }: Sample, rule: CallRule): number[] {
+  return [-200, -100, 0, 100, 200].map((offsetMs) =>
+    valueNear(samples, index, offsetMs, rule.margin),
+  );
 }
 
-function joinResumed(ascents: Ascent[], rules: LiftRules): Ascent[] {
+/** Whether `next` only takes up again where the bar sank, short of both lockout and depth. */
+function resumes(first: Ascent, next: Ascent, samples: Sample[], rules: LiftRules): boolean {
+  if (next.bottom.tMs - first.bottom.tMs < QUICKEST_REP_MS) return true;
+  const share = (sample: Sample): number => shareOfWay(sample, first.bottom, first.top);
+  const isDeep = ({ bottom }: Ascent): boolean =>
+    quantile(marginsAround(samples, bottom, rules.depth), 0.75) >= 0;
+  const doubtsShort =
+    -median(marginsAround(samples, first.top, rules.lockout)) / rules.lockout.doubt;
+  const stalled = doubtsShort > (share(next.top) > 1.15 ? 0 : FAR_DOUBTS);
+  return stalled && !isDeep(next) && (isDeep(first) || share(next.bottom) > 0.3);
+}
+
+function joinResumed(ascents: Ascent[], samples: Sample[], rules: LiftRules): Ascent[] {
   const joined: Ascent[] = [];
   for (const next of ascents) {
     const first = joined.at(-1);
-    if (first && resumes(first, next, rules))
+    if (first && resumes(first, next, samples, rules))
       Object.assign(first, { top: next.top, after: next.after });
     else joined.push({ ...next });
   }
@@ -98,8 +109,9 @@ export function findAscents(samples: Sample[], rules: LiftRules): Ascent[] {
   const travels = ascentsAlong(findTurns(samples, rules.minTravel))
     .filter(({ bottom }) => bottom.plausible && rules.isBottom(bottom))
     .map((ascent) => travelOf(endAtLockout(ascent, samples, rules)));
+
   const turns = findTurns(samples, Math.max(rules.minTravel, WOBBLE_SHARE * Math.max(...travels)));
-  const ascents = joinResumed(ascentsAlong(turns), rules).map((ascent) =>
+  const ascents = joinResumed(ascentsAlong(turns), samples, rules).map((ascent) =>
     endAtLockout(ascent, samples, rules),
   );
   return rules.startsAt === "top"

@@ -26,7 +26,9 @@ const AWAY_MS = 1500;
 const STILL_MS = 1200;
 /** The longest pause at the bottom of a squat or a bench press that still belongs to the rep. */
 const PAUSE_MS = 10_000;
+/** A swing below this share of the longest rep is not another. */
 const FULL_SHARE = 0.55;
+const HALF_DEPTH = { height: 0.125, deg: 25 };
 
 export function startRepCounter(): RepCounter {
   return { reps: 0, recent: [], swing: null, bottom: null, longest: 0, moved: null };
@@ -49,12 +51,22 @@ function isUp({ postures }: Moment, { lockout }: LiftRules): boolean {
   return mostly(postures, (posture) => lockout.margin(posture) > -2 * lockout.doubt);
 }
 
+/** Ducking under a racked bar stays far from depth. */
+function startsSet({ postures }: Moment, { depth }: LiftRules): boolean {
+  return postures.some((posture) => depth.margin(posture) > -HALF_DEPTH[depth.unit]);
+}
+
+function isPractice({ postures }: Moment, rules: LiftRules): boolean {
+  return rules.isPractice !== undefined && mostly(postures, rules.isPractice);
+}
+
 function completes(counter: RepCounter, bottom: Moment, now: Moment, rules: LiftRules): boolean {
   return (
     isUp(now, rules) &&
-    now.height - bottom.height >= Math.max(1.4 * rules.minTravel, FULL_SHARE * counter.longest) &&
+    now.height - bottom.height >= FULL_SHARE * counter.longest &&
+    (counter.reps > 0 || startsSet(bottom, rules)) &&
     mostly(bottom.postures, rules.isBottom) &&
-    rules.holdsBar(bottom.postures, now.postures)
+    (rules.holdsBar(bottom.postures, now.postures) || isPractice(bottom, rules))
   );
 }
 

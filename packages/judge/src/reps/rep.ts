@@ -24,6 +24,8 @@ export type Rep = Ascent & {
 
 /** Frames within this share of the travel from an extreme are at that end of the rep. */
 const TURN_SHARE = 0.12;
+/** So are those this close in time, however the model read them. */
+const INSTANT_MS = 100;
 const TURN_MS = 2000;
 /** A little more than lies between the frames of the slowest phone. */
 const MAX_GAP_MS = 450;
@@ -42,7 +44,8 @@ function turnAt(samples: Sample[], extreme: Sample, opposite: Sample): Turn {
   const share = (sample: Sample): number => shareOfWay(sample, extreme, opposite);
   const nearerHalf = runAround(samples, extreme, (sample) => share(sample) < 0.5);
   const isClose = (sample: Sample): boolean => Math.abs(sample.tMs - extreme.tMs) <= MAX_GAP_MS;
-  const isThere = (sample: Sample): boolean => share(sample) <= TURN_SHARE;
+  const isThere = (sample: Sample): boolean =>
+    share(sample) <= TURN_SHARE || Math.abs(sample.tMs - extreme.tMs) <= INSTANT_MS;
   const neighbours = samples.slice(Math.max(0, extreme.index - 1), extreme.index + 2);
   const there = nearerHalf.filter(isThere);
   const cutOff =

@@ -11,7 +11,7 @@ export type Sample = Posture & {
 };
 
 /** No bar goes there and back in less time than this. */
-const SPIKE_MS = 240;
+const SPIKE_MS = 200;
 const SPIKE_STEPS = [-3, -2, -1, 0, 1, 2, 3];
 
 /** The value `offsetMs` from the item at `index`, on the line between the frames around that moment. */

@@ -21,12 +21,15 @@ const NO_LIFT_POINTS = FULL_SCORE - BADGE_MIN_SCORE + 5;
 const STYLE_POINTS = 5;
 const MAX_STYLE_POINTS = 15;
 
+/** Between these the view is diagonal, and mixes forward movement up with sideways. */
+const FRONTALITY = { side: 0.55, front: 0.98 };
+
 const FAULTS: Record<FaultId, Fault> = { ...NO_LIFT_FAULTS, ...STYLE_FAULTS };
 
 function viewOf({ rising }: Rep): Fault["view"] {
   const turned = medianOf(rising, frontality);
-  if (turned > 0.97) return "front";
-  return turned < 0.55 ? "side" : undefined;
+  if (turned > FRONTALITY.front) return "front";
+  return turned < FRONTALITY.side ? "side" : undefined;
 }
 
 function toFindings(fault: string, about: Description, occurrences: Occurrence[]): Finding[] {
