@@ -4,4 +4,11 @@ export { createLandmarkerInput, readSighting, type Sighting } from "./landmarker
 export { type LiveTracker, startLiveTracker, trackFrame, trackFrameSync } from "./live-tracker";
 export type { AsyncModel, PoseModels, SyncModel } from "./model";
 export { isUpsideDown, prominence } from "./prominence";
-export { type Region, regionDistance, type Size, wholeImageRegion } from "./region";
+export {
+  bodyRegion,
+  type Point,
+  type Region,
+  regionDistance,
+  type Size,
+  wholeImageRegion,
+} from "./region";

@@ -11,6 +11,9 @@ import { compilePoseModels } from "@sidejudge/pose/litert";
 import { MODELS_DIR } from "../../paths";
 import { withoutMask } from "./prune-model";
 
+/** Verdicts rest on the full landmark model. Devices run the lite one. */
+export type ModelSize = "lite" | "full";
+
 const nodeRequire = createRequire(import.meta.url);
 
 /** What a web worker's `importScripts` does for LiteRT's glue script, which also runs on Node. */
@@ -33,8 +36,8 @@ async function startLiteRt(): Promise<void> {
   }
 }
 
-/** Loads the pose models into this thread. Verdicts rest on `full`; devices run `lite`. */
-export async function loadPoseModels(size: "lite" | "full"): Promise<PoseModels<AsyncModel>> {
+/** Loads the pose models into this thread. */
+export async function loadPoseModels(size: ModelSize): Promise<PoseModels<AsyncModel>> {
   await (liteRt.getGlobalLiteRtPromise() ?? startLiteRt());
   return compilePoseModels(liteRt, {
     detector: await readFile(path.join(MODELS_DIR, "detector.tflite")),

@@ -1,13 +1,17 @@
+import { readFile } from "node:fs/promises";
 import type { MessagePort } from "node:worker_threads";
 
+import type { PoseFrame, Verdict } from "@sidejudge/core";
 import { judgeLift, withConditions } from "@sidejudge/judge";
 import type { AsyncModel, PoseModels, Size } from "@sidejudge/pose";
 
-import { openUnpackedVideo } from "../video";
-import { readDeviceFrames } from "./checks/device-frames";
+import { openMiniatures, openPictures } from "../video";
+import { parseDeviceFrames } from "./checks/device-frames";
 import { recordedInAppCondition } from "./checks/recorded-in-app";
-import { loadPoseModels } from "./pose-runtime";
-import { createPoseReader } from "./tracking/pose-reader";
+import { uncutCondition } from "./checks/uncut";
+import { loadPoseModels, type ModelSize } from "./pose-runtime";
+import { turnedBack, turnsToUpright } from "./tracking/orientation";
+import { createPoseReader, type PoseReader } from "./tracking/pose-reader";
 import { trackLifter } from "./tracking/track-lifter";
 import type { Judgement, JudgeRequest } from "./types";
 
@@ -18,27 +22,70 @@ export type JudgingTask = Pick<JudgeRequest, "discipline" | "claimedReps" | "lan
   progress: MessagePort;
 };
 
-export type JudgingResult = Pick<Judgement, "verdict" | "track">;
+type JudgingResult = Pick<Judgement, "verdict" | "track">;
 
-let models: PoseModels<AsyncModel> | undefined;
+/** An error loses its class between threads, so a `BadMediaError` travels as its message. */
+export type JudgingReply = JudgingResult | { refusal: string };
 
-export default async function judgeUnpackedVideo(task: JudgingTask): Promise<JudgingResult> {
-  const { discipline, claimedReps, landmarksPath } = task;
-  const deviceFrames = landmarksPath ? await readDeviceFrames(landmarksPath) : [];
-  const { pictures } = await openUnpackedVideo(task.folder);
-  models ??= await loadPoseModels("full");
+const models: Partial<Record<ModelSize, PoseModels<AsyncModel>>> = {};
 
-  const { frames } = await trackLifter(await createPoseReader(pictures, models), {
+async function openReader(folder: string, size: ModelSize, quarterTurns = 0): Promise<PoseReader> {
+  models[size] ??= await loadPoseModels(size);
+  return createPoseReader(await openPictures(folder, quarterTurns), models[size]);
+}
+
+async function judgeTurned(
+  task: JudgingTask,
+  deviceFrames: PoseFrame[],
+  quarterTurns: number,
+): Promise<JudgingResult> {
+  const { discipline, claimedReps } = task;
+  const track = await trackLifter(await openReader(task.folder, "full", quarterTurns), {
     discipline,
     deviceFrames,
     onProgress: (share) => task.progress.postMessage(share),
   });
-  const track = { ...task.size, frames };
-  const verdict = judgeLift(track, { discipline, claimedReps });
+  return {
+    verdict: judgeLift(track, { discipline, claimedReps }),
+    track: { ...task.size, frames: turnedBack(track.frames, quarterTurns) },
+  };
+}
 
-  const conditions = [];
+async function judgeFootage(task: JudgingTask, deviceFrames: PoseFrame[]): Promise<JudgingResult> {
+  const asShown = await judgeTurned(task, deviceFrames, 0);
+  if (asShown.verdict.reps.length > 0) return asShown;
+  const quarterTurns = await turnsToUpright(await openReader(task.folder, "full"));
+  if (quarterTurns === 0) return asShown;
+  const upright = await judgeTurned(task, [], quarterTurns);
+  return upright.verdict.reps.length > 0 ? upright : asShown;
+}
+
+function duringSet(frames: PoseFrame[], { reps }: Verdict): PoseFrame[] {
+  const [first, last] = [reps[0], reps.at(-1)];
+  if (!first || !last) return [];
+  return frames.filter(({ tMs }) => tMs >= first.timing.startMs && tMs <= last.timing.endMs);
+}
+
+async function judgeTake(task: JudgingTask): Promise<JudgingResult> {
+  const { discipline, landmarksPath, folder } = task;
+  const deviceFrames = landmarksPath
+    ? parseDeviceFrames(await readFile(landmarksPath, "utf8"))
+    : [];
+  const { verdict, track } = await judgeFootage(task, deviceFrames);
+
+  const set = { ...track, frames: duringSet(track.frames, verdict) };
+  const conditions = [await uncutCondition(await openMiniatures(folder), set.frames)];
   if (landmarksPath !== undefined) {
-    conditions.push(recordedInAppCondition(deviceFrames, track, verdict.reps));
+    const openDeviceReader = (): Promise<PoseReader> => openReader(folder, "lite");
+    const recording = { discipline, set, reps: verdict.reps, deviceFrames, openDeviceReader };
+    conditions.push(await recordedInAppCondition(recording));
   }
   return { verdict: withConditions(verdict, conditions), track };
+}
+
+export default function runTask(task: JudgingTask): Promise<JudgingReply> {
+  return judgeTake(task).catch((error: unknown) => {
+    if (error instanceof BadMediaError) return { refusal: error.message };
+    throw error;
+  });
 }

@@ -4,17 +4,11 @@ import path from "node:path";
 import type { PixelImage, Size } from "@sidejudge/pose";
 import sharp from "sharp";
 
+import { BadMediaError, REFUSALS } from "./bad-media";
 import { runFfmpeg, videoInput } from "./ffmpeg";
 
 /** A video's frames, to be read in any order. */
 export type Reel<Frame> = { timesMs: number[]; read(index: number): Promise<Frame> };
-
-export type UnpackedVideo = {
-  /** At most 16 a second, large enough for the pose model. */
-  pictures: Reel<PixelImage>;
-  /** At most 40 a second, grey and `MINIATURE_SIDE` square. */
-  miniatures: Reel<Uint8Array>;
-};
 
 export const MINIATURE_SIDE = 96;
 const PICTURE_SIDE = 768;
@@ -72,22 +66,24 @@ async function openReel<Frame>(
   decode: (bytes: Buffer) => Frame | Promise<Frame>,
 ): Promise<Reel<Frame>> {
   const timesMs = (await readdir(folder)).map(Number).sort((a, b) => a - b);
+  if (timesMs.length === 0) throw new BadMediaError(REFUSALS.noPicture);
   return {
     timesMs,
     read: async (index) => decode(await readFile(path.join(folder, String(timesMs[index])))),
   };
 }
 
-async function decodeJpeg(bytes: Buffer): Promise<PixelImage> {
-  const { data, info } = await sharp(bytes).raw().toBuffer({ resolveWithObject: true });
-  const { width, height } = info;
-  return { data, width, height, bytesPerRow: width * 3, format: "rgb" };
+/** An unpacked video's frames for the pose model, at most 16 a second, turned clockwise. */
+export function openPictures(folder: string, quarterTurns = 0): Promise<Reel<PixelImage>> {
+  return openReel(path.join(folder, "pictures"), async (jpeg) => {
+    const picture = sharp(jpeg).rotate(90 * quarterTurns);
+    const { data, info } = await picture.raw().toBuffer({ resolveWithObject: true });
+    const { width, height } = info;
+    return { data, width, height, bytesPerRow: width * 3, format: "rgb" };
+  });
 }
 
-/** Opens a folder that `unpackVideo` filled. */
-export async function openUnpackedVideo(folder: string): Promise<UnpackedVideo> {
-  return {
-    pictures: await openReel(path.join(folder, "pictures"), decodeJpeg),
-    miniatures: await openReel(path.join(folder, "miniatures"), (bytes) => bytes),
-  };
+/** An unpacked video's frames in grey, `MINIATURE_SIDE` square and at most 40 a second. */
+export function openMiniatures(folder: string): Promise<Reel<Uint8Array>> {
+  return openReel(path.join(folder, "miniatures"), (bytes) => bytes);
 }

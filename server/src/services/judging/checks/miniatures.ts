@@ -55,12 +55,24 @@ export function detail(miniature: Uint8Array): number {
 }
 
 /** The share of their detail in which two pictures differ, in any light: 0 alike, 1 unrelated. */
-export function difference(first: Uint8Array, second: Uint8Array, box = WHOLE_PICTURE): number {
+export function difference(
+  first: Uint8Array,
+  second: Uint8Array,
+  box: Box = WHOLE_PICTURE,
+): number {
   const tile = meanTile(compareTiles(first, second, box));
-  const likeness = (tile.joint + 1) / (Math.sqrt(tile.first * tile.second) + 1);
+  // The added 1 makes two blank pictures alike, and unlike any other.
+  const likeness = (tile.joint + 1) / Math.sqrt((tile.first + 1) * (tile.second + 1));
   return Math.sqrt(Math.max(0, 1 - likeness));
 }
 
-export function brightness(miniature: Uint8Array): number {
-  return miniature.reduce((total, level) => total + level, 0) / miniature.length;
+/** How far a picture is from an even mix of two others: 0 in a dissolve, about 0.5 in a movement. */
+export function distanceFromMix(first: Uint8Array, middle: Uint8Array, last: Uint8Array): number {
+  let offMix = 0;
+  let apart = 0;
+  for (let at = 0; at < middle.length; at++) {
+    offMix += (middle[at]! - (first[at]! + last[at]!) / 2) ** 2;
+    apart += (first[at]! - last[at]!) ** 2;
+  }
+  return Math.sqrt(offMix / apart);
 }

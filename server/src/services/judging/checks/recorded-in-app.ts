@@ -1,34 +1,48 @@
-import {
-  type BadgeCondition,
-  JOINT,
-  type PoseFrame,
-  type PoseTrack,
-  type RepResult,
-} from "@sidejudge/core";
+import type { BadgeCondition, Discipline, PoseFrame, PoseTrack, RepResult } from "@sidejudge/core";
 
-import { quantile } from "../statistics";
+import type { PoseReader } from "../tracking/pose-reader";
+import { matchMovement } from "./movement-match";
+import { replaysAlike } from "./replay";
 
-const MAX_OFFSET_MS = 700;
-const TOLERANCE = 0.1;
+type Recording = {
+  discipline: Discipline;
+  /** The server's track, from the first rep to the last. */
+  set: PoseTrack;
+  reps: RepResult[];
+  deviceFrames: PoseFrame[];
+  /** Reads the video with the device's lighter model. Most takes never need it. */
+  openDeviceReader: () => Promise<PoseReader>;
+};
 
-/** Whether the device's landmarks show the body that the server saw in the video. */
-export function recordedInAppCondition(
-  deviceFrames: PoseFrame[],
-  track: PoseTrack,
-  reps: RepResult[],
-): BadgeCondition {
-  const gaps = track.frames
-    .filter(({ tMs }) => reps.some(({ timing }) => tMs >= timing.startMs && tMs <= timing.endMs))
-    .map(({ tMs, landmarks }) => {
-      const seen = landmarks[JOINT.leftHip]!;
-      const sent = deviceFrames
-        .filter((frame) => Math.abs(frame.tMs - tMs) <= MAX_OFFSET_MS)
-        .map((frame) => frame.landmarks[JOINT.leftHip]!);
-      return Math.min(1, ...sent.map(({ x, y }) => Math.hypot(x - seen.x, y - seen.y)));
-    });
-  const met = deviceFrames.length > 0 && quantile(gaps, 0.75) <= TOLERANCE;
-  const detail = met
-    ? "The app's live tracking matches the video."
-    : "The app's live tracking does not match the video.";
+function condition(met: boolean, detail: string): BadgeCondition {
   return { id: "recordedInApp", met, detail };
+}
+
+async function belongsToVideo(recording: Recording): Promise<boolean> {
+  const { discipline, set, reps, deviceFrames } = recording;
+  const movement = matchMovement(set, deviceFrames, discipline);
+  if (movement.matches) return true;
+
+  const reader = await recording.openDeviceReader();
+  for (const offsetMs of new Set([movement.offsetMs, 0])) {
+    const holdsAt = (call: "depth" | "lockout"): Promise<boolean> => {
+      const momentsMs = reps.map(({ evidence }) => evidence[call].tMs);
+      return replaysAlike(reader, deviceFrames, momentsMs, offsetMs);
+    };
+    if ((await holdsAt("depth")) && (await holdsAt("lockout"))) return true;
+  }
+  return false;
+}
+
+/** Whether the landmarks that the device sent were tracked from this video. */
+export async function recordedInAppCondition(recording: Recording): Promise<BadgeCondition> {
+  if (recording.deviceFrames.length === 0) {
+    return condition(false, "This take came without the app's live tracking.");
+  }
+  if (recording.reps.length === 0) {
+    return condition(false, "There was no rep to check the app's live tracking against.");
+  }
+  return (await belongsToVideo(recording))
+    ? condition(true, "The app's live tracking matches the video.")
+    : condition(false, "The app's live tracking does not match the video.");
 }

@@ -1,16 +1,26 @@
-import { type Discipline, JOINT } from "@sidejudge/core";
-import { type Region, regionDistance, type Sighting, type Size } from "@sidejudge/pose";
+import { type Discipline, JOINT, type Landmark } from "@sidejudge/core";
+import { type Point, type Region, regionDistance, type Sighting, type Size } from "@sidejudge/pose";
 
 import { mean } from "../statistics";
 
-type Joint = "Shoulder" | "Elbow" | "Wrist" | "Hip" | "Knee" | "Ankle";
+export const JOINT_NAMES = ["Shoulder", "Elbow", "Wrist", "Hip", "Knee", "Ankle"] as const;
+type Joint = (typeof JOINT_NAMES)[number];
 
 export function bothSides(joint: Joint): [number, number] {
   return [JOINT[`left${joint}`], JOINT[`right${joint}`]];
 }
 
+/** The point between a left joint and its right one, in pixels. */
+export function midpoint(landmarks: Landmark[], joint: Joint, size: Size): Point {
+  const pair = bothSides(joint).map((index) => landmarks[index]!);
+  return {
+    x: mean(pair.map(({ x }) => x)) * size.width,
+    y: mean(pair.map(({ y }) => y)) * size.height,
+  };
+}
+
 const TRUNK_AND_LEGS = (["Shoulder", "Hip", "Knee", "Ankle"] as const).flatMap(bothSides);
-const LIMBS = [...TRUNK_AND_LEGS, ...bothSides("Elbow"), ...bothSides("Wrist")];
+const LIMBS = JOINT_NAMES.flatMap(bothSides);
 
 /** The joints whose rise and fall make a rep. */
 export const MOVING_JOINTS: Record<Discipline, Joint[]> = {

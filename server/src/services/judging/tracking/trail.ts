@@ -6,7 +6,6 @@ import {
   CLARITY,
   isWithin,
   type Leeway,
-  SAME_STATION,
   stationLeeway,
   workingClarity,
 } from "./body";
