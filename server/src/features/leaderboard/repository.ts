@@ -1,5 +1,5 @@
 import type { BoardRow } from "@sidejudge/core";
-import { and, desc, eq, gt, lt, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, gt, gte, lt, type SQL, sql } from "drizzle-orm";
 
 import { boardCounts, boardEntries, type BoardEntry } from "../../db/schema/board";
 import { lifts } from "../../db/schema/lifts";
@@ -83,7 +83,12 @@ export async function rankAt(db: Database, ranking: Ranking, position: Position)
     .select({ athletes: sql`coalesce(sum(${boardCounts.athletes}), 0)` })
     .from(boardCounts)
     .where(and(eq(boardCounts.ranking, rankingKey(ranking)), gt(boardCounts.wholeDots, wholeDots)));
-  const uncounted = keepsCounts(ranking.scope) ? lt(boardEntries.dots, wholeDots + 1) : undefined;
+  // Without both bounds the planner expects half the board, and starts parallel workers for it.
+  const onSamePoint = and(
+    gte(boardEntries.dots, position.dots),
+    lt(boardEntries.dots, wholeDots + 1),
+  );
+  const uncounted = keepsCounts(ranking.scope) ? onSamePoint : undefined;
   const [ahead] = await db
     .select({ athletes: sql`count(*) + ${onHigherPoints}`.mapWith(Number) })
     .from(boardEntries)

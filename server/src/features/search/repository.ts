@@ -37,8 +37,9 @@ export async function findIdsByPrefix(
   const { table, only } = directory;
   const { term, word } = searchTerms;
   const owner = ownerOfTerm(directory);
+  // `is true` has the ids read once. As a join, they would be read again for every prefix.
   const listed = only
-    ? sql`(select ${only} from ${table} where ${table.id} = ${owner})`
+    ? sql`(${owner} in (select ${table.id} from ${table} where ${only})) is true`
     : sql`true`;
   const { rows } = await db.execute<{ id: string }>(sql`
     select hit.id
