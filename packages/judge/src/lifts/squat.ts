@@ -9,6 +9,7 @@ import {
   inPicture,
   KNEE,
   seenOnOneSide,
+  reach,
   shows,
   spaceDeg,
   spread,
@@ -30,11 +31,16 @@ const HANDS_FROM_SHOULDERS = { below: 0.13, above: 0.22, ahead: 0.11, wide: 0.14
 
 /**
  * From the front or the rear the knee is not as far away as the hip, so a high or a low phone moves
- * it in the picture. The shin then looks too short or too long, which tells by about how much.
+ * it in the picture. From the side the model pushes it down below a plate. Either way the shin
+ * looks too short or too long, which tells by about how much.
  */
 function kneeShift(posture: Posture): number {
   if (!inPicture(posture, ["ankle"])) return 0;
-  return (frontality(posture) ** 4 * (above(posture, "knee", "ankle") - KNEE_HEIGHT)) / 2;
+  const endOn = frontality(posture) ** 4;
+  const byPerspective = above(posture, "knee", "ankle") - KNEE_HEIGHT;
+  const byPlate = Math.min(0, reach(posture, "knee", "ankle") - KNEE_HEIGHT);
+  // Half, since the ankle may be the one that is off.
+  return (endOn * byPerspective + (1 - endOn) * byPlate) / 2;
 }
 
 /** Behind the head, or clasped before the chest. */

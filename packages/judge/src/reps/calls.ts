@@ -8,8 +8,8 @@ import type { Turn } from "./rep";
 type Ruling = { call: Call; evidence: Evidence };
 
 /** The best frames of a turn may be the model's noise: this share is passed over, up to a few. */
-const NOISE_SHARE = 0.25;
-const MAX_NOISE_FRAMES = 3;
+const NOISE_SHARE = 0.2;
+const MAX_NOISE_FRAMES = 2;
 
 export function makeCall({ samples, extreme, whole }: Turn, rule: CallRule): Ruling {
   const { unit, joints, isDoubtful } = rule;
