@@ -85,3 +85,19 @@ it("drops the comments and reactions of blocked and deleted athletes from lists 
     reactionCounts: { fire: 2 },
   });
 });
+
+it("either takes or refuses what arrives while the lift is being deleted", async () => {
+  const fan = await server.athlete();
+  for (let round = 0; round < 5; round++) {
+    const lift = await server.scoredLift(owner);
+    const answers = await Promise.all([
+      fan.send(API.addComment, { ...on(lift), body: { body: "Just in time" } }),
+      fan.send(API.report, { body: { targetType: "lift", targetId: lift.id, reason: "Spam" } }),
+      owner.send(API.deleteLift, on(lift)),
+      owner.send(API.deleteLift, on(lift)),
+      fan.send(API.react, { params: { id: lift.id, kind: "clap" } }),
+    ]);
+    for (const { status } of answers) expect([200, 204, 404]).toContain(status);
+    expect((await owner.send(API.getLift, on(lift))).status).toBe(404);
+  }
+});

@@ -49,8 +49,10 @@ export async function addComment(
     await notify(ctx, tx, { type: "comment", userId, actorId: viewer.id, liftId, commentId: id });
   });
   const stored = await presentComments(ctx, viewer, { liftId, authorId: viewer.id, ids: [id] });
-  if (!stored.items[0]) throw conflict("That id belongs to another comment.");
-  return stored.items[0];
+  if (stored.items[0]) return stored.items[0];
+  // The lift may just have been deleted, and the comment with it.
+  await requireVisibleLift(ctx.db, viewer, liftId);
+  throw conflict("That id belongs to another comment.");
 }
 
 export async function deleteComment(
