@@ -51,8 +51,8 @@ export const VisionCamera = {
 
 export const CommonResolutions = { HD_16_9: { width: 720, height: 1280 } };
 
-function createRecorder(withSound: boolean, maxDuration: number) {
-  const uri = `${Paths.cache.uri}/VisionCamera.mp4`;
+function createRecorder(withSound: boolean, maxDuration: number, fileType: string) {
+  const uri = `${Paths.cache.uri}/VisionCamera.${IOS ? fileType : "mp4"}`;
   return {
     filePath: uri.replace("file://", ""),
     async startRecording(onFinished: () => void, onError: (error: Error) => void) {
@@ -71,7 +71,13 @@ function createRecorder(withSound: boolean, maxDuration: number) {
   };
 }
 
-export function useVideoOutput({ enableAudio }: { enableAudio: boolean }) {
+export function useVideoOutput({
+  enableAudio,
+  fileType,
+}: {
+  enableAudio: boolean;
+  fileType: string;
+}) {
   return useMemo(
     () => ({
       async setOutputSettings() {},
@@ -79,10 +85,10 @@ export function useVideoOutput({ enableAudio }: { enableAudio: boolean }) {
         if (enableAudio && phoneCamera.permissions.microphone !== "authorized") {
           throw new Error("No microphone permission.");
         }
-        return createRecorder(enableAudio, maxDuration);
+        return createRecorder(enableAudio, maxDuration, fileType);
       },
     }),
-    [enableAudio],
+    [enableAudio, fileType],
   );
 }
 

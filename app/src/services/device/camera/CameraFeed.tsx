@@ -33,7 +33,8 @@ export function CameraFeed({
     targetResolution: CommonResolutions.HD_16_9,
     targetBitRate: VIDEO_BITS_PER_S,
     enableAudio: wantsSound && !microphoneTaken,
-    fileType: "mp4",
+    // Named .mp4, an iOS take of over 10 s plays without its sound or its end. Android ignores this.
+    fileType: "mov",
   });
   const poseOutput = usePoseOutput({
     discipline,
