@@ -13,5 +13,8 @@ export const videoStill: VideoStill = async (videoUri, atS) => {
 
   const canvas = document.createElement("canvas");
   paintFrame(video, canvas.getContext("2d")!, STILL_SIDE);
+  // Otherwise the element reads on, from a URL that its owner is about to revoke.
+  video.removeAttribute("src");
+  video.load();
   return canvas.toDataURL("image/jpeg", STILL_QUALITY);
 };
