@@ -148,6 +148,13 @@ describe("what is not a rep", () => {
     expect([countWithLast(0.8), countWithLast(1.9)]).toEqual([1, 2]);
   });
 
+  it("leaves out standing up from the phone before a deadlift", () => {
+    const set = { discipline: "deadlift", reps: 1 } as const;
+    const rising = framesWhere(trackOf(set), (tS) => tS < 2.8);
+    const atThePhone = changeLandmarks(rising, ({ x }) => ({ x: x - 0.45 }));
+    expect(verdictOf(set, inSuccession(atThePhone, trackOf(set))).reps).toHaveLength(1);
+  });
+
   it("leaves out a warm-up with empty hands before the set", () => {
     const set = { discipline: "squat", reps: 2 } as const;
     const verdict = verdictOf(set, inSuccession(trackOf({ ...set, bar: false }), trackOf(set)));

@@ -12,9 +12,9 @@ import {
 import type { JointName, Posture } from "../body/posture";
 import type { LiftRules } from "../lifts/rules";
 import { medianOf, quantile } from "../numbers";
-import type { Fault } from "./fault";
 import type { Rep } from "../reps/rep";
 import { type Sample, shareOfWay } from "../reps/samples";
+import type { Fault } from "./fault";
 
 type Measure = (sample: Sample) => number;
 

@@ -1,7 +1,7 @@
-import { between, highest, lowest, partWay, type Sample, shareOfWay, valueNear } from "./samples";
-import { followSwing, startSwing } from "./swing";
 import type { CallRule, LiftRules } from "../lifts/rules";
 import { median, quantile } from "../numbers";
+import { between, highest, lowest, partWay, type Sample, shareOfWay, valueNear } from "./samples";
+import { followSwing, startSwing } from "./swing";
 
 /** One way up. `before` is the top that it came down from, `after` the bottom that it went on to. */
 export type Ascent = { before?: Sample; bottom: Sample; top: Sample; after?: Sample };
@@ -35,6 +35,12 @@ export function travelOf({ bottom, top }: Ascent): number {
   return top.height - bottom.height;
 }
 
+/** How far the first movement of the rep goes, which is down for a lift that starts at the top. */
+export function openingTravel(ascent: Ascent, { startsAt }: LiftRules): number {
+  const { bottom, before = bottom } = ascent;
+  return startsAt === "top" ? before.height - bottom.height : travelOf(ascent);
+}
+
 function marginsAround(samples: Sample[], { index }: Sample, rule: CallRule): number[] {
   return [-200, -100, 0, 100, 200].map((offsetMs) =>
     valueNear(samples, index, offsetMs, rule.margin),
@@ -57,9 +63,12 @@ function joinResumed(ascents: Ascent[], samples: Sample[], rules: LiftRules): As
   const joined: Ascent[] = [];
   for (const next of ascents) {
     const first = joined.at(-1);
-    if (first && resumes(first, next, samples, rules))
-      Object.assign(first, { top: next.top, after: next.after });
-    else joined.push({ ...next });
+    if (first && resumes(first, next, samples, rules)) {
+      first.top = next.top;
+      first.after = next.after;
+    } else {
+      joined.push({ ...next });
+    }
   }
   return joined;
 }
@@ -83,14 +92,10 @@ function startAtLiftOff(ascent: Ascent, samples: Sample[], rules: LiftRules): As
   );
   const liftOff =
     low.findLast((sample) => rules.depth.margin(sample) >= 0) ?? low.at(-1) ?? ascent.bottom;
-  const resting = low.filter(({ tMs }) => tMs <= liftOff.tMs && tMs >= liftOff.tMs - LIFT_OFF_MS);
-  return {
-    ...ascent,
-    bottom: lowest(
-      liftOff,
-      resting.filter(({ plausible }) => plausible),
-    ),
-  };
+  const resting = low.filter(
+    ({ tMs, plausible }) => plausible && tMs <= liftOff.tMs && tMs >= liftOff.tMs - LIFT_OFF_MS,
+  );
+  return { ...ascent, bottom: lowest(liftOff, resting) };
 }
 
 /** The try at coming up from a last descent that never made it. */
@@ -108,7 +113,8 @@ function lastStruggle(turns: Sample[], samples: Sample[]): Ascent[] {
 export function findAscents(samples: Sample[], rules: LiftRules): Ascent[] {
   const travels = ascentsAlong(findTurns(samples, rules.minTravel))
     .filter(({ bottom }) => bottom.plausible && rules.isBottom(bottom))
-    .map((ascent) => travelOf(endAtLockout(ascent, samples, rules)));
+    .map((ascent) => endAtLockout(ascent, samples, rules))
+    .map((ascent) => Math.min(travelOf(ascent), openingTravel(ascent, rules)));
 
   const turns = findTurns(samples, Math.max(rules.minTravel, WOBBLE_SHARE * Math.max(...travels)));
   const ascents = joinResumed(ascentsAlong(turns), samples, rules).map((ascent) =>

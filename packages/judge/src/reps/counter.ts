@@ -72,14 +72,16 @@ function completes(counter: RepCounter, bottom: Moment, now: Moment, rules: Lift
 
 export function countFrame(counter: RepCounter, posture: Posture, rules: LiftRules): void {
   if (!rules.isInPosition(posture)) return;
-  if (isAway(counter, posture.tMs))
+  if (isAway(counter, posture.tMs)) {
     Object.assign(counter, { recent: [], swing: null, bottom: null, moved: null });
+  }
   counter.recent = counter.recent.slice(-2).concat(posture);
   const now = smoothed(counter.recent, posture, rules);
   const swing = counter.swing ?? startSwing(now);
   counter.swing = swing;
-  if (!counter.moved || Math.abs(now.height - counter.moved.height) > rules.minTravel / 2)
+  if (!counter.moved || Math.abs(now.height - counter.moved.height) > rules.minTravel / 2) {
     counter.moved = now;
+  }
 
   // Reaching for a racked bar also goes up, but doesn't come down from a lockout first.
   const mayRise =

@@ -1,11 +1,11 @@
 import type { RepTiming } from "@sidejudge/core";
 
-import { clamp } from "../numbers";
-import type { Rep } from "./rep";
-import { type Sample, shareOfWay } from "./samples";
 import { bothSides } from "../body/measures";
 import type { Posture } from "../body/posture";
 import type { LiftRules } from "../lifts/rules";
+import { clamp } from "../numbers";
+import type { Rep } from "./rep";
+import { type Sample, shareOfWay } from "./samples";
 
 export type TimeSpan = { fromMs: number; toMs: number };
 

@@ -1,6 +1,5 @@
 import { BADGE_MIN_SCORE, type Deduction, type Feedback, type RepResult } from "@sidejudge/core";
 
-import { amountText, CALL_NAMES, repsText } from "./wording";
 import { frontality } from "../body/measures";
 import type { Fault } from "../faults/fault";
 import { NO_LIFT_FAULTS } from "../faults/no-lift";
@@ -8,6 +7,7 @@ import { STYLE_FAULTS } from "../faults/style";
 import type { CallName, FaultId, LiftRules } from "../lifts/rules";
 import { medianOf } from "../numbers";
 import type { Rep } from "../reps/rep";
+import { amountText, CALL_NAMES, repsText } from "./wording";
 
 /** One kind of fault, in all the reps that have it. */
 export type Finding = { deduction: Deduction; feedback: Feedback };
