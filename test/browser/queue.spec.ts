@@ -3,10 +3,10 @@ import { readFile } from "node:fs/promises";
 import { API } from "@sidejudge/core";
 
 import { lifterVideo } from "../lifter";
-import { inspectVideo } from "../services/inspect-video";
 import { button } from "./controls";
 import { openCamera, PATIENTLY, stageClip } from "./recording";
 import { expect, expectAccessible, openAs, test } from "./support";
+import { inspectVideo } from "../services/inspect-video";
 
 test("acceptance check 5: in airplane mode a lift is local and saved, and uploads on reconnect", async ({
   page,

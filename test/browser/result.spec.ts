@@ -6,10 +6,10 @@ import sharp from "sharp";
 
 import { lifterTrack, lifterVideo } from "../lifter";
 import { type Member, newLift, type TestServer, tinyVideo, uploadTake } from "../server";
-import { inspectVideo } from "../services/inspect-video";
 import { button } from "./controls";
 import { PATIENTLY } from "./recording";
 import { expect, expectAccessible, openAs, test } from "./support";
+import { inspectVideo } from "../services/inspect-video";
 
 /** A point of the stats card that lies on its lime "Verified" badge. */
 const ON_BADGE = { left: SHARE_CARD.width - 52, top: SHARE_CARD.height - 86 };

@@ -22,6 +22,11 @@ class Player {
     return { remove: () => void this.events.off(event, listener) };
   }
 
+  /** As on iOS. */
+  set playbackRate(_rate: number) {
+    this.play();
+  }
+
   play(): void {
     this.events.emit("playingChange", { isPlaying: (this.playing = true) });
   }

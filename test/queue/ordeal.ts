@@ -4,16 +4,17 @@ import { readFile } from "node:fs/promises";
 import { eq } from "drizzle-orm";
 
 import { encodeLandmarks } from "@/features/queue/machine/landmarksFile";
+import { draftOf, partPaths } from "@/features/queue/machine/takeRecord";
 import { ApiError } from "@/services/api/errors";
 
 import { lifts } from "../../server/src/db/schema/lifts";
 import { notifications } from "../../server/src/db/schema/notifications";
 import type { VideoJudge } from "../../server/src/services/judging";
 import { startTestServer } from "../server";
-import { createScriptedJudge } from "../server/scripted-judge";
-import { eventually } from "../services/processes";
 import { sha256Of } from "./disk";
 import { type Interceptor, Phone, type Recording } from "./phone";
+import { createScriptedJudge } from "../server/scripted-judge";
+import { eventually } from "../services/processes";
 
 /** The chance at each step; for all but a kill, at each call to the server. */
 const ODDS = { kills: 0.02, cuts: 0.05, lostRequests: 0.07, lostReplies: 0.07 };
@@ -25,6 +26,8 @@ export type OrdealOutcome = {
   faults: Faults;
   /** Submissions that ended as one scored lift, analysed once from the very bytes recorded. */
   intact: number;
+  /** Killed as recording stopped, with the landmarks only in memory: scored, but with no badge. */
+  withoutLandmarks: number;
   liftsOnServer: number;
   notifications: number;
   missingFromPhotos: number;
@@ -89,6 +92,7 @@ export async function runOrdeal(submissions: number, seed: number): Promise<Orde
   phone.intercept = saboteur(phone, seed, faults);
 
   const recordings: Recording[] = [];
+  const withoutLandmarks = new Set<string>();
   async function untilPhoneHolds(most: number): Promise<void> {
     const roomy = (): boolean => phone.alive && phone.disk.records.size <= most;
     await eventually(() => roomy() || void carryOn(phone), { everyMs: 50 });
@@ -101,6 +105,8 @@ export async function runOrdeal(submissions: number, seed: number): Promise<Orde
       let kept = false;
       void phone.queue.keep(recording).then(() => (kept = true));
       await eventually(() => kept || !phone.alive, { everyMs: 1 });
+      const { landmarks } = partPaths(draftOf(recording, athlete.id).localVideoPath);
+      if (!kept && !phone.disk.contents.has(landmarks)) withoutLandmarks.add(recording.lift.id);
     }
     await untilPhoneHolds(0);
 
@@ -108,13 +114,15 @@ export async function runOrdeal(submissions: number, seed: number): Promise<Orde
     const rows = await db.select().from(lifts).where(eq(lifts.userId, athlete.id));
     const inPhotos = new Set(phone.disk.photos.map(sha256Of));
     const isIntact = ({ lift, video, frames }: Recording): boolean => {
-      const sent = fingerprint(video, Buffer.from(encodeLandmarks(frames)));
+      const landmarks = withoutLandmarks.has(lift.id) ? "" : encodeLandmarks(frames);
+      const sent = fingerprint(video, Buffer.from(landmarks));
       const scored = rows.some(({ id, status }) => id === lift.id && status === "scored");
       return scored && analysed.filter((seen) => seen === sent).length === 1;
     };
     return {
       faults,
       intact: recordings.filter(isIntact).length,
+      withoutLandmarks: withoutLandmarks.size,
       liftsOnServer: rows.length,
       notifications: await db.$count(notifications),
       missingFromPhotos: recordings.filter(({ video }) => !inPhotos.has(sha256Of(video))).length,

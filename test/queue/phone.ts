@@ -9,10 +9,10 @@ import type { RecordedTake, Take } from "@/features/queue/types";
 import { createApiClient } from "@/services/api/client";
 import { chainedLocks } from "@/services/device/chainedLocks";
 
-import { lifterTrack } from "../lifter/track";
-import { newLift, tinyVideo } from "../server/takes";
 import { Disk } from "./disk";
 import { ManualClock } from "./manual-clock";
+import { lifterTrack } from "../lifter/track";
+import { newLift, tinyVideo } from "../server/takes";
 
 const CLIP = await tinyVideo();
 const { frames, ...frameSize } = lifterTrack({ discipline: "squat", reps: 1, fps: 2 });

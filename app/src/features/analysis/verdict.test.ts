@@ -2,9 +2,9 @@ import { VIDEO_CONDITIONS } from "@sidejudge/core";
 import { judgeLift, withConditions } from "@sidejudge/judge";
 import { describe, expect, it } from "vitest";
 
-import { lifterTrack } from "../../../../test/lifter";
 import { disagreements } from "./disagreements";
 import { verdictLights } from "./verdictLights";
+import { lifterTrack } from "../../../../test/lifter";
 
 function squats(...depthsCm: number[]) {
   const reps = depthsCm.map((depthCm) => ({ depthCm }));

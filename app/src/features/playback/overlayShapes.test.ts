@@ -1,8 +1,8 @@
 import { judgeLift } from "@sidejudge/judge";
 import { describe, expect, it } from "vitest";
 
-import { lifterTrack } from "../../../../test/lifter";
 import { overlayShapes } from "./overlayShapes";
+import { lifterTrack } from "../../../../test/lifter";
 
 const track = lifterTrack({ discipline: "squat", reps: 2 });
 const { reps } = judgeLift(track, { discipline: "squat" });

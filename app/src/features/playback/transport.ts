@@ -1,4 +1,4 @@
-import type { VideoPlayer } from "expo-video";
+import type { VideoPlayer, VideoPlayerStatus } from "expo-video";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 /** Browsers do not tell a video's frame rate, and this is what the app records at. */
@@ -10,7 +10,10 @@ const INTO_FRAME_MS = 2;
 export class Transport {
   /** In milliseconds. */
   readonly playhead: StoreApi<number>;
+  /** Null until the video has loaded, and for a browser's recording that states none. */
+  readonly durationMs = createStore<number | null>(() => null);
   private readonly player: VideoPlayer;
+  private loaded = false;
 
   constructor(player: VideoPlayer, startMs: number) {
     this.player = player;
@@ -34,11 +37,31 @@ export class Transport {
   }
 
   setRate(rate: number): void {
+    const { playing } = this.player;
     this.player.playbackRate = rate;
+    // On iOS, setting the rate also starts a paused player.
+    if (!playing) this.player.pause();
   }
 
   setMuted(muted: boolean): void {
     this.player.muted = muted;
+  }
+
+  /** Returns a function that ends the watch. */
+  watchLoading(onError: (atMs: number) => void): () => void {
+    const onStatus = ({ status }: { status: VideoPlayerStatus }): void => {
+      if (status === "error") onError(this.playhead.getState());
+      if (status !== "readyToPlay" || this.loaded) return;
+      this.loaded = true;
+      const { duration } = this.player;
+      if (duration > 0 && duration < Infinity) this.durationMs.setState(duration * 1000);
+      // A seek that was asked for while the video loaded may have been dropped.
+      this.seek(this.playhead.getState());
+    };
+    // A file on the device can be ready before anything listens.
+    onStatus(this.player);
+    const subscription = this.player.addListener("statusChange", onStatus);
+    return () => subscription.remove();
   }
 
   /** Reads the player's time on every screen frame. Returns a function that ends that. */

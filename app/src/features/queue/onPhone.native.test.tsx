@@ -176,11 +176,12 @@ test("a lift is discarded only once that is confirmed", async () => {
   await waitFor(() => expect(takeFiles()).toEqual([]));
 });
 
-test("tapping a call stops the player on its deciding frame", async () => {
+test("tapping a call stops the player on its deciding frame, whatever the speed", async () => {
   await recordAndSubmit();
   await scoreShown();
   await tap("Play");
   await tap(/^Rep 1 lockout passed/);
+  await tap("Speed 1×");
 
   expect(players.at(-1)).toMatchObject({ playing: false, currentTime: expect.closeTo(2.8) });
 });

@@ -1,7 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEvent, useEventListener } from "expo";
+import { useEvent } from "expo";
 import { useVideoPlayer, type VideoPlayer } from "expo-video";
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useEffectEvent, useMemo } from "react";
+import { useStore } from "zustand";
 
 import { Transport } from "../transport";
 
@@ -9,7 +10,6 @@ export type Playback = {
   player: VideoPlayer;
   transport: Transport;
   playing: boolean;
-  /** Null until the video has loaded, and for a browser's recording that states none. */
   durationMs: number | null;
 };
 
@@ -24,23 +24,15 @@ export function usePlayback(uri: string, { startMs, onError }: PlaybackOptions):
   });
   const transport = useMemo(() => new Transport(player, startMs), [player, startMs]);
   const { isPlaying } = useEvent(player, "playingChange", { isPlaying: false });
-  const [durationS, setDurationS] = useState<number>();
+  const durationMs = useStore(transport.durationMs);
   const focused = useIsFocused();
 
-  useEventListener(player, "statusChange", ({ status }) => {
-    const atMs = transport.playhead.getState();
-    if (status === "error") onError(atMs);
-    if (status === "readyToPlay" && durationS === undefined) {
-      setDurationS(player.duration);
-      // A seek that was asked for while the video loaded may have been dropped.
-      transport.seek(atMs);
-    }
-  });
+  const reportError = useEffectEvent(onError);
+  useEffect(() => transport.watchLoading((atMs) => reportError(atMs)), [transport]);
   useEffect(() => (isPlaying ? transport.follow() : undefined), [isPlaying, transport]);
   useEffect(() => {
     if (!focused) player.pause();
   }, [focused, player]);
 
-  const durationMs = durationS && Number.isFinite(durationS) ? durationS * 1000 : null;
   return { player, transport, playing: isPlaying, durationMs };
 }

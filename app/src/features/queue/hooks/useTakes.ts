@@ -20,8 +20,3 @@ export function useTakesLoaded(): boolean {
 export function useTake(liftId: string): Take | undefined {
   return useTakes().find(({ lift }) => lift.id === liftId);
 }
-
-/** The latest take that was left at the preview. */
-export function useDraftTake(): Take | undefined {
-  return useTakes().findLast(({ status }) => status === "draft");
-}

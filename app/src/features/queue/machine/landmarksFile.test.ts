@@ -1,8 +1,8 @@
 import { LIMITS, poseFramesSchema } from "@sidejudge/core";
 import { describe, expect, it } from "vitest";
 
-import { lifterTrack } from "../../../../../test/lifter";
 import { encodeLandmarks } from "./landmarksFile";
+import { lifterTrack } from "../../../../../test/lifter";
 
 const frame = lifterTrack({ discipline: "squat", reps: 1 }).frames[40]!;
 
