@@ -38,7 +38,7 @@ const BACKDROP = [
   `scale=72:128:force_original_aspect_ratio=increase:flags=fast_bilinear:${HD_COLOUR}`,
   "crop=72:128,format=yuv420p,boxblur=4",
   "lutyuv=y=16+(val-16)/2:u=64+val/2:v=64+val/2",
-  `scale=${SHARE_FRAME.width}:${SHARE_FRAME.height}:flags=fast_bilinear,setsar=1`,
+  `scale=${SHARE_FRAME.width}:${SHARE_FRAME.height}:flags=bilinear,setsar=1`,
 ];
 
 function filterGraph({ crop, place }: Layout, hasAudio: boolean): string {
