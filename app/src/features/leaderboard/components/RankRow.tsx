@@ -1,5 +1,5 @@
 import { type BoardRow, formatBodyweight, formatLoad, type Unit } from "@sidejudge/core";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
 import { Avatar } from "@/components/common/Avatar";
@@ -52,7 +52,7 @@ export function ColumnHeads(): ReactElement {
 
 type RankRowProps = { row: BoardRow; onOpen: (row: BoardRow) => void };
 
-export function RankRow({ row, onOpen }: RankRowProps): ReactElement {
+export const RankRow = memo(function RankRow({ row, onOpen }: RankRowProps): ReactElement {
   const { id, unit } = useAccount();
   const tone = row.athlete.id === id ? "lime" : "ink";
   const division = `${row.sex.charAt(0)}${row.weightClass}`;
@@ -86,4 +86,4 @@ export function RankRow({ row, onOpen }: RankRowProps): ReactElement {
       </View>
     </Pressable>
   );
-}
+});

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { BoardRow } from "@sidejudge/core";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
+import useLatestCallback from "use-latest-callback";
 
 import { OfflineBanner } from "@/components/common/OfflineBanner";
 import { PagedList } from "@/components/common/PagedList";
@@ -25,11 +26,11 @@ export function Rankings({ filter, onChange }: FilterProps<BoardChoice>): ReactE
     navigation.navigate("LiftDetail", { liftId });
   }
 
-  function openRow(row: BoardRow): void {
+  const openRow = useLatestCallback((row: BoardRow) => {
     const [first, second] = row.lifts;
     if (first && !second) openLift(first.id);
     else setTotal(row);
-  }
+  });
 
   return (
     <>

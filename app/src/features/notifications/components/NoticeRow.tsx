@@ -1,5 +1,5 @@
 import type { Notice } from "@sidejudge/core";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
 import { Avatar } from "@/components/common/Avatar";
@@ -13,7 +13,7 @@ import { formatAgo, joinDetails } from "@/lib/format";
 import { useOpenNotice } from "../hooks/useOpenNotice";
 import { describeNotice, NOTICE_KINDS } from "../wording";
 
-export function NoticeRow({ notice }: { notice: Notice }): ReactElement {
+export const NoticeRow = memo(function NoticeRow({ notice }: { notice: Notice }): ReactElement {
   const open = useOpenNotice();
   const sentence = describeNotice(notice, useUnit());
   const { actor, read } = notice;
@@ -44,4 +44,4 @@ export function NoticeRow({ notice }: { notice: Notice }): ReactElement {
       <Icon name="chevron-right" size={17} tone="label" />
     </Pressable>
   );
-}
+});
