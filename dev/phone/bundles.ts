@@ -11,7 +11,7 @@ const EXPORT_DIR = path.join(CACHE_DIR, "phone", "export");
 
 const BUNDLED_FILES = [
   "@mediapipe/pose/pose_solution_packed_assets.data",
-  "@mediapipe/pose/pose_landmark_lite.tflite",
+  "@mediapipe/pose/pose_landmark_full.tflite",
   "@expo-google-fonts/archivo/400Regular/Archivo_400Regular.ttf",
   "@expo-google-fonts/archivo/800ExtraBold/Archivo_800ExtraBold.ttf",
   "@expo-google-fonts/ibm-plex-mono/600SemiBold/IBMPlexMono_600SemiBold.ttf",

@@ -1,4 +1,4 @@
-import landmarker from "@mediapipe/pose/pose_landmark_lite.tflite";
+import landmarker from "@mediapipe/pose/pose_landmark_full.tflite";
 import detector from "@mediapipe/pose/pose_solution_packed_assets.data";
 import type { PoseModels } from "@sidejudge/pose";
 import { Asset } from "expo-asset";
