@@ -35,6 +35,7 @@ export const Paths = {
     return device.freeBytes;
   },
   basename: path.posix.basename,
+  extname: path.posix.extname,
 };
 
 export const FileMode = { ReadOnly: "r" };

@@ -21,7 +21,7 @@ export const Asset = {
   /** Filing a video in an album has to read the library. */
   async create(uri: string, album?: unknown): Promise<void> {
     if (!(await getPermissionsAsync(!album)).granted) throw new Error("No permission.");
-    if (!uri.endsWith(".mp4")) throw new Error(`${uri} has an unknown media type.`);
+    if (!/\.(mp4|mov)$/.test(uri)) throw new Error(`${uri} has an unknown media type.`);
     photoLibrary.videos.push(new File(uri).bytesSync());
   },
 };

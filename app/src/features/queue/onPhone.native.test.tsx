@@ -61,8 +61,8 @@ async function tap(name: string | RegExp) {
 }
 
 /** Hands the queue a recording as the camera does, and submits it from the preview. */
-async function recordAndSubmit() {
-  const videoUri = `${Paths.cache.uri}/VisionCamera.mp4`;
+async function recordAndSubmit(extension = "mp4") {
+  const videoUri = `${Paths.cache.uri}/VisionCamera.${extension}`;
   disk.set(videoUri, server.video);
   const lift = {
     ...({ discipline: "squat", weightKg: 200, reps: 1, bodyweightKg: 83, sex: "male" } as const),
@@ -139,6 +139,17 @@ test("offline, a PR is shared as its card alone or as the plain video", async ()
   await waitFor(() =>
     expect(shareSheets).toMatchObject([{ mimeType: "image/png" }, { bytes: server.video }]),
   );
+});
+
+test("an iPhone's QuickTime take is saved, scored and shared under its own extension", async () => {
+  await recordAndSubmit("mov");
+  await scoreShown();
+  act(() => setConnected(false));
+  await openShareScreen();
+  await tap("Share plain video");
+
+  await waitFor(() => expect(shareSheets).toMatchObject([{ name: "sidejudge-lift.mov" }]));
+  expect(photoLibrary.videos).toEqual([server.video]);
 });
 
 test("a queued clip still uploads after an update has moved the documents folder", async () => {

@@ -27,7 +27,7 @@ export async function fetchVideo(
 
 /** A passing copy of a video on this device. Each takes the place of the last. */
 export async function copyVideo(uri: string): Promise<OpenFile> {
-  const target = new File(Paths.cache, "sidejudge-lift.mp4");
+  const target = new File(Paths.cache, `sidejudge-lift${Paths.extname(uri)}`);
   await new File(uri).copy(target, { overwrite: true });
   return leftInCache(target);
 }

@@ -48,13 +48,15 @@ export function decodeTake(record: string): Take | null {
 }
 
 export function draftOf(recorded: RecordedTake, userId: string): Take {
+  // Apple's players go by the name, and misread a QuickTime movie that is called an MP4.
+  const extension = recorded.videoUri.endsWith(".mov") ? "mov" : "mp4";
   return {
     userId,
     lift: recorded.lift,
     frameSize: recorded.frameSize,
     provisional: null,
     status: "draft",
-    localVideoPath: `takes/${recorded.lift.id}.mp4`,
+    localVideoPath: `takes/${recorded.lift.id}.${extension}`,
     cameraUri: recorded.videoUri,
     photosPending: false,
     onServer: false,
