@@ -4,6 +4,13 @@ import prettier from "eslint-config-prettier/flat";
 
 import { importDirections, TEST_FILES } from "./dev/import-directions.mjs";
 
+const MISSING_ON_PHONES = [
+  { property: "toSorted" },
+  { property: "throwIfAborted" },
+  { object: "crypto" },
+  { object: "Intl", allowProperties: ["Collator", "DateTimeFormat", "NumberFormat"] },
+];
+
 export default defineConfig([
   globalIgnores(["dist", "data", ".cache", "test-results", "app/{.expo,ios,android,public}"]),
   expo,
@@ -36,6 +43,17 @@ export default defineConfig([
       "@typescript-eslint/ban-ts-comment": "error",
       "@typescript-eslint/explicit-module-boundary-types": "error",
       "@typescript-eslint/no-explicit-any": "error",
+    },
+  },
+  {
+    // The type checker and every test accept these, and only a phone would throw.
+    files: ["{app,packages/*}/src/**/*.{ts,tsx}"],
+    ignores: TEST_FILES,
+    rules: {
+      "no-restricted-properties": [
+        "error",
+        ...MISSING_ON_PHONES.map((api) => ({ ...api, message: "React Native lacks it." })),
+      ],
     },
   },
   importDirections,

@@ -16,6 +16,7 @@ function readGenerated(file: string): string {
 
 function inspectIos(): Finding[] {
   const plist = readGenerated("ios/Sidejudge/Info.plist");
+  const entitlements = readGenerated("ios/Sidejudge/Sidejudge.entitlements");
   return [
     // A library's stock text does not start with the app's name.
     ...IOS_PERMISSIONS.map((name) =>
@@ -28,6 +29,10 @@ function inspectIos(): Finding[] {
       "ios: link scheme",
       plist.match(/CFBundleURLSchemes<\/key>\s*<array>\s*<string>(sidejudge)</)?.[1],
     ),
+    {
+      claim: "ios: no push entitlement, which a free Apple ID cannot sign",
+      faults: entitlements.match(/aps-environment/g) ?? [],
+    },
   ];
 }
 
