@@ -4,7 +4,7 @@ import { type MessagePort, parentPort, workerData } from "node:worker_threads";
 import { loadPoseModels } from "../server/src/services/judging/pose-runtime";
 
 const { port, answered }: { port: MessagePort; answered: Int32Array } = workerData;
-const models = await loadPoseModels("full");
+const models = await loadPoseModels();
 
 port.on("message", async ({ name, input }: { name: keyof typeof models; input: ArrayBuffer }) => {
   const outputs = await models[name](new Float32Array(input));

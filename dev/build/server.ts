@@ -11,7 +11,6 @@ import { buildIfStale, type BuildStep } from "./step";
 /** Our names for the weights that `@mediapipe/pose` ships. */
 const MODEL_FILES = {
   "detector.tflite": "pose_solution_packed_assets.data",
-  "pose_landmark_lite.tflite": "pose_landmark_lite.tflite",
   "pose_landmark_full.tflite": "pose_landmark_full.tflite",
 };
 

@@ -1,4 +1,5 @@
 import type { AsyncModel, PoseModels } from "./model";
+import { withoutMask } from "./prune-model";
 
 type LiteRtTensor = { toTypedArray(): Float32Array | Int32Array | Uint8Array; delete(): void };
 
@@ -11,14 +12,14 @@ type LiteRtModel<Tensor> = {
 type LiteRtModule<Tensor> = {
   Tensor: { fromTypedArray(values: Float32Array<ArrayBuffer>, shape?: Int32Array): Tensor };
   loadAndCompile(
-    model: string | Uint8Array,
+    model: Uint8Array,
     options: { accelerator: "wasm" },
   ): Promise<LiteRtModel<NoInfer<Tensor>>>;
 };
 
-async function compile<Tensor extends LiteRtTensor>(
+export async function compileModel<Tensor extends LiteRtTensor>(
   liteRt: LiteRtModule<Tensor>,
-  source: string | Uint8Array,
+  source: Uint8Array,
 ): Promise<AsyncModel> {
   const model = await liteRt.loadAndCompile(source, { accelerator: "wasm" });
   const shape = model.getInputDetails()[0]?.shape;
@@ -32,14 +33,14 @@ async function compile<Tensor extends LiteRtTensor>(
   };
 }
 
-/** Compiles both models, each given as a URL or as its bytes. */
+/** Compiles both models from the bytes of their files. */
 export async function compilePoseModels<Tensor extends LiteRtTensor>(
   liteRt: LiteRtModule<Tensor>,
-  sources: PoseModels<string | Uint8Array>,
+  sources: PoseModels<Uint8Array>,
 ): Promise<PoseModels<AsyncModel>> {
   const [detector, landmarker] = await Promise.all([
-    compile(liteRt, sources.detector),
-    compile(liteRt, sources.landmarker),
+    compileModel(liteRt, sources.detector),
+    compileModel(liteRt, withoutMask(sources.landmarker)),
   ]);
   return { detector, landmarker };
 }

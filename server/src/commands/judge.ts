@@ -3,8 +3,8 @@ import { statSync } from "node:fs";
 import { type Discipline, DISCIPLINES, LIMITS } from "@sidejudge/core";
 import { Command, InvalidArgumentError } from "commander";
 
-import { createVideoJudge } from "../services/judging";
 import { describeVerdict } from "./verdict-text";
+import { createVideoJudge } from "../services/judging";
 
 type JudgeFlags = { discipline: Discipline; reps?: number; json?: boolean };
 

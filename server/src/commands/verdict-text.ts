@@ -36,7 +36,7 @@ export function describeVerdict(verdict: Verdict, discipline: Discipline): strin
     ),
     ...section(
       "Badge",
-      conditions.map(({ met, detail }) => `${met ? "yes" : "no "} ${detail}`),
+      conditions.map(({ met, id, detail }) => `${met ? "yes" : "no "} ${id.padEnd(8)} ${detail}`),
     ),
   ].join("\n");
 }

@@ -9,10 +9,6 @@ import type { AsyncModel, PoseModels } from "@sidejudge/pose";
 import { compilePoseModels } from "@sidejudge/pose/litert";
 
 import { MODELS_DIR } from "../../paths";
-import { withoutMask } from "./prune-model";
-
-/** Verdicts rest on the full landmark model. Devices run the lite one. */
-export type ModelSize = "lite" | "full";
 
 const nodeRequire = createRequire(import.meta.url);
 
@@ -23,7 +19,8 @@ function importScripts(file: string): void {
   Reflect.set(globalThis, "ModuleFactory", run.call(null, nodeRequire, file, path.dirname(file)));
 }
 
-async function startLiteRt(): Promise<void> {
+/** Makes LiteRT, which is built for browsers, run in this thread. */
+export async function startLiteRt(): Promise<void> {
   // LiteRT logs each model that it compiles, and that Node has no WebGPU. Real failures are thrown.
   const { warn } = console;
   const ignore = (): void => undefined;
@@ -37,10 +34,10 @@ async function startLiteRt(): Promise<void> {
 }
 
 /** Loads the pose models into this thread. */
-export async function loadPoseModels(size: ModelSize): Promise<PoseModels<AsyncModel>> {
+export async function loadPoseModels(): Promise<PoseModels<AsyncModel>> {
   await (liteRt.getGlobalLiteRtPromise() ?? startLiteRt());
   return compilePoseModels(liteRt, {
     detector: await readFile(path.join(MODELS_DIR, "detector.tflite")),
-    landmarker: withoutMask(await readFile(path.join(MODELS_DIR, `pose_landmark_${size}.tflite`))),
+    landmarker: await readFile(path.join(MODELS_DIR, "pose_landmark_full.tflite")),
   });
 }

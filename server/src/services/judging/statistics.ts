@@ -27,3 +27,7 @@ export function spread<Item>(items: readonly Item[], count: number): Item[] {
     (_, part) => items[Math.floor(((part + 0.5) / length) * items.length)]!,
   );
 }
+
+export function covariance(a: number[], b: number[]): number {
+  return mean(a.map((value, index) => value * b[index]!)) - mean(a) * mean(b);
+}

@@ -5,11 +5,11 @@ import type { PoseFrame, Verdict } from "@sidejudge/core";
 import { judgeLift, withConditions } from "@sidejudge/judge";
 import type { AsyncModel, PoseModels, Size } from "@sidejudge/pose";
 
-import { openMiniatures, openPictures } from "../video";
+import { BadMediaError, openMiniatures, openPictures } from "../video";
 import { parseDeviceFrames } from "./checks/device-frames";
 import { recordedInAppCondition } from "./checks/recorded-in-app";
 import { uncutCondition } from "./checks/uncut";
-import { loadPoseModels, type ModelSize } from "./pose-runtime";
+import { loadPoseModels } from "./pose-runtime";
 import { turnedBack, turnsToUpright } from "./tracking/orientation";
 import { createPoseReader, type PoseReader } from "./tracking/pose-reader";
 import { trackLifter } from "./tracking/track-lifter";
@@ -27,11 +27,11 @@ type JudgingResult = Pick<Judgement, "verdict" | "track">;
 /** An error loses its class between threads, so a `BadMediaError` travels as its message. */
 export type JudgingReply = JudgingResult | { refusal: string };
 
-const models: Partial<Record<ModelSize, PoseModels<AsyncModel>>> = {};
+let models: PoseModels<AsyncModel> | undefined;
 
-async function openReader(folder: string, size: ModelSize, quarterTurns = 0): Promise<PoseReader> {
-  models[size] ??= await loadPoseModels(size);
-  return createPoseReader(await openPictures(folder, quarterTurns), models[size]);
+async function openReader(folder: string, quarterTurns = 0): Promise<PoseReader> {
+  models ??= await loadPoseModels();
+  return createPoseReader(await openPictures(folder, quarterTurns), models);
 }
 
 async function judgeTurned(
@@ -40,7 +40,7 @@ async function judgeTurned(
   quarterTurns: number,
 ): Promise<JudgingResult> {
   const { discipline, claimedReps } = task;
-  const track = await trackLifter(await openReader(task.folder, "full", quarterTurns), {
+  const track = await trackLifter(await openReader(task.folder, quarterTurns), {
     discipline,
     deviceFrames,
     onProgress: (share) => task.progress.postMessage(share),
@@ -54,7 +54,7 @@ async function judgeTurned(
 async function judgeFootage(task: JudgingTask, deviceFrames: PoseFrame[]): Promise<JudgingResult> {
   const asShown = await judgeTurned(task, deviceFrames, 0);
   if (asShown.verdict.reps.length > 0) return asShown;
-  const quarterTurns = await turnsToUpright(await openReader(task.folder, "full"));
+  const quarterTurns = await turnsToUpright(await openReader(task.folder));
   if (quarterTurns === 0) return asShown;
   const upright = await judgeTurned(task, [], quarterTurns);
   return upright.verdict.reps.length > 0 ? upright : asShown;
@@ -76,8 +76,8 @@ async function judgeTake(task: JudgingTask): Promise<JudgingResult> {
   const set = { ...track, frames: duringSet(track.frames, verdict) };
   const conditions = [await uncutCondition(await openMiniatures(folder), set.frames)];
   if (landmarksPath !== undefined) {
-    const openDeviceReader = (): Promise<PoseReader> => openReader(folder, "lite");
-    const recording = { discipline, set, reps: verdict.reps, deviceFrames, openDeviceReader };
+    const reader = await openReader(folder);
+    const recording = { discipline, set, reps: verdict.reps, deviceFrames, reader };
     conditions.push(await recordedInAppCondition(recording));
   }
   return { verdict: withConditions(verdict, conditions), track };

@@ -1,11 +1,12 @@
 import { MINIATURE_SIDE } from "../../video";
-import { sum } from "../statistics";
+import { covariance, mean } from "../statistics";
 
 /** Part of the picture, in fractions of its width and height. */
 export type Box = { left: number; top: number; right: number; bottom: number };
 
-/** How one tile varies in each of two miniatures, and how it varies in both together. */
-type Tile = { first: number; second: number; joint: number };
+/** How grey levels vary in each of two pictures, and how they vary in both together. */
+type Variation = { first: number; second: number; joint: number };
+type Tile = Variation & { firstLevel: number; secondLevel: number };
 
 const WHOLE_PICTURE: Box = { left: 0, top: 0, right: 1, bottom: 1 };
 const TILE_SIDE = 8;
@@ -25,6 +26,8 @@ function compareTile(first: Uint8Array, second: Uint8Array, column: number, row:
   }
   const n = TILE_SIDE * TILE_SIDE;
   return {
+    firstLevel: a / n,
+    secondLevel: b / n,
     first: (aa - (a * a) / n) / n,
     second: (bb - (b * b) / n) / n,
     joint: (ab - (a * b) / n) / n,
@@ -44,9 +47,14 @@ function compareTiles(first: Uint8Array, second: Uint8Array, box: Box): Tile[] {
   return tiles;
 }
 
-function meanTile(tiles: Tile[]): Tile {
-  const mean = (key: keyof Tile): number => sum(tiles.map((tile) => tile[key])) / tiles.length;
-  return { first: mean("first"), second: mean("second"), joint: mean("joint") };
+function meanTile(tiles: Tile[]): Variation {
+  const of = (key: keyof Variation): number => mean(tiles.map((tile) => tile[key]));
+  return { first: of("first"), second: of("second"), joint: of("joint") };
+}
+
+function unlikeness({ first, second, joint }: Variation): number {
+  // The added 1 makes two blank pictures alike, and unlike any other.
+  return Math.sqrt(Math.max(0, 1 - (joint + 1) / Math.sqrt((first + 1) * (second + 1))));
 }
 
 /** How much detail a picture has, in grey levels. */
@@ -60,10 +68,18 @@ export function difference(
   second: Uint8Array,
   box: Box = WHOLE_PICTURE,
 ): number {
-  const tile = meanTile(compareTiles(first, second, box));
-  // The added 1 makes two blank pictures alike, and unlike any other.
-  const likeness = (tile.joint + 1) / Math.sqrt((tile.first + 1) * (tile.second + 1));
-  return Math.sqrt(Math.max(0, 1 - likeness));
+  return unlikeness(meanTile(compareTiles(first, second, box)));
+}
+
+/** The same for large shapes alone. It goes on growing after a move has changed all the detail. */
+export function shapeDifference(
+  first: Uint8Array,
+  second: Uint8Array,
+  box: Box = WHOLE_PICTURE,
+): number {
+  const tiles = compareTiles(first, second, box);
+  const [a, b] = [tiles.map((tile) => tile.firstLevel), tiles.map((tile) => tile.secondLevel)];
+  return unlikeness({ first: covariance(a, a), second: covariance(b, b), joint: covariance(a, b) });
 }
 
 /** How far a picture is from an even mix of two others: 0 in a dissolve, about 0.5 in a movement. */

@@ -1,6 +1,6 @@
 import type { Discipline, PoseFrame, PoseTrack } from "@sidejudge/core";
 
-import { maxBy, mean, quantile } from "../statistics";
+import { covariance, maxBy, mean, quantile } from "../statistics";
 import { bothSides, MOVING_JOINTS } from "../tracking/body";
 
 /** Where the moving joints are: from the picture's centre, in the lifter's body lengths. */
@@ -13,8 +13,9 @@ const OFFSETS_MS = Array.from({ length: 29 }, (_, step) => 50 * (step - 14));
 const MAX_ZOOM = 1.35;
 const LONGEST_GAP_MS = 1000;
 const MIN_COVERAGE = 0.5;
-const WEIGHTS = { rhythm: 0.2, range: 0.3 };
-const MAX_MISMATCH = 0.1;
+/** A slow device misses the ends of a rep, so less range is excusable. More is what a forger claims. */
+const WEIGHTS = { rhythm: 0.2, lessRange: 0.1, moreRange: 0.6 };
+const MAX_MISMATCH = 0.16;
 
 function bodyLength(frames: PoseFrame[], aspect: number): number {
   const extent = (values: number[]): number => Math.max(...values) - Math.min(...values);
@@ -52,21 +53,18 @@ function pairUp(seenPlaces: Place[], sentPlaces: Place[], offsetMs: number): Pai
   });
 }
 
-function covariance(a: number[], b: number[]): number {
-  return mean(a.map((value, index) => value * b[index]!)) - mean(a) * mean(b);
-}
-
 /** Adds up how far apart two movements are in place, in rhythm and in range. */
 function mismatch(pairs: Pair[]): number {
   const [seenY, sentY] = [pairs.map(({ seen }) => seen.y), pairs.map(({ sent }) => sent.y)];
   const seenRange = Math.sqrt(covariance(seenY, seenY));
   const sentRange = Math.sqrt(covariance(sentY, sentY));
   if (!(seenRange * sentRange > 0)) return Infinity;
+  const moreRange = Math.log(sentRange / seenRange);
   const distances = pairs.map(({ seen, sent }) => Math.hypot(seen.x - sent.x, seen.y - sent.y));
   return (
     quantile(distances, 0.5) +
     WEIGHTS.rhythm * (1 - covariance(seenY, sentY) / (seenRange * sentRange)) +
-    WEIGHTS.range * Math.abs(Math.log(sentRange / seenRange))
+    Math.max(WEIGHTS.moreRange * moreRange, -WEIGHTS.lessRange * moreRange)
   );
 }
 

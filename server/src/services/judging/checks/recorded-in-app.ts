@@ -1,8 +1,8 @@
 import type { BadgeCondition, Discipline, PoseFrame, PoseTrack, RepResult } from "@sidejudge/core";
 
-import type { PoseReader } from "../tracking/pose-reader";
 import { matchMovement } from "./movement-match";
 import { replaysAlike } from "./replay";
+import type { PoseReader } from "../tracking/pose-reader";
 
 type Recording = {
   discipline: Discipline;
@@ -10,8 +10,7 @@ type Recording = {
   set: PoseTrack;
   reps: RepResult[];
   deviceFrames: PoseFrame[];
-  /** Reads the video with the device's lighter model. Most takes never need it. */
-  openDeviceReader: () => Promise<PoseReader>;
+  reader: PoseReader;
 };
 
 function condition(met: boolean, detail: string): BadgeCondition {
@@ -19,11 +18,10 @@ function condition(met: boolean, detail: string): BadgeCondition {
 }
 
 async function belongsToVideo(recording: Recording): Promise<boolean> {
-  const { discipline, set, reps, deviceFrames } = recording;
+  const { discipline, set, reps, deviceFrames, reader } = recording;
   const movement = matchMovement(set, deviceFrames, discipline);
   if (movement.matches) return true;
 
-  const reader = await recording.openDeviceReader();
   for (const offsetMs of new Set([movement.offsetMs, 0])) {
     const holdsAt = (call: "depth" | "lockout"): Promise<boolean> => {
       const momentsMs = reps.map(({ evidence }) => evidence[call].tMs);

@@ -8,6 +8,7 @@ import type { PoseReader } from "../tracking/pose-reader";
 const NEAR_MS = 200;
 const FURTHEST_MS = 600;
 const REPLAYS = 6;
+const MIN_SHARE_ALIKE = 1 / 3;
 /** The model's crop, as a multiple of the distance from the hips to the furthest joint. */
 const SIDE_PER_REACH = 2.9;
 /** The mean distance between two readings of one frame, in crop sides: about 10 cm. */
@@ -42,8 +43,8 @@ async function readsAlike(
 }
 
 /**
- * Whether the device's own model, aimed where the device looked, reads the video as the device
- * says it did at these moments. That holds too where the device was wrong, or followed a spotter.
+ * Whether the model, aimed where the device looked, reads the video at these moments as the
+ * device says it did. That holds too where the device was wrong, or followed a spotter.
  */
 export async function replaysAlike(
   reader: PoseReader,
@@ -59,5 +60,5 @@ export async function replaysAlike(
   const replayed = spread(nearby, REPLAYS);
   let alike = 0;
   for (const frame of replayed) if (await readsAlike(reader, frame, offsetMs)) alike++;
-  return alike > 0 && alike >= replayed.length / 2;
+  return alike > 0 && alike >= MIN_SHARE_ALIKE * replayed.length;
 }

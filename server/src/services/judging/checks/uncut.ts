@@ -2,7 +2,7 @@ import type { BadgeCondition, PoseFrame } from "@sidejudge/core";
 
 import type { Reel } from "../../video";
 import { quantile } from "../statistics";
-import { type Box, detail, difference, distanceFromMix } from "./miniatures";
+import { type Box, detail, difference, distanceFromMix, shapeDifference } from "./miniatures";
 
 type Film = { timesMs: number[]; frames: Uint8Array[] };
 
@@ -14,7 +14,7 @@ const LONGEST_BRIDGED_MS = 400;
 /** A longer dropout can hide a whole rep. */
 const LONGEST_DROPOUT_MS = 2000;
 const SCENE = { difference: 0.55, surprise: 0.18 };
-const JUMP = { difference: 0.2, ratio: 1.8 };
+const JUMP = { difference: 0.2, detailRatio: 1.8, shapeRatio: 2.6 };
 const BLANK_DETAIL = 4;
 const DISSOLVE = { reachesMs: [130, 330], distanceFromMix: 0.16 };
 /** A camera that wakes up fades in, and one that is put down fades out. */
@@ -30,10 +30,10 @@ function frameAt({ timesMs }: Film, from: number, offsetMs: number): number {
 }
 
 /** How much change into a frame the movement on either side of it accounts for. */
-function expectedChange(film: Film, index: number, box?: Box): number {
+function expectedChange(film: Film, index: number, box?: Box, measure = difference): number {
   const { timesMs, frames } = film;
   const movement = (from: number, offsetMs: number): number =>
-    difference(frames[from]!, frames[frameAt(film, from, offsetMs)]!, box);
+    measure(frames[from]!, frames[frameAt(film, from, offsetMs)]!, box);
   const pace = Math.max(movement(index - 1, -INERTIA_MS), movement(index, INERTIA_MS));
   const gapMs = Math.min(LONGEST_BRIDGED_MS, timesMs[index]! - timesMs[index - 1]!);
   return pace * Math.max(1, gapMs / INERTIA_MS);
@@ -65,8 +65,13 @@ function isDissolve(film: Film, index: number): boolean {
 /** Within one scene only the lifter gives a cut away, by being somewhere else at once. */
 function isJumpCut(film: Film, index: number, lifter?: Box): boolean {
   if (film.timesMs[index]! - film.timesMs[index - 1]! > LONGEST_BRIDGED_MS) return false;
-  const change = difference(film.frames[index - 1]!, film.frames[index]!, lifter);
-  return change > JUMP.difference && change > JUMP.ratio * expectedChange(film, index, lifter);
+  const [before, after] = [film.frames[index - 1]!, film.frames[index]!];
+  const outruns = (measure: typeof difference, ratio: number): boolean =>
+    measure(before, after, lifter) > ratio * expectedChange(film, index, lifter, measure);
+  return (
+    difference(before, after, lifter) > JUMP.difference &&
+    (outruns(difference, JUMP.detailRatio) || outruns(shapeDifference, JUMP.shapeRatio))
+  );
 }
 
 function boxAround(set: PoseFrame[]): Box {
