@@ -78,3 +78,19 @@ test("the wait between tries doubles up to 30 s, and stopping ends them", async 
   await vi.advanceTimersByTimeAsync(120_000);
   expect(triedAt).toHaveLength(tries);
 });
+
+test("a socket that opens after it was stopped, as on Android, is closed and not reported", async () => {
+  const socket = { close: vi.fn(), onopen() {} };
+  const LateSocket = vi.fn(function () {
+    return socket;
+  });
+  const { connected, stop } = connect(await server.athlete(), LateSocket);
+  await vi.waitFor(() => expect(LateSocket).toHaveBeenCalled(), PATIENTLY);
+  stop();
+  socket.close.mockClear();
+
+  socket.onopen();
+
+  expect(socket.close).toHaveBeenCalledOnce();
+  expect(connected).toEqual([false]);
+});

@@ -34,6 +34,8 @@ export function keepSocketOpen(options: SocketOptions): () => void {
 
     socket = new WebSocket(`${options.origin.replace(/^http/, "ws")}/ws?token=${token}`);
     socket.onopen = () => {
+      // Android ignores the closing of a socket that is still connecting.
+      if (stopped) return socket?.close();
       opened = true;
       options.onConnected(true);
     };
