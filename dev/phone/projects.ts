@@ -2,8 +2,8 @@ import { cpSync, readFileSync, rmSync } from "node:fs";
 import path from "node:path";
 
 import { runExpo } from "../expo";
-import { CACHE_DIR, inProject } from "../paths";
 import { type Finding, present } from "../finding";
+import { CACHE_DIR, inProject } from "../paths";
 
 const COPY_DIR = path.join(CACHE_DIR, "phone", "app");
 
