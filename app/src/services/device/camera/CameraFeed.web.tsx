@@ -36,6 +36,7 @@ export function CameraFeed({
     );
     return () => {
       wanted = false;
+      video.srcObject = null;
       onCamera(null);
       opening.then(closeStream, () => {});
     };

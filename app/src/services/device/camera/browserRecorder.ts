@@ -20,11 +20,14 @@ export async function recordStream(stream: MediaStream): Promise<Recording> {
   }
   const limit = setTimeout(stop, LIMITS.takeS * 1000);
   // With the camera unplugged, the microphone alone would keep the recorder going.
-  stream.getVideoTracks()[0]?.addEventListener("ended", () => recorder.stop());
+  const cutShort = (): void => recorder.stop();
+  const [picture] = stream.getVideoTracks();
+  picture?.addEventListener("ended", cutShort);
 
   const footage = new Promise<Footage>((resolve, reject) => {
     recorder.ondataavailable = ({ data }) => {
       clearTimeout(limit);
+      picture?.removeEventListener("ended", cutShort);
       if (data.size === 0) return reject(new Error("The recorder gave no data."));
       const uri = URL.createObjectURL(data);
       resolve({ uri, interrupted, release: () => URL.revokeObjectURL(uri) });

@@ -26,7 +26,11 @@ export async function openStream(facing: Facing, withSound: boolean): Promise<Me
 }
 
 export function closeStream(stream: MediaStream): void {
-  stream.getTracks().forEach((track) => track.stop());
+  for (const track of stream.getTracks()) {
+    // Chromium keeps a track with a handler alive, and with it the whole camera screen.
+    track.onended = null;
+    track.stop();
+  }
 }
 
 export function facesUser(stream: MediaStream): boolean {

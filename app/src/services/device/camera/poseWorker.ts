@@ -15,6 +15,10 @@ import type { PoseWorker } from "./poseWorker.types";
 let models: PoseModels<AsyncModel>;
 let tracker: LiveTracker;
 
+async function download(url: string): Promise<Uint8Array> {
+  return new Uint8Array(await (await fetch(url)).arrayBuffer());
+}
+
 expose({
   async load(runtimeUrl, modelUrls) {
     const Module = {
@@ -24,8 +28,12 @@ expose({
       printErr() {},
     };
     Object.assign(self, { Module });
-    await liteRt.loadLiteRt(runtimeUrl);
-    models = await compilePoseModels(liteRt, modelUrls);
+    const [detector, landmarker] = await Promise.all([
+      download(modelUrls.detector),
+      download(modelUrls.landmarker),
+      liteRt.loadLiteRt(runtimeUrl),
+    ]);
+    models = await compilePoseModels(liteRt, { detector, landmarker });
   },
   begin(discipline) {
     tracker = startLiveTracker(discipline);
