@@ -8,6 +8,7 @@ import type { Context } from "./context";
 import { localOrigin } from "./http/origin";
 import { OperatorError } from "./operator-error";
 import { attachSockets } from "./socket/server";
+import { RequestOrHandshake } from "./socket/upgrade";
 
 /** Longer than proxies keep a connection, so that they never reuse one that is being closed. */
 const KEEP_ALIVE_MS = 125_000;
@@ -27,7 +28,8 @@ async function drain(server: Server): Promise<void> {
 /** Serves the API, the socket and the web app. */
 export async function startApiServer(ctx: Context, pool: Pool): Promise<ApiServer> {
   const { HOST, PORT } = ctx.config;
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(ctx));
+  const options = { keepAliveTimeout: KEEP_ALIVE_MS, IncomingMessage: RequestOrHandshake };
+  const server = createServer(options, createApp(ctx));
   const closeSockets = await attachSockets(ctx, server, pool);
   try {
     await once(server.listen(PORT, HOST), "listening");

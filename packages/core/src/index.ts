@@ -27,6 +27,7 @@ export * from "./lift-status";
 export * from "./limits";
 export * from "./one-rep-max";
 export * from "./records";
+export * from "./short-frame";
 export * from "./text";
 export * from "./typed-number";
 export * from "./units";

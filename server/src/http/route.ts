@@ -30,7 +30,10 @@ export type RouteInput<E extends Endpoint> = ParsedRequestOf<E> &
     request: Request;
   };
 
-type ReplyOf<E extends Endpoint> = E extends { produces: string } ? FileReply : ResponseOf<E>;
+/** A stream is JSON that was stored in the form of the response, and is sent unread. */
+type ReplyOf<E extends Endpoint> = E extends { produces: string }
+  ? FileReply
+  : ResponseOf<E> | Readable;
 
 export type Route = {
   endpoint: Endpoint;

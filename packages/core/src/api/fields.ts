@@ -23,7 +23,11 @@ function text(label: string, { min, max }: Range, tidy: (raw: string) => string)
 
 function bounded(label: string, { min, max }: Range, suffix = ""): z.ZodNumber {
   const error = `${label} must be between ${min} and ${max}${suffix}.`;
-  return z.number({ error }).min(min, error).max(max, error);
+  const quoted = `${label} must be a number, not text.`;
+  return z
+    .number({ error: ({ input }) => (typeof input === "string" ? quoted : error) })
+    .min(min, error)
+    .max(max, error);
 }
 
 /** A field that may be left empty: blank text and null both read as null. */

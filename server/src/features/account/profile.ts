@@ -6,7 +6,7 @@ import type { Context } from "../../context";
 import { violates } from "../../db/errors";
 import type { UserRow } from "../../db/schema/users";
 import { invalid } from "../../http/errors";
-import { findGym } from "../gyms/repository";
+import { checkGymId } from "../gyms/service";
 import { indexName } from "../search/repository";
 
 function columnsFor(
@@ -31,9 +31,7 @@ export async function changeProfile(
   userId: string,
   changes: UserChanges,
 ): Promise<void> {
-  if (changes.gymId && !(await findGym(ctx.db, changes.gymId))) {
-    throw invalid({ gymId: "That gym was not found. Choose another." });
-  }
+  await checkGymId(ctx, changes.gymId);
   try {
     await ctx.db.transaction(async (tx) => {
       const user = await lockOwnUser(tx, userId);

@@ -2,12 +2,12 @@ import { API, type Lift } from "@sidejudge/core";
 import sharp from "sharp";
 import { afterEach, describe, expect, test, vi } from "vitest";
 
-import { newLift, tinyVideo, uploadTake } from "../../../../test/server";
+import { type Member, newLift, tinyVideo, uploadTake } from "../../../../test/server";
 import { serverForFile } from "../../../../test/server/suite";
 import type { TakeFiles } from "../../../../test/server/takes";
 import { eventually } from "../../../../test/services/processes";
 
-const server = await serverForFile();
+const server = await serverForFile({ settings: { ANALYSIS_THREADS: "1" } });
 const { judge } = server.ctx.judge;
 const video = await tinyVideo();
 
@@ -32,7 +32,7 @@ async function download(path: string | null) {
 }
 
 function whileJudging(event: () => unknown) {
-  vi.spyOn(server.ctx.judge, "judge").mockImplementationOnce(async (request) => {
+  return vi.spyOn(server.ctx.judge, "judge").mockImplementationOnce(async (request) => {
     await event();
     return judge(request);
   });
@@ -67,6 +67,23 @@ describe("an analysis", () => {
     expect(copy?.verdict?.conditions).toContainEqual(
       expect.objectContaining({ id: "original", met: false }),
     );
+  });
+
+  test("does not wait behind another lifter's backlog", async () => {
+    const [busy, other] = [await server.athlete(), await server.athlete()];
+    async function send(athlete: Member, reps: number) {
+      const { id } = await athlete.call(API.createLift, { body: newLift({ reps }) });
+      await uploadTake(athlete, id, { video });
+    }
+    const judging = whileJudging(async () => {
+      for (const reps of [2, 3]) await send(busy, reps);
+      await send(other, 10);
+    });
+
+    await send(busy, 1);
+    await server.finishJobs();
+
+    expect(judging.mock.calls.map(([request]) => request.claimedReps)).toEqual([1, 10, 2, 3]);
   });
 
   test("leaves the place out of the video and the thumbnail", async () => {

@@ -1,4 +1,4 @@
-import type { LiftFailure } from "@sidejudge/core";
+import { type LiftFailure, shortFrame } from "@sidejudge/core";
 import { withConditions } from "@sidejudge/judge";
 
 import { storeLiftFiles } from "./lift-files";
@@ -63,10 +63,8 @@ async function examine(
   }
   if (stored.status === "rejected") throw stored.reason;
 
-  await ctx.storage.put(
-    liftKeys(lift.id).trackKey,
-    Buffer.from(JSON.stringify(judged.value.track)),
-  );
+  const track = { ...judged.value.track, frames: judged.value.track.frames.map(shortFrame) };
+  await ctx.storage.put(liftKeys(lift.id).trackKey, Buffer.from(JSON.stringify(track)));
   return { ...judged.value, ...stored.value };
 }
 
@@ -78,7 +76,9 @@ function conclude(ctx: Context, liftId: string, analysis: Analysis): Promise<voi
     const outcome = { verdict, durationS, videoFingerprint, videoKey, thumbKey };
     if (await recordVerdict(ctx, tx, liftId, outcome)) {
       await discardUpload(tx, liftId);
-      if (videoKey !== liftKeys(liftId).videoKey) await enqueueJob(tx, MAKE_PLAYABLE, { liftId });
+      if (videoKey === liftKeys(liftId).videoKey) return;
+      // After any share video, for which someone is waiting.
+      await enqueueJob(tx, MAKE_PLAYABLE, { liftId }, { priority: 1 });
     } else if (!(await findLift(tx, liftId))) {
       await enqueueJob(tx, PURGE_LIFT_FILES, { liftId });
     }

@@ -1,12 +1,13 @@
 import { z } from "zod";
 
 import type { Context } from "../../context";
+import type { LiftRow } from "../../db/schema/lifts";
 import type { Transaction } from "../../db/types";
 import { conflict } from "../../http/errors";
 import type { Viewer } from "../../http/route";
 import { enqueueJob, jobKind } from "../../services/jobs/queue";
 import { requireOwnLift } from "../lifts/access";
-import { moveStatus } from "../lifts/repository";
+import { countAnalysing, moveStatus } from "../lifts/repository";
 import { lockLift } from "../standing/repository";
 import { findUpload, touchUpload } from "../uploads/repository";
 
@@ -16,9 +17,11 @@ export const ANALYSE_LIFT = jobKind({
   payload: z.object({ liftId: z.uuid() }),
 });
 
-export async function startAnalysis(tx: Transaction, liftId: string): Promise<void> {
-  await moveStatus(tx, liftId, "analysing");
-  await enqueueJob(tx, ANALYSE_LIFT, { liftId });
+/** Lifters take turns, so that one who sends a backlog keeps nobody else waiting. */
+export async function startAnalysis(tx: Transaction, lift: LiftRow): Promise<void> {
+  const priority = await countAnalysing(tx, lift.userId);
+  await moveStatus(tx, lift.id, "analysing");
+  await enqueueJob(tx, ANALYSE_LIFT, { liftId: lift.id }, { priority });
 }
 
 /** Changes nothing unless the lift has failed. One whose take is gone goes back to `uploading`. */
@@ -33,7 +36,7 @@ export async function retryAnalysis(ctx: Context, viewer: Viewer, liftId: string
     const upload = await findUpload(tx, liftId);
     if (upload) {
       await touchUpload(tx, upload.id, ctx.now());
-      await startAnalysis(tx, liftId);
+      await startAnalysis(tx, lift);
     } else {
       await moveStatus(tx, liftId, "uploading");
     }

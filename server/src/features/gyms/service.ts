@@ -3,7 +3,7 @@ import { type Gym, idField, matchKey, type Page } from "@sidejudge/core";
 import { findGym, insertGymOnce, listGymsByName } from "./repository";
 import type { Context } from "../../context";
 import { readCursor, slicePage, toPage } from "../../http/cursor";
-import { notFound } from "../../http/errors";
+import { invalid, notFound } from "../../http/errors";
 import { indexName } from "../search/repository";
 import { findGyms } from "../search/service";
 
@@ -24,6 +24,11 @@ export async function readGym({ db }: Context, id: string): Promise<Gym> {
   const gym = await findGym(db, id);
   if (!gym) throw notFound("gym");
   return gym;
+}
+
+/** Refuses the `gymId` of a profile or a lift where it names no gym. */
+export async function checkGymId({ db }: Context, gymId?: string | null): Promise<void> {
+  if (gymId && !(await findGym(db, gymId))) throw invalid({ gymId: "That gym was not found." });
 }
 
 export async function createGym(

@@ -2,7 +2,6 @@ import { type LiftStatus, STATUSES_BEFORE } from "@sidejudge/core";
 import { and, eq, inArray } from "drizzle-orm";
 
 import { deletedLifts, type LiftRow, lifts, seenVideos } from "../../db/schema/lifts";
-import { gyms } from "../../db/schema/users";
 import type { Database, Transaction } from "../../db/types";
 
 export type LiftEdit = Partial<Omit<LiftRow, "id" | "userId" | "arrival">>;
@@ -45,8 +44,8 @@ export async function wasDeleted(db: Database, liftId: string): Promise<boolean>
   return (await db.$count(deletedLifts, eq(deletedLifts.id, liftId))) > 0;
 }
 
-export async function gymExists(db: Database, gymId: string): Promise<boolean> {
-  return (await db.$count(gyms, eq(gyms.id, gymId))) > 0;
+export function countAnalysing(db: Database, userId: string): Promise<number> {
+  return db.$count(lifts, and(eq(lifts.userId, userId), eq(lifts.status, "analysing")));
 }
 
 /** Whether a lift with this video stream was ever scored, even one that is now deleted. */

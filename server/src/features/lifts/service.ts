@@ -1,4 +1,4 @@
-import { json } from "node:stream/consumers";
+import type { Readable } from "node:stream";
 
 import {
   dotsPoints,
@@ -6,7 +6,6 @@ import {
   type LiftChanges,
   matchKey,
   type NewLift,
-  type PoseTrack,
   RAISED_AFTER_POSTING,
   raisedFields,
   weightClassOf,
@@ -16,14 +15,7 @@ import { withClaimedReps } from "@sidejudge/judge";
 import { requireOwnLift, requireVisibleLift } from "./access";
 import { presentLifts } from "./presenter";
 import { storedRecordedAt } from "./recorded-at";
-import {
-  findLift,
-  gymExists,
-  insertLiftOnce,
-  type LiftEdit,
-  removeLift,
-  wasDeleted,
-} from "./repository";
+import { findLift, insertLiftOnce, type LiftEdit, removeLift, wasDeleted } from "./repository";
 import { findVerdict, storeVerdict } from "./verdict-repository";
 import type { Context } from "../../context";
 import type { LiftRow } from "../../db/schema/lifts";
@@ -32,6 +24,7 @@ import { conflict, invalid, notFound } from "../../http/errors";
 import type { Viewer } from "../../http/route";
 import { enqueueJob } from "../../services/jobs/queue";
 import { liftKeys } from "../../services/storage/keys";
+import { checkGymId } from "../gyms/service";
 import { PURGE_LIFT_FILES } from "../media/purge";
 import { changeLift, changeStanding } from "../standing/service";
 
@@ -44,9 +37,7 @@ export async function readLift(ctx: Context, viewer: Viewer, liftId: string): Pr
 /** The device picks the id, so a repeat gives the lift as it now stands. */
 export async function logLift(ctx: Context, viewer: Viewer, lift: NewLift): Promise<Lift> {
   if (!(await findLift(ctx.db, lift.id))) await ctx.limiter.consume("lift", viewer.id);
-  if (lift.gymId && !(await gymExists(ctx.db, lift.gymId))) {
-    throw invalid({ gymId: "That gym was not found." });
-  }
+  await checkGymId(ctx, lift.gymId);
   await ctx.db.transaction(async (tx) => {
     await insertLiftOnce(tx, {
       ...lift,
@@ -105,10 +96,10 @@ export async function deleteLift(ctx: Context, viewer: Viewer, liftId: string): 
   );
 }
 
-export async function readTrack(ctx: Context, viewer: Viewer, liftId: string): Promise<PoseTrack> {
+/** A `PoseTrack` as JSON. It can run to megabytes, so it is not parsed on the way. */
+export async function readTrack(ctx: Context, viewer: Viewer, liftId: string): Promise<Readable> {
   await requireVisibleLift(ctx.db, viewer, liftId);
   const { trackKey } = liftKeys(liftId);
   if ((await ctx.storage.size(trackKey)) === null) throw notFound("track");
-  // The route checks its answer against the track's schema.
-  return (await json(await ctx.storage.read(trackKey))) as PoseTrack;
+  return ctx.storage.read(trackKey);
 }

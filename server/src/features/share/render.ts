@@ -1,6 +1,7 @@
 import { join } from "node:path";
-import { buffer } from "node:stream/consumers";
+import { buffer, json } from "node:stream/consumers";
 
+import type { PoseTrack } from "@sidejudge/core";
 import sharp from "sharp";
 import { z } from "zod";
 
@@ -11,10 +12,9 @@ import type { LiftRow } from "../../db/schema/lifts";
 import type { JobRun } from "../../services/jobs/job";
 import { jobKind } from "../../services/jobs/queue";
 import { withScratchDir } from "../../services/scratch";
-import { liftFileKey } from "../../services/storage/keys";
+import { liftFileKey, liftKeys } from "../../services/storage/keys";
 import { downloadFile } from "../../services/storage/storage";
 import { findLift } from "../lifts/repository";
-import { readTrack } from "../lifts/service";
 import { findVerdict } from "../lifts/verdict-repository";
 
 /** The lifter is watching, so a render that keeps breaking is soon reported. */
@@ -41,7 +41,7 @@ async function storeShareVideo(
 ): Promise<void> {
   const { db, storage, log } = ctx;
   const keys = renderKeys(render);
-  const { frames } = await readTrack(ctx, { id: lift.userId, isModerator: false }, lift.id);
+  const { frames } = (await json(await storage.read(liftKeys(lift.id).trackKey))) as PoseTrack;
   const reps = (await findVerdict(db, lift))?.reps ?? [];
 
   function onProgress(progress: number): void {

@@ -1,5 +1,5 @@
 import type { UploadPart } from "@sidejudge/core";
-import { and, eq, getTableColumns, lt, ne, sql } from "drizzle-orm";
+import { and, count, eq, getTableColumns, lt, ne, sql } from "drizzle-orm";
 
 import { lifts } from "../../db/schema/lifts";
 import { uploadChunks, type UploadRow, uploads } from "../../db/schema/uploads";
@@ -69,6 +69,16 @@ export async function listUploadIdsOf(db: Database, userId: string): Promise<str
     .innerJoin(lifts, eq(lifts.id, uploads.liftId))
     .where(eq(lifts.userId, userId));
   return rows.map(({ id }) => id);
+}
+
+/** Those that wait for the server are left out: their owner has done all that they can. */
+export async function countUnfinishedUploads(db: Database, userId: string): Promise<number> {
+  const [unfinished] = await db
+    .select({ count: count() })
+    .from(uploads)
+    .innerJoin(lifts, eq(lifts.id, uploads.liftId))
+    .where(and(eq(lifts.userId, userId), ne(lifts.status, "analysing")));
+  return unfinished?.count ?? 0;
 }
 
 /** Locks the lifts whose uploads nobody has touched since then, and gives their ids. */

@@ -5,11 +5,11 @@ import { UPLOAD_PARTS, type UploadReply, type UploadSizes } from "@sidejudge/cor
 import { type Chunk, discardUpload, missingChunks } from "./chunks";
 import {
   type ChunkPlace,
+  countUnfinishedUploads,
   findOpenUpload,
   findUpload,
   insertChunk,
   insertUpload,
-  listUploadIdsOf,
   touchUpload,
 } from "./repository";
 import type { Context } from "../../context";
@@ -23,7 +23,7 @@ import { requireOwnLift } from "../lifts/access";
 import { moveStatus } from "../lifts/repository";
 import { lockLift } from "../standing/repository";
 
-export const UNFINISHED_UPLOADS_PER_USER = 30;
+export const UNFINISHED_UPLOADS_PER_USER = 50;
 
 type Sending = { viewer: Viewer; liftId: string; sizes: UploadSizes };
 type Progress = { reply: UploadReply; uploadId?: string };
@@ -31,8 +31,8 @@ type Progress = { reply: UploadReply; uploadId?: string };
 async function beginUpload(ctx: Context, tx: Transaction, sending: Sending): Promise<UploadRow> {
   const { viewer, liftId, sizes } = sending;
   await discardUpload(tx, liftId);
-  if ((await listUploadIdsOf(tx, viewer.id)).length >= UNFINISHED_UPLOADS_PER_USER) {
-    const message = `You have ${UNFINISHED_UPLOADS_PER_USER} unfinished lifts. Wait for them, or delete some.`;
+  if ((await countUnfinishedUploads(tx, viewer.id)) >= UNFINISHED_UPLOADS_PER_USER) {
+    const message = `You have ${UNFINISHED_UPLOADS_PER_USER} unfinished or failed lifts. Finish or delete some.`;
     throw new HttpError(429, "too_many_uploads", message);
   }
   const upload = { ...sizes, id: randomUUID(), liftId, touchedAt: ctx.now() };
@@ -68,7 +68,7 @@ function advance(
     }
     const missing = await missingChunks(tx, upload);
     if (missing) return { reply: { missing }, uploadId: upload.id };
-    if (lift.status === "uploading") await startAnalysis(tx, lift.id);
+    if (lift.status === "uploading") await startAnalysis(tx, lift);
     return done;
   });
 }

@@ -1,24 +1,4 @@
-import { LIMITS, type Point3, type PoseFrame } from "@sidejudge/core";
-
-/** Four decimals are a fifth of a pixel at 1080p, and less than half of the text. */
-function short(value: number): number {
-  return Math.round(value * 1e4) / 1e4;
-}
-
-function shortPoint({ x, y, z }: Point3): Point3 {
-  return { x: short(x), y: short(y), z: short(z) };
-}
-
-function shortFrame({ tMs, landmarks, world }: PoseFrame): PoseFrame {
-  return {
-    tMs: Math.round(tMs),
-    landmarks: landmarks.map((joint) => ({
-      ...shortPoint(joint),
-      visibility: short(joint.visibility),
-    })),
-    world: world?.map(shortPoint),
-  };
-}
+import { LIMITS, type PoseFrame, shortFrame } from "@sidejudge/core";
 
 /** JSON writes NaN as null, and the server would refuse the whole lift for one such frame. */
 function isWhole({ tMs, landmarks, world = [] }: PoseFrame): boolean {
