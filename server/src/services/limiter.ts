@@ -8,7 +8,7 @@ const HOUR_S = 3600;
 
 /** Limits on a network address leave room for a whole gym behind it. */
 export const RATES = {
-  signUpFromAddress: { points: 300, duration: HOUR_S, what: "new accounts from this network" },
+  signUpFromAddress: { points: 1000, duration: HOUR_S, what: "new accounts from this network" },
   logInFromAddress: { points: 300, duration: 15 * MINUTE_S, what: "sign-in attempts" },
   logInToAccountFromAddress: { points: 10, duration: 15 * MINUTE_S, what: "sign-in attempts" },
   logInToAccount: { points: 100, duration: HOUR_S, what: "sign-in attempts" },
@@ -16,10 +16,10 @@ export const RATES = {
   mailToRecipient: { points: 5, duration: 15 * MINUTE_S, what: "sign-in links" },
   password: { points: 10, duration: 15 * MINUTE_S, what: "password changes" },
   avatar: { points: 30, duration: HOUR_S, what: "profile pictures" },
-  gym: { points: 20, duration: HOUR_S, what: "new gyms" },
-  lift: { points: 300, duration: HOUR_S, what: "new lifts" },
+  gym: { points: 100, duration: HOUR_S, what: "new gyms" },
+  lift: { points: 3000, duration: HOUR_S, what: "new lifts" },
   analysisRetry: { points: 60, duration: HOUR_S, what: "retries" },
-  comment: { points: 30, duration: MINUTE_S, what: "comments" },
+  comment: { points: 200, duration: 10 * MINUTE_S, what: "comments" },
   report: { points: 30, duration: HOUR_S, what: "reports" },
   shareRender: { points: 30, duration: HOUR_S, what: "share videos" },
   export: { points: 20, duration: HOUR_S, what: "exports" },
@@ -65,6 +65,8 @@ export function createLimiter(pool: Pool): Limiter {
         await counter(rate).consume(digest(subject));
       } catch (refusal) {
         if (!(refusal instanceof RateLimiterRes)) throw refusal;
+        // A refusal is no use, and must not eat the refunds of uses that are still under way.
+        await counter(rate).reward(digest(subject));
         throw new RateLimitError(RATES[rate].what, Math.ceil(refusal.msBeforeNext / 1000));
       }
     },

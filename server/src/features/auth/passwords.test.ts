@@ -1,6 +1,7 @@
 import { API } from "@sidejudge/core";
 import { describe, expect, test } from "vitest";
 
+import { logIn } from "./passwords";
 import { createClient } from "../../../../test/server/client";
 import { newCredentials } from "../../../../test/server/sign-up";
 import { serverForFile } from "../../../../test/server/suite";
@@ -83,6 +84,18 @@ describe("signing in", () => {
     for (let time = 0; time <= RATES.logInToAccountFromAddress.points; time++) {
       expect((await logInFrom("203.0.113.10", credentials)).status).toBe(200);
     }
+  });
+
+  test("locks nobody out after a burst of sign-ins with the right password", async () => {
+    const { credentials } = await signUp();
+    const length = 3 * RATES.logInToAccountFromAddress.points;
+    await Promise.all(
+      Array.from({ length }, () =>
+        logIn(server.ctx, credentials, "203.0.113.12").catch(() => null),
+      ),
+    );
+
+    expect((await logInFrom("203.0.113.12", credentials)).status).toBe(200);
   });
 
   test("still works after a hundred people on one gym's address mistype", async () => {

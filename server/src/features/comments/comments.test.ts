@@ -37,8 +37,11 @@ it("stores a comment that is sent twice once, and as it was written", async () =
 
 it("lists comments newest first, up to the rate at which they may be written", async () => {
   const [lift, fan] = [await server.scoredLift(owner), await server.athlete()];
-  const bodies = Array.from({ length: RATES.comment.points }, (_, index) => `Comment ${index}`);
+  const bodies = Array.from({ length: 30 }, (_, index) => `Comment ${index}`);
   for (const body of bodies) await fan.call(API.addComment, { ...on(lift), body: { body } });
+  for (let used = bodies.length; used < RATES.comment.points; used++) {
+    await server.ctx.limiter.consume("comment", fan.id);
+  }
   expect((await fan.send(API.addComment, { ...on(lift), body: { body: "More" } })).status).toBe(
     429,
   );
