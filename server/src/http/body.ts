@@ -41,6 +41,11 @@ export async function readJson(request: Request): Promise<unknown> {
   return (await readBody(request, json, { limit: JSON_BYTES, refusal })) ?? {};
 }
 
+/** A file usually comes as one piece, which needs no copy. */
+function joined(pieces: Buffer[]): Buffer {
+  return pieces.length === 1 ? pieces[0]! : Buffer.concat(pieces);
+}
+
 function splitForm(request: Request, body: unknown, fileField: string): Promise<Form> {
   return new Promise((resolve, reject) => {
     const fields = new Map<string, string>();
@@ -55,7 +60,7 @@ function splitForm(request: Request, body: unknown, fileField: string): Promise<
       .on("partsLimit", () => reject(invalid("The form has too many fields.")))
       .on("error", reject)
       .on("close", () =>
-        resolve({ fields: Object.fromEntries(fields), file: pieces && Buffer.concat(pieces) }),
+        resolve({ fields: Object.fromEntries(fields), file: pieces && joined(pieces) }),
       )
       .end(body);
     // busboy never finishes some malformed forms. With no input to wait for, it is done by now.

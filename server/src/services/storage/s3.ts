@@ -1,6 +1,6 @@
 import { openAsBlob } from "node:fs";
 import { Readable } from "node:stream";
-import type { ReadableStream } from "node:stream/web";
+import { ReadableStream } from "node:stream/web";
 
 import { S3mini, S3ServiceError } from "s3mini";
 
@@ -15,7 +15,11 @@ const ANSWER_WITHIN_MS = 30_000;
 async function fetchPromptly(...[url, init]: Parameters<typeof fetch>): Promise<Response> {
   const patience = new AbortController();
   const timer = setTimeout(() => patience.abort(), ANSWER_WITHIN_MS);
-  return fetch(url, { ...init, signal: patience.signal }).finally(() => clearTimeout(timer));
+  // With no redirect or prompt to send it again for, fetch keeps no second copy of the body.
+  const once = { redirect: "error", window: null, duplex: "half" } as const;
+  return fetch(url, { ...init, ...once, signal: patience.signal }).finally(() =>
+    clearTimeout(timer),
+  );
 }
 
 async function* listKeys(
@@ -34,7 +38,9 @@ async function* listKeys(
 function storageIn(bucket: S3mini): Storage {
   return {
     async put(key, bytes) {
-      await bucket.putObject(key, bytes);
+      // As a stream, which fetch sends without first copying it.
+      const body = ReadableStream.from([bytes]) as globalThis.ReadableStream;
+      await bucket.putObject(key, body, undefined, undefined, undefined, bytes.length);
     },
     async putFile(key, path) {
       await bucket.putAnyObject(key, await openAsBlob(path));
