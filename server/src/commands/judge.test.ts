@@ -1,3 +1,5 @@
+import { spawnSync } from "node:child_process";
+import path from "node:path";
 import { fileURLToPath } from "node:url";
 
 import { verdictSchema } from "@sidejudge/core";
@@ -6,6 +8,7 @@ import { expect, test } from "vitest";
 import { lifterVideo } from "../../../test/lifter";
 import { runCommand } from "../../../test/server/process";
 import { HAS_SHARED_MATERIAL, sharedClip } from "../../../test/shared-material";
+import { PACKAGE_DIR } from "../paths";
 
 const NO_VIDEO = fileURLToPath(import.meta.url);
 
@@ -32,6 +35,7 @@ test.each([
   ["squat, bench, deadlift, ohp", ["--discipline", "curl", NO_VIDEO]],
   ["from 1 to 10", ["--discipline", "squat", "--reps", "2.5", NO_VIDEO]],
   ["no such file", ["--discipline", "squat", "missing.mp4"]],
+  ["no such file", ["--discipline", "squat", `${NO_VIDEO}/inside.mp4`]],
   ["not a video", ["--discipline", "squat", NO_VIDEO]],
 ])("fails with one line: %s", async (cause, args) => {
   const { code, output } = await judge(...args);
@@ -39,4 +43,11 @@ test.each([
     code: 1,
     lines: [expect.stringContaining(cause)],
   });
+});
+
+test("under npm, looks for a clip where the command was typed", () => {
+  const args = ["dev/judge.mjs", "judge", "--discipline", "squat", path.basename(NO_VIDEO)];
+  const env = { ...process.env, INIT_CWD: path.dirname(NO_VIDEO) };
+  const { stderr } = spawnSync(process.execPath, args, { cwd: PACKAGE_DIR, env, encoding: "utf8" });
+  expect(stderr).toContain("not a video");
 });

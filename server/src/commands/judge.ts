@@ -1,4 +1,4 @@
-import { statSync } from "node:fs";
+import { existsSync, statSync } from "node:fs";
 
 import { type Discipline, DISCIPLINES, LIMITS } from "@sidejudge/core";
 import { Command, InvalidArgumentError } from "commander";
@@ -22,7 +22,7 @@ function parseReps(text: string): number {
 }
 
 function parseFile(file: string): string {
-  if (statSync(file, { throwIfNoEntry: false })?.isFile()) return file;
+  if (existsSync(file) && statSync(file).isFile()) return file;
   throw new InvalidArgumentError("There is no such file.");
 }
 
