@@ -8,7 +8,8 @@ export class BadMediaError extends Error {
 export const REFUSALS = {
   notVideo: "This file is not a video. Sidejudge reads MP4, MOV and WebM.",
   noPicture: "This file holds no video picture.",
-  codec: "This video's format can't be read. Sidejudge reads H.264, HEVC, VP8, VP9 and AV1.",
+  codec:
+    "This video's format can't be read. Sidejudge reads H.264, HEVC, VP8, VP9 and AV1, with AAC, Opus or no sound.",
   truncated: "This video is incomplete: the file is cut short or damaged.",
   tooLong: `This video is too long. A lift can last at most ${LIMITS.takeS} seconds.`,
   tooManyFrames: "This video has too many frames. Record at 240 a second or fewer.",

@@ -7,8 +7,20 @@ import { LIMITS } from "@sidejudge/core";
 import { refusalIn } from "./bad-media";
 
 export const VIDEO_CODECS = ["h264", "hevc", "vp8", "vp9", "av1", "mpeg4", "mjpeg"];
-export const AUDIO_CODECS = ["aac", "opus", "vorbis", "mp3", "pcm_s16le"];
-const DECODERS = [...VIDEO_CODECS, ...AUDIO_CODECS, "libdav1d", "mp3float", "mov_text", "png"];
+export const AUDIO_CODECS = [
+  "aac",
+  "opus",
+  "vorbis",
+  "mp3",
+  "ac3",
+  "pcm_s16le",
+  "pcm_s16be",
+  "pcm_s24le",
+  "pcm_s24be",
+];
+/** ffprobe opens every stream, also those that are then dropped. */
+const DROPPED_STREAMS = ["amrnb", "amrwb", "mov_text", "png"];
+const DECODERS = [...VIDEO_CODECS, ...AUDIO_CODECS, ...DROPPED_STREAMS, "libdav1d", "mp3float"];
 
 const TIME_LIMIT_MS = 10 * 60_000;
 const KEPT_LOG_CHARS = 16_000;

@@ -97,6 +97,15 @@ test.each([
   );
 });
 
+test.each(["pcm_s24le", "pcm_s16be", "ac3"])(
+  "a camera's %s sound is kept, as AAC",
+  async (codec) => {
+    const stripped = newPath();
+    await stripMetadata(await edit(`-c:v copy -c:a ${codec}`, "mov"), stripped);
+    expect(await probeVideo(stripped)).toMatchObject({ playable: true, audioCodec: "aac" });
+  },
+);
+
 test("frames keep their own times where others were dropped", async () => {
   const { timesMs } = await picturesOf(await edit(dropping(0.25, 1.75)));
   expect(timesMs).toEqual([0, 67, 133, 200, 1767, 1833, 1900, 1967]);
