@@ -1,11 +1,11 @@
 import type { Page } from "@sidejudge/core";
-import { and, eq, inArray } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 
 import { IS_ATHLETE, profileVisibleTo } from "./access";
 import { ATHLETE_COLUMNS, type NamedAthlete } from "./presenter";
 import { blocks, follows } from "../../db/schema/social";
 import { users } from "../../db/schema/users";
-import type { Database, Transaction } from "../../db/types";
+import type { Database } from "../../db/types";
 import { byTime, mapPage, PAGE_FETCH, toPage } from "../../http/cursor";
 import type { Viewer } from "../../http/route";
 
@@ -33,16 +33,6 @@ export async function findTiedAthletes(
     .limit(PAGE_FETCH);
   const page = toPage(rows, (row) => [row.since, row.athlete.id]);
   return mapPage(page, (row) => row.athlete);
-}
-
-/** Makes a follow and a block between two athletes take turns, so that no follow outlives a block. */
-export async function lockPair(tx: Transaction, athleteIds: [string, string]): Promise<void> {
-  await tx
-    .select({ id: users.id })
-    .from(users)
-    .where(inArray(users.id, athleteIds))
-    .orderBy(users.id)
-    .for("no key update");
 }
 
 export async function insertFollow(

@@ -8,7 +8,6 @@ import {
   findTiedAthletes,
   insertBlock,
   insertFollow,
-  lockPair,
   removeBlock,
   removeFollow,
   type Tie,
@@ -18,6 +17,7 @@ import { mapPage } from "../../http/cursor";
 import { invalid, notFound } from "../../http/errors";
 import type { Viewer } from "../../http/route";
 import { notify } from "../notifications/service";
+import { lockAthletes } from "../standing/repository";
 
 /** The followed feed reads from every followee, so their number needs a ceiling. */
 const MOST_FOLLOWEES = 5000;
@@ -35,7 +35,8 @@ export async function listTies(
 export async function follow(ctx: Context, viewer: Viewer, athleteId: string): Promise<void> {
   if (athleteId === viewer.id) throw invalid("You cannot follow yourself.");
   await ctx.db.transaction(async (tx) => {
-    await lockPair(tx, [viewer.id, athleteId]);
+    // A follow and a block take turns, so that no follow outlives a block.
+    await lockAthletes(tx, [viewer.id, athleteId]);
     await requireVisibleAthlete(tx, viewer, athleteId);
     await insertFollow(tx, { followerId: viewer.id, followeeId: athleteId, createdAt: ctx.now() });
     if ((await countFollowees(tx, viewer.id)) > MOST_FOLLOWEES) {
@@ -53,7 +54,7 @@ export function unfollow(ctx: Context, viewer: Viewer, athleteId: string): Promi
 export async function block(ctx: Context, viewer: Viewer, athleteId: string): Promise<void> {
   if (athleteId === viewer.id) throw invalid("You cannot block yourself.");
   await ctx.db.transaction(async (tx) => {
-    await lockPair(tx, [viewer.id, athleteId]);
+    await lockAthletes(tx, [viewer.id, athleteId]);
     if (!(await athleteExists(tx, athleteId))) throw notFound("athlete");
     await insertBlock(tx, { blockerId: viewer.id, blockedId: athleteId, createdAt: ctx.now() });
     await removeFollow(tx, viewer.id, athleteId);

@@ -11,9 +11,14 @@ import { SHOWN_TO_ALL } from "../lifts/access";
 
 export type ScoredLift = RankedLift & RecordCandidate & { isPR: boolean; isPublic: boolean };
 
-/** Makes changes to one athlete's standing take turns. Rows that refer to them can still be added. */
-export async function lockAthlete(tx: Transaction, userId: string): Promise<void> {
-  await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for("no key update");
+/** Makes changes to these athletes take turns. Rows that refer to them can still be added. */
+export async function lockAthletes(tx: Transaction, ids: string[]): Promise<void> {
+  await tx
+    .select({ id: users.id })
+    .from(users)
+    .where(inArray(users.id, ids))
+    .orderBy(users.id)
+    .for("no key update");
 }
 
 export async function lockLift(tx: Transaction, liftId: string): Promise<LiftRow | undefined> {

@@ -9,7 +9,7 @@ import {
   addToCounts,
   findEntries,
   findScoredLifts,
-  lockAthlete,
+  lockAthletes,
   lockLift,
   markRecords,
   replaceEntries,
@@ -55,7 +55,7 @@ export async function changeStanding<Result>(
   userId: string,
   change: () => Promise<Result>,
 ): Promise<Result> {
-  await lockAthlete(tx, userId);
+  await lockAthletes(tx, [userId]);
   const result = await change();
   const scored = await findScoredLifts(tx, userId);
   await refreshRecords(tx, scored);
