@@ -8,7 +8,7 @@ import { UNFINISHED_UPLOADS_PER_USER } from "./service";
 import { newLift, tinyVideo } from "../../../../test/server";
 import { serverForFile } from "../../../../test/server/suite";
 import { type ChunkForm, chunkForms, padded, sizesOf } from "../../../../test/server/takes";
-import { findLift, isFingerprintTaken } from "../lifts/repository";
+import { findLift, isFingerprintTaken, moveStatus } from "../lifts/repository";
 
 const server = await serverForFile();
 const clip = await tinyVideo();
@@ -85,7 +85,7 @@ describe("an upload", () => {
     expect((await ask()).body).toMatchObject({ missing: { video: [0, 1, 2] } });
   });
 
-  test("is refused while too many others are unfinished", async () => {
+  test("is refused while too many others are unfinished, but not for those that await a verdict", async () => {
     const { athlete, ask } = await beginLift();
     const others = Array.from({ length: UNFINISHED_UPLOADS_PER_USER }, () => newLift());
     for (const body of others) {
@@ -94,7 +94,7 @@ describe("an upload", () => {
     }
     expect(await ask()).toMatchObject({ status: 429, error: { code: "too_many_uploads" } });
 
-    await athlete.call(API.deleteLift, { params: others[0] });
+    await moveStatus(server.ctx.db, others[0]!.id, "analysing");
     expect((await ask()).status).toBe(202);
   });
 
