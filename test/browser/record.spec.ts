@@ -12,7 +12,11 @@ import {
 } from "./recording";
 import { expect, expectAccessible, openAs, test } from "./support";
 
-const PAUSED_SQUAT = { discipline: "squat", reps: [{ pauseS: 1.5 }] } satisfies LifterScript;
+/** Slow enough for a busy machine that tracks two frames a second. */
+const SLOW_SQUAT = {
+  discipline: "squat",
+  reps: [{ descentS: 2, pauseS: 1.5, ascentS: 2 }],
+} satisfies LifterScript;
 
 test("acceptance check 2: with the camera denied, Record explains why and how to allow it", async ({
   page,
@@ -42,7 +46,7 @@ test("acceptance check 3: below parallel the light turns green, and the knee ang
   context.on("request", (request) => {
     if (/litert|tflite/.test(request.url())) modelRequests.push(request.url());
   });
-  await camera.show(await lifterVideo(PAUSED_SQUAT), { holdStartS: 0, holdEndS: 0 });
+  await camera.show(await lifterVideo(SLOW_SQUAT), { holdStartS: 0, holdEndS: 0 });
   await openAs(page, await server.athlete(), "record");
   await expect(button(page, "Open camera")).toBeVisible();
   expect(modelRequests).toEqual([]);
@@ -68,7 +72,7 @@ test("acceptance check 4: a 200 kg squat at 83 kg is 135.02 DOTS, from the camer
   watchdog,
 }) => {
   watchdog.allow(/ERR_INTERNET_DISCONNECTED/);
-  const endS = await stageClip(camera, await lifterVideo(PAUSED_SQUAT));
+  const endS = await stageClip(camera, await lifterVideo(SLOW_SQUAT));
   await openAs(page, await server.athlete({ sex: "male", bodyweightKg: 83 }));
   await openCamera(page, { weight: "200" });
 
@@ -120,7 +124,7 @@ test("without the pose model a set is still filmed, stopped at 90 s, retaken and
   watchdog.allow(/ERR_FAILED/);
   await context.route("**/*.tflite", (route) => route.abort());
   await page.clock.install();
-  const endS = await stageClip(camera, await lifterVideo(PAUSED_SQUAT));
+  const endS = await stageClip(camera, await lifterVideo(SLOW_SQUAT));
   await openAs(page, await server.athlete(), "record");
 
   await field(page, "Weight in kg").click();

@@ -1,4 +1,6 @@
 // The steps of recording a set, for any browser test that needs a take.
+import { rm } from "node:fs/promises";
+
 import type { Page } from "@playwright/test";
 import type { Discipline } from "@sidejudge/core";
 
@@ -8,8 +10,8 @@ import { probeVideo } from "../../server/src/services/video";
 
 /** The clip's first frame stands this long, which is the time there is to start recording. */
 const HOLD_START_S = 4;
-const HOLD_END_S = 25;
-const RUN_OUT_S = 1;
+const HOLD_END_S = 35;
+const RUN_OUT_S = 2;
 
 /** For what takes long on a busy machine: loading the model, filming a set, judging it. */
 export const PATIENTLY = { timeout: 150_000 };
@@ -18,6 +20,7 @@ export type SetChoice = { discipline?: Discipline; weight?: string; reps?: numbe
 
 /** Puts a clip before the camera. Gives the second of the camera's stream at which it is over. */
 export async function stageClip(camera: FakeCamera, videoPath: string): Promise<number> {
+  await rm(camera.path, { force: true });
   await camera.show(videoPath, { holdStartS: HOLD_START_S, holdEndS: HOLD_END_S });
   return HOLD_START_S + (await probeVideo(videoPath)).durationS + RUN_OUT_S;
 }
