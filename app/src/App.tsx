@@ -5,10 +5,10 @@ import { useFonts } from "expo-font";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { type ReactElement, useEffect } from "react";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
 import { CrashBoundary } from "@/components/common/CrashBoundary";
+import { GestureRoot } from "@/components/ui/gesture-root";
 import { ToastHost } from "@/components/ui/toast";
 import { FONT_FILES } from "@/lib/fonts";
 import { Navigation } from "@/navigation/Navigation";
@@ -29,7 +29,7 @@ export function App({ pushService }: { pushService?: PushService }): ReactElemen
   if (!restored || !(fontsLoaded || fontFailure)) return null;
 
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="light" />
         <CrashBoundary message="Your lifts are safe.">
@@ -41,6 +41,6 @@ export function App({ pushService }: { pushService?: PushService }): ReactElemen
         </CrashBoundary>
         <ToastHost />
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -6,6 +6,7 @@ import { Archivo_700Bold } from "@expo-google-fonts/archivo/700Bold";
 import { Archivo_800ExtraBold } from "@expo-google-fonts/archivo/800ExtraBold";
 import { IBMPlexMono_500Medium } from "@expo-google-fonts/ibm-plex-mono/500Medium";
 import { IBMPlexMono_600SemiBold } from "@expo-google-fonts/ibm-plex-mono/600SemiBold";
+import { loadAsync } from "expo-font";
 
 import { FONTS } from "./theme";
 
@@ -18,3 +19,6 @@ export const FONT_FILES: Record<string, string | number> = {
   [FONTS.figure]: IBMPlexMono_600SemiBold,
   ...Feather.font,
 };
+
+// A head start for App's `useFonts`, which also deals with a failure.
+loadAsync(FONT_FILES).catch(() => null);
