@@ -12,8 +12,10 @@ export async function openPostgres(url: string, size: number, log: Logger): Prom
     keepAlive: true,
     keepAliveInitialDelayMillis: 30_000,
     connectionTimeoutMillis: 10_000,
-    // Frees the row locks of a machine that vanished in mid-transaction.
-    idle_in_transaction_session_timeout: 60_000,
+    // The timeout frees the locks of a machine that vanished in mid-transaction. Compiling a query
+    // takes longer than running any of ours.
+    onConnect: (client) =>
+      client.query("set idle_in_transaction_session_timeout = '60s'; set jit = off"),
   });
   // Without both listeners a dropped connection would end the process.
   pool.on("error", (err) => log.debug({ err }, "Dropped an idle database connection"));
