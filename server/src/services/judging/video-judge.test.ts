@@ -27,6 +27,7 @@ import {
   turning,
 } from "../../../../test/services/edit-video";
 import { dirForFile } from "../../../../test/services/temporary-dir";
+import { HAS_SHARED_MATERIAL, sharedClip } from "../../../../test/shared-material";
 import { BadMediaError } from "../video";
 
 const dir = dirForFile();
@@ -153,6 +154,12 @@ describe("the badge", () => {
     const other = await sending(lifterTrack({ discipline: "ohp", reps: 1 }).frames);
     const { verdict } = await judge(await lifterVideo(SINGLE), other);
     expect(unmet(verdict)).toEqual(["recordedInApp"]);
+  });
+
+  // The drawn lifter stands exactly alike after every rep, which no real one does.
+  test.skipIf(!HAS_SHARED_MATERIAL)("is refused where a whole rep was removed", async () => {
+    const video = await editVideo(dir, sharedClip("squat-19"), cuttingOut(4.32, 7.98));
+    expect(unmet((await judge(video)).verdict)).toContain("uncut");
   });
 
   test("is refused to a video with a cut and no landmarks, which is still scored", async () => {

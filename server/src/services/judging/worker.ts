@@ -52,12 +52,9 @@ async function judgeTurned(
 }
 
 async function judgeFootage(task: JudgingTask, deviceFrames: PoseFrame[]): Promise<JudgingResult> {
-  const asShown = await judgeTurned(task, deviceFrames, 0);
-  if (asShown.verdict.reps.length > 0) return asShown;
-  const quarterTurns = await turnsToUpright(await openReader(task.folder));
-  if (quarterTurns === 0) return asShown;
-  const upright = await judgeTurned(task, [], quarterTurns);
-  return upright.verdict.reps.length > 0 ? upright : asShown;
+  const quarterTurns = await turnsToUpright(await openReader(task.folder), task.discipline);
+  const turned = quarterTurns === 0 ? null : await judgeTurned(task, [], quarterTurns);
+  return turned && turned.verdict.reps.length > 0 ? turned : judgeTurned(task, deviceFrames, 0);
 }
 
 function duringSet(frames: PoseFrame[], { reps }: Verdict): PoseFrame[] {

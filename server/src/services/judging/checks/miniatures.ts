@@ -92,3 +92,7 @@ export function distanceFromMix(first: Uint8Array, middle: Uint8Array, last: Uin
   }
   return Math.sqrt(offMix / apart);
 }
+
+export function brightness(miniature: Uint8Array): number {
+  return miniature.reduce((total, level) => total + level, 0) / miniature.length;
+}

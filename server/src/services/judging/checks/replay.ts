@@ -11,8 +11,8 @@ const REPLAYS = 6;
 const MIN_SHARE_ALIKE = 1 / 3;
 /** The model's crop, as a multiple of the distance from the hips to the furthest joint. */
 const SIDE_PER_REACH = 2.9;
-/** The mean distance between two readings of one frame, in crop sides: about 10 cm. */
-const MAX_DISTANCE = 0.045;
+/** The mean distance between two readings of one frame, in crop sides: about 12 cm. */
+const MAX_DISTANCE = 0.052;
 
 function reachOf(landmarks: Landmark[], size: Size): number {
   const hips = midpoint(landmarks, "Hip", size);

@@ -59,10 +59,10 @@ test.each([
   ],
   ["a jump to the bottom", SINGLE, cuttingOut(startS + 0.2, ascentStartS), startS + 0.2],
   [
-    "a removed rep",
+    "a rep removed from its bottom on",
     BUSY_TRIPLE,
-    cuttingOut(second!.startS + 0.35, third!.startS - 0.2),
-    second!.startS + 0.35,
+    cuttingOut(second!.ascentStartS, third!.startS - 0.2),
+    second!.ascentStartS,
   ],
   [
     "a rep removed without closing the gap",

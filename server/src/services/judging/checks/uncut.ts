@@ -2,7 +2,14 @@ import type { BadgeCondition, PoseFrame } from "@sidejudge/core";
 
 import type { Reel } from "../../video";
 import { quantile } from "../statistics";
-import { type Box, detail, difference, distanceFromMix, shapeDifference } from "./miniatures";
+import {
+  type Box,
+  brightness,
+  detail,
+  difference,
+  distanceFromMix,
+  shapeDifference,
+} from "./miniatures";
 
 type Film = { timesMs: number[]; frames: Uint8Array[] };
 
@@ -15,6 +22,8 @@ const LONGEST_BRIDGED_MS = 400;
 const LONGEST_DROPOUT_MS = 2000;
 const SCENE = { difference: 0.55, surprise: 0.18 };
 const JUMP = { difference: 0.2, detailRatio: 1.8, shapeRatio: 2.6 };
+/** A step in brightness burns out or blacks out detail, so then only a wholly new picture counts. */
+const RELIT = { levels: 12, difference: 0.85 };
 const BLANK_DETAIL = 4;
 const DISSOLVE = { reachesMs: [130, 330], distanceFromMix: 0.16 };
 /** A camera that wakes up fades in, and one that is put down fades out. */
@@ -39,13 +48,19 @@ function expectedChange(film: Film, index: number, box?: Box, measure = differen
   return pace * Math.max(1, gapMs / INERTIA_MS);
 }
 
+function changesBy(before: Uint8Array, after: Uint8Array, least: number, box?: Box): boolean {
+  const change = difference(before, after, box);
+  if (change <= least || Math.min(detail(before), detail(after)) < BLANK_DETAIL) return false;
+  return (
+    change > RELIT.difference || Math.abs(brightness(after) - brightness(before)) < RELIT.levels
+  );
+}
+
 function isSceneCut(film: Film, index: number): boolean {
   const [before, after] = [film.frames[index - 1]!, film.frames[index]!];
-  const change = difference(before, after);
   return (
-    change > SCENE.difference &&
-    Math.min(detail(before), detail(after)) > BLANK_DETAIL &&
-    change > expectedChange(film, index) + SCENE.surprise
+    changesBy(before, after, SCENE.difference) &&
+    difference(before, after) > expectedChange(film, index) + SCENE.surprise
   );
 }
 
@@ -69,7 +84,7 @@ function isJumpCut(film: Film, index: number, lifter?: Box): boolean {
   const outruns = (measure: typeof difference, ratio: number): boolean =>
     measure(before, after, lifter) > ratio * expectedChange(film, index, lifter, measure);
   return (
-    difference(before, after, lifter) > JUMP.difference &&
+    changesBy(before, after, JUMP.difference, lifter) &&
     (outruns(difference, JUMP.detailRatio) || outruns(shapeDifference, JUMP.shapeRatio))
   );
 }

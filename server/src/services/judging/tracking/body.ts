@@ -4,7 +4,7 @@ import { type Point, type Region, regionDistance, type Sighting, type Size } fro
 import { mean } from "../statistics";
 
 export const JOINT_NAMES = ["Shoulder", "Elbow", "Wrist", "Hip", "Knee", "Ankle"] as const;
-type Joint = (typeof JOINT_NAMES)[number];
+export type Joint = (typeof JOINT_NAMES)[number];
 
 export function bothSides(joint: Joint): [number, number] {
   return [JOINT[`left${joint}`], JOINT[`right${joint}`]];
