@@ -56,5 +56,12 @@ export default defineConfig([
       ],
     },
   },
+  // Only Expo's bundler needs each variable spelled out.
+  { ignores: ["app/**", "dev/app/**"], rules: { "expo/no-env-var-destructuring": "off" } },
+  // Playwright reads a fixture's needs from the pattern of its first parameter.
+  {
+    files: ["test/browser/**"],
+    rules: { "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }] },
+  },
   importDirections,
 ]);

@@ -9,11 +9,11 @@ import { pathToFileURL } from "node:url";
 import { verdictSchema } from "@sidejudge/core";
 import { Argument, program } from "commander";
 
+import { type Finding, present, show } from "./finding";
+import { inProject } from "./paths";
 import { lifterVideo } from "../test/lifter";
 import { signUpAthlete } from "../test/server/sign-up";
 import { endProcess, eventually, freePorts, runProgram } from "../test/services/processes";
-import { type Finding, present, show } from "./finding";
-import { inProject } from "./paths";
 
 /** Each gives what `npm install` takes. The git URL holds what is committed. */
 const SOURCES: Record<string, (dir: string) => Promise<string>> = {

@@ -3,13 +3,13 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import path from "node:path";
 
-import { runCommand } from "../test/server/process";
-import { endProcess, eventually } from "../test/services/processes";
 import { copyWasm } from "./build/web";
 import { seedDemo } from "./demo";
 import { startExpo } from "./expo";
 import { startMailbox } from "./mailbox";
 import { CACHE_DIR, inProject } from "./paths";
+import { runCommand } from "../test/server/process";
+import { endProcess, eventually } from "../test/services/processes";
 
 const { HOST = "127.0.0.1", PORT = "3000", APP_PORT = "8081", PATH = "" } = process.env;
 const apiUrl = `http://${HOST === "0.0.0.0" ? "127.0.0.1" : HOST}:${PORT}`;

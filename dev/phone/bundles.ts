@@ -3,8 +3,8 @@ import { readFileSync } from "node:fs";
 import path from "node:path";
 
 import { runExpo } from "../expo";
-import { CACHE_DIR, inProject } from "../paths";
 import type { Finding } from "../finding";
+import { CACHE_DIR, inProject } from "../paths";
 
 const PLATFORMS = ["ios", "android"] as const;
 const EXPORT_DIR = path.join(CACHE_DIR, "phone", "export");

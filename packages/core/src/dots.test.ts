@@ -3,8 +3,8 @@ import { readFileSync } from "node:fs";
 import { parse } from "csv-parse/sync";
 import { expect, test } from "vitest";
 
-import { HAS_SHARED_MATERIAL, sharedPath } from "../../../test/shared-material";
 import { dotsPoints } from "./dots";
+import { HAS_SHARED_MATERIAL, sharedPath } from "../../../test/shared-material";
 
 test("a 200 kg squat at 83 kg is 135.02", () => {
   expect(dotsPoints("male", 83, 200)).toBe(135.02);

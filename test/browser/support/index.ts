@@ -4,11 +4,11 @@ import path from "node:path";
 
 import { test as base, expect } from "@playwright/test";
 
+import { launchChromium } from "./chromium";
+import { watch, type Watchdog } from "./watchdog";
 import { createVideoJudge } from "../../../server/src/services/judging";
 import { cameraFile } from "../../lifter";
 import { startTestServer, type TestServer } from "../../server";
-import { launchChromium } from "./chromium";
-import { watch, type Watchdog } from "./watchdog";
 
 export { expect };
 export { expectAccessible } from "./accessibility";
