@@ -3,6 +3,7 @@ import { PortalHost } from "@rn-primitives/portal";
 import { hide as hideSplash } from "expo-splash-screen";
 import type { ReactElement } from "react";
 
+import { UnderLayers } from "@/components/ui/layer";
 import { useStage } from "@/features/auth/hooks/useStage";
 import { joinDetails } from "@/lib/format";
 import { COLORS } from "@/lib/theme";
@@ -32,7 +33,9 @@ export function Navigation(): ReactElement {
       documentTitle={{ formatter: pageTitle }}
       onReady={hideSplash}
     >
-      <RootStack stage={stage} accountId={accountId} />
+      <UnderLayers>
+        <RootStack stage={stage} accountId={accountId} />
+      </UnderLayers>
       {stage === "athlete" && <AthleteServices key={accountId} />}
       <PortalHost />
     </NavigationContainer>
