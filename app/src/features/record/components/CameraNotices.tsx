@@ -8,9 +8,11 @@ import { useSpaceWarning } from "@/features/queue/hooks/useSpaceWarning";
 import { FRAMING_ADVICE } from "../framing";
 import type { Filming } from "../hooks/useFilming";
 
-function trackingNotice({ tracking, sight }: Filming): string | null {
+function trackingNotice({ tracking, sight, readout }: Filming): string | null {
   if (tracking === "failed") {
-    return "Live tracking didn't start. The set is still scored, but can't earn the badge.";
+    return readout.sight
+      ? "Live tracking stopped. The set is still scored, but may not earn the badge."
+      : "Live tracking didn't start. The set is still scored, but can't earn the badge.";
   }
   if (!sight) return "Starting live tracking, which the badge needs…";
   if (sight.framing === "whole") return null;

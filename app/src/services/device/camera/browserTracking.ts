@@ -4,7 +4,8 @@ import { type Remote, transfer, wrap } from "comlink";
 import { paintFrame } from "../browserCanvas";
 import { locateModels } from "./modelAssets";
 import type { PoseWorker } from "./poseWorker.types";
-import type { CameraFeedProps } from "./types";
+import { trackingHealth } from "./trackingHealth";
+import type { CameraFeedProps, TrackedFrame } from "./types";
 
 const RUNTIME_PATH = `${process.env.EXPO_BASE_URL}/litert/`;
 
@@ -47,6 +48,19 @@ function pixelsOf(video: HTMLVideoElement, context: CanvasRenderingContext2D): P
   return { data, width, height, bytesPerRow: width * 4, format: "rgba" };
 }
 
+async function readFrame(
+  video: HTMLVideoElement,
+  context: CanvasRenderingContext2D,
+  worker: Remote<PoseWorker>,
+  tMs: number,
+): Promise<TrackedFrame> {
+  const arrivedAtMs = performance.now();
+  const size = { width: video.videoWidth, height: video.videoHeight };
+  const image = pixelsOf(video, context);
+  const pose = await worker.track(transfer(image, [image.data.buffer]), tMs);
+  return { pose, size, arrivedAtMs };
+}
+
 /** Tracks the lifter in a playing video until aborted. Frames that arrive meanwhile are skipped. */
 export async function trackVideo(
   video: HTMLVideoElement,
@@ -54,6 +68,7 @@ export async function trackVideo(
   signal: AbortSignal,
 ): Promise<void> {
   const context = document.createElement("canvas").getContext("2d", { willReadFrequently: true })!;
+  const health = trackingHealth(onTracking);
   try {
     const worker = await (loadedWorker ??= loadWorker());
     await worker.begin(discipline);
@@ -63,11 +78,10 @@ export async function trackVideo(
       // A video has no size while it changes cameras.
       if (tMs - lastMs < MIN_FRAME_GAP_MS || video.videoWidth === 0) continue;
       lastMs = tMs;
-      const arrivedAtMs = performance.now();
-      const size = { width: video.videoWidth, height: video.videoHeight };
-      const image = pixelsOf(video, context);
-      const pose = await worker.track(transfer(image, [image.data.buffer]), tMs);
-      if (!signal.aborted) onFrame({ pose, size, arrivedAtMs });
+      const frame = await readFrame(video, context, worker, tMs).catch(health.frameFailed);
+      if (!frame || signal.aborted) continue;
+      health.frameRead();
+      onFrame(frame);
     }
   } catch {
     if (!signal.aborted) onTracking("failed");

@@ -13,6 +13,7 @@ import {
   type PhoneModel,
 } from "./frameReader";
 import { locateModels } from "./modelAssets";
+import { trackingHealth } from "./trackingHealth";
 import type { CameraFeedProps } from "./types";
 
 /** iOS stamps frames in seconds, Android in nanoseconds. */
@@ -34,14 +35,17 @@ export function usePoseOutput({
   onTracking,
 }: Pick<CameraFeedProps, "discipline" | "onFrame" | "onTracking">): CameraFrameOutput {
   const [models, setModels] = useState<PoseModels<PhoneModel> | null>(null);
+  const health = useMemo(() => trackingHealth(onTracking), [onTracking]);
 
   const adopt = useLatestCallback((usable: PoseModels<PhoneModel> | null) => {
     setModels(usable);
     onTracking(usable ? "ready" : "failed");
   });
   const deliver = useLatestCallback(({ busyMs, ...result }: FrameResult) => {
+    health.frameRead();
     onFrame({ ...result, arrivedAtMs: performance.now() - busyMs });
   });
+  const skip = useLatestCallback(health.frameFailed);
 
   useEffect(() => {
     loadModels().then(adopt, () => adopt(null));
@@ -55,10 +59,10 @@ export function usePoseOutput({
       try {
         scheduleOnRN(deliver, readFrame(frame));
       } catch {
-        scheduleOnRN(adopt, null);
+        scheduleOnRN(skip);
       }
     };
-  }, [models, discipline, deliver, adopt]);
+  }, [models, discipline, deliver, skip]);
 
   return useFrameOutput({
     pixelFormat: "rgb",
