@@ -48,3 +48,41 @@ test("acceptance check 5: in airplane mode a lift is local and saved, and upload
   expect(await liftsOnServer()).toMatchObject([{ status: "scored", weightKg: 200 }]);
   expect(downloads).toHaveLength(1);
 });
+
+test("a take that the browser cannot store is offered as a download, and leaving asks first", async ({
+  page,
+  server,
+  camera,
+}) => {
+  await stageClip(camera, await lifterVideo({ discipline: "squat", reps: 1 }));
+  await openAs(page, await server.athlete());
+  await openCamera(page);
+  const freeSpace = await page.evaluateHandle(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException("The disk is full.", "QuotaExceededError");
+    };
+    return () => void (IDBObjectStore.prototype.put = put);
+  });
+  await button(page, "Start recording").click();
+  await expect(page.getByRole("timer")).not.toHaveText(/0:0[01]/);
+  await button(page, "Stop recording").click();
+
+  const download = page.waitForEvent("download");
+  await button(page, "Download video").click();
+  const video = await inspectVideo(await readFile(await (await download).path()));
+  expect(video.durationS).toBeGreaterThan(0);
+  await page.screenshot({ path: "/tmp/k_setback.png" }); //SHOT
+
+  const question = page.waitForEvent("dialog");
+  await page.close({ runBeforeUnload: true });
+  await (await question).dismiss();
+  await button(page, "Back").click();
+  await expect(button(page, "Stay")).toBeVisible();
+  await page.screenshot({ path: "/tmp/k_leave.png" }); //SHOT
+  await button(page, "Stay").click();
+
+  await freeSpace.evaluate((free) => free());
+  await button(page, "Try again").click();
+  await expect(button(page, "Submit")).toBeVisible();
+});

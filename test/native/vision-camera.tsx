@@ -6,7 +6,7 @@ import type { CameraViewProps, PermissionStatus } from "react-native-vision-came
 
 import type { CameraFrame } from "@/services/device/camera/frameReader";
 
-import { disk, Paths } from "./expo-file-system";
+import { disk, File } from "./expo-file-system";
 import { copyToRuntime } from "./worklet-runtime";
 
 const IOS = Platform.OS === "ios";
@@ -15,7 +15,8 @@ const ROW_PADDING_BYTES = 48;
 const UPTIME_MS = 86_400_000;
 
 type FrameProcessor = (frame: CameraFrame) => void;
-type Take = { withSound: boolean; maxDuration: number; end(error?: Error): void };
+type Take = { uri: string; withSound: boolean; maxDuration: number; end(error?: Error): void };
+type RecorderSettings = { maxDuration: number; filePath: string };
 
 function freshCamera() {
   return {
@@ -51,10 +52,10 @@ export const VisionCamera = {
 
 export const CommonResolutions = { HD_16_9: { width: 720, height: 1280 } };
 
-function createRecorder(withSound: boolean, maxDuration: number, fileType: string) {
-  const uri = `${Paths.cache.uri}/VisionCamera.${IOS ? fileType : "mp4"}`;
+function createRecorder(withSound: boolean, { maxDuration, filePath }: RecorderSettings) {
+  const { uri, parentDirectory } = new File(`file://${encodeURI(filePath)}`);
+  parentDirectory.create();
   return {
-    filePath: uri.replace("file://", ""),
     async startRecording(onFinished: () => void, onError: (error: Error) => void) {
       function end(error?: Error): void {
         phoneCamera.take = null;
@@ -62,7 +63,7 @@ function createRecorder(withSound: boolean, maxDuration: number, fileType: strin
         if (error) onError(error);
         else onFinished();
       }
-      phoneCamera.take = { withSound, maxDuration, end };
+      phoneCamera.take = { uri, withSound, maxDuration, end };
     },
     async stopRecording() {
       if (!phoneCamera.take && !IOS) throw new Error("Not currently recording!");
@@ -71,24 +72,18 @@ function createRecorder(withSound: boolean, maxDuration: number, fileType: strin
   };
 }
 
-export function useVideoOutput({
-  enableAudio,
-  fileType,
-}: {
-  enableAudio: boolean;
-  fileType: string;
-}) {
+export function useVideoOutput({ enableAudio }: { enableAudio: boolean }) {
   return useMemo(
     () => ({
       async setOutputSettings() {},
-      async createRecorder({ maxDuration }: { maxDuration: number }) {
+      async createRecorder(settings: RecorderSettings) {
         if (enableAudio && phoneCamera.permissions.microphone !== "authorized") {
           throw new Error("No microphone permission.");
         }
-        return createRecorder(enableAudio, maxDuration, fileType);
+        return createRecorder(enableAudio, settings);
       },
     }),
-    [enableAudio, fileType],
+    [enableAudio],
   );
 }
 

@@ -9,7 +9,7 @@ export function sha256Of(bytes: Uint8Array): string {
 /** What a phone still has after the app is killed. */
 export class Disk {
   readonly records = new Map<string, string>();
-  /** By path, and by URI for those that the camera wrote. */
+  /** By path, and by URL for a browser's recording. */
   readonly contents = new Map<string, Buffer>();
   readonly photos: Buffer[] = [];
   /** While true, nothing new can be written. */
@@ -29,6 +29,7 @@ export class Disk {
       this.contents.delete(uri);
     },
     writeText: async (path, text) => void this.writable().contents.set(path, Buffer.from(text)),
+    readText: async (path) => this.contents.get(path)?.toString() ?? null,
     sizeOf: async (path) => this.contents.get(path)?.length ?? 0,
     withChunk: async (path, { offset, length }, send) => {
       const bytes = new Uint8Array(this.bytesAt(path).subarray(offset, offset + length));

@@ -4,7 +4,6 @@ import { readFile } from "node:fs/promises";
 import { eq } from "drizzle-orm";
 
 import { encodeLandmarks } from "@/features/queue/machine/landmarksFile";
-import { draftOf, partPaths } from "@/features/queue/machine/takeRecord";
 import { ApiError } from "@/services/api/errors";
 
 import { lifts } from "../../server/src/db/schema/lifts";
@@ -12,7 +11,7 @@ import { notifications } from "../../server/src/db/schema/notifications";
 import type { VideoJudge } from "../../server/src/services/judging";
 import { startTestServer } from "../server";
 import { sha256Of } from "./disk";
-import { type Interceptor, Phone, type Recording } from "./phone";
+import { type Interceptor, Phone, type Recording, UNSAVED_FRAMES } from "./phone";
 import { createScriptedJudge } from "../server/scripted-judge";
 import { eventually } from "../services/processes";
 
@@ -26,8 +25,8 @@ export type OrdealOutcome = {
   faults: Faults;
   /** Submissions that ended as one scored lift, analysed once from the very bytes recorded. */
   intact: number;
-  /** Killed as recording stopped, with the landmarks only in memory: scored, but with no badge. */
-  withoutLandmarks: number;
+  /** Of those, killed as recording stopped, and sent with the landmarks saved until then. */
+  recovered: number;
   liftsOnServer: number;
   notifications: number;
   missingFromPhotos: number;
@@ -92,37 +91,42 @@ export async function runOrdeal(submissions: number, seed: number): Promise<Orde
   phone.intercept = saboteur(phone, seed, faults);
 
   const recordings: Recording[] = [];
-  const withoutLandmarks = new Set<string>();
+  const killedAtStop = new Set<Recording>();
   async function untilPhoneHolds(most: number): Promise<void> {
     const roomy = (): boolean => phone.alive && phone.disk.records.size <= most;
     await eventually(() => roomy() || void carryOn(phone), { everyMs: 50 });
+  }
+  async function endsAlive(step: Promise<void>): Promise<boolean> {
+    let ended = false;
+    void step.then(() => (ended = true));
+    await eventually(() => ended || !phone.alive, { everyMs: 1 });
+    return ended;
   }
   try {
     while (recordings.length < submissions) {
       await untilPhoneHolds(TAKES_AT_ONCE - 1);
       const recording = phone.film({}, { chunks: 3 });
+      // A kill before there is a video leaves a record that has to go, and the set is filmed again.
+      if (!(await endsAlive(phone.roll(recording)))) continue;
       recordings.push(recording);
-      let kept = false;
-      void phone.queue.keep(recording).then(() => (kept = true));
-      await eventually(() => kept || !phone.alive, { everyMs: 1 });
-      const { landmarks } = partPaths(draftOf(recording, athlete.id).localVideoPath);
-      if (!kept && !phone.disk.contents.has(landmarks)) withoutLandmarks.add(recording.lift.id);
+      if (!(await endsAlive(phone.queue.keep(recording)))) killedAtStop.add(recording);
     }
     await untilPhoneHolds(0);
 
     const { db } = server.ctx;
     const rows = await db.select().from(lifts).where(eq(lifts.userId, athlete.id));
     const inPhotos = new Set(phone.disk.photos.map(sha256Of));
-    const isIntact = ({ lift, video, frames }: Recording): boolean => {
-      const landmarks = withoutLandmarks.has(lift.id) ? "" : encodeLandmarks(frames);
+    const isIntact = ({ lift, video, track }: Recording, endFrame?: number): boolean => {
+      const landmarks = encodeLandmarks(track.frames.slice(0, endFrame));
       const sent = fingerprint(video, Buffer.from(landmarks));
       const scored = rows.some(({ id, status }) => id === lift.id && status === "scored");
       return scored && analysed.filter((seen) => seen === sent).length === 1;
     };
+    const recovered = [...killedAtStop].filter((recording) => isIntact(recording, -UNSAVED_FRAMES));
     return {
       faults,
-      intact: recordings.filter(isIntact).length,
-      withoutLandmarks: withoutLandmarks.size,
+      intact: recordings.filter((recording) => isIntact(recording)).length + recovered.length,
+      recovered: recovered.length,
       liftsOnServer: rows.length,
       notifications: await db.$count(notifications),
       missingFromPhotos: recordings.filter(({ video }) => !inPhotos.has(sha256Of(video))).length,

@@ -1,6 +1,6 @@
 import { randomBytes } from "node:crypto";
 
-import { LIMITS, type Lift, type NewLift, type Session } from "@sidejudge/core";
+import { LIMITS, type Lift, type NewLift, type PoseTrack, type Session } from "@sidejudge/core";
 
 import type { QueuePorts } from "@/features/queue/machine/ports";
 import { TakeQueue } from "@/features/queue/machine/takeQueue";
@@ -15,13 +15,15 @@ import { lifterTrack } from "../lifter/track";
 import { newLift, tinyVideo } from "../server/takes";
 
 const CLIP = await tinyVideo();
-const { frames, ...frameSize } = lifterTrack({ discipline: "squat", reps: 1, fps: 2 });
+const TRACK = lifterTrack({ discipline: "squat", reps: 1, fps: 2 });
+/** The last second's, which are only in memory when the camera stops. */
+export const UNSAVED_FRAMES = 2;
 
 /** One call that the queue makes to the disk, Photos or the server, named as "server.upload". */
 export type Step = { name: string; args: unknown[] };
 export type Interceptor = (step: Step, run: () => Promise<unknown>) => Promise<unknown>;
 
-export type Recording = RecordedTake & { video: Buffer };
+export type Recording = RecordedTake & { video: Buffer; track: PoseTrack };
 
 /** A playable video of this many chunks that is like no other: MP4 readers skip a `free` box. */
 function uniqueVideo(chunks: number): Buffer {
@@ -91,19 +93,33 @@ export class Phone {
     if (this.alive) this.queue.setConnectivity({ online, socketOpen: false });
   }
 
-  /** What the camera leaves behind when it stops. */
+  /** A set for `record` or `submit`. */
   film(
     changes: Partial<NewLift> = {},
     { chunks = 1, video = uniqueVideo(chunks) } = {},
   ): Recording {
     const lift = newLift(changes);
-    const videoUri = `file:///camera/${lift.id}.mp4`;
+    const localVideoPath = `takes/${lift.id}.mp4`;
+    return { lift, localVideoPath, videoUri: localVideoPath, track: TRACK, video };
+  }
+
+  /** Up to the moment that the camera stops, with the landmarks saved in two pieces. */
+  async roll(recording: Recording): Promise<void> {
+    const { lift, videoUri, video, track } = recording;
+    await this.queue.begin(recording);
+    for (const frames of [track.frames.slice(0, 2), track.frames.slice(2, -UNSAVED_FRAMES)]) {
+      await this.queue.saveTrackPiece(lift.id, { ...track, frames });
+    }
     this.disk.contents.set(videoUri, video);
-    return { lift, videoUri, frames, frameSize, video };
+  }
+
+  async record(recording: Recording): Promise<void> {
+    await this.roll(recording);
+    await this.queue.keep(recording);
   }
 
   async submit(recording: Recording = this.film()): Promise<string> {
-    await this.queue.keep(recording);
+    await this.record(recording);
     await this.queue.submit(recording.lift.id, { saveToPhotos: true });
     return recording.lift.id;
   }

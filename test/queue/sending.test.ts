@@ -1,8 +1,11 @@
 import { API } from "@sidejudge/core";
 import { describe, expect, it } from "vitest";
 
+import { encodeLandmarks } from "@/features/queue/machine/landmarksFile";
+import { partPaths } from "@/features/queue/machine/takeRecord";
 import { ApiError } from "@/services/api/errors";
 
+import { type Phone, type Recording, UNSAVED_FRAMES } from "./phone";
 import {
   chunkOf,
   drain,
@@ -18,12 +21,18 @@ import {
 import { verdictWith } from "../server/scripted-judge";
 import { eventually } from "../services/processes";
 
+function expectStored({ disk, takes }: Phone, { video, track }: Recording, frames = track.frames) {
+  const paths = partPaths(takes[0]!.localVideoPath);
+  expect(disk.bytesAt(paths.video)).toBe(video);
+  expect(disk.bytesAt(paths.landmarks).toString()).toBe(encodeLandmarks(frames));
+}
+
 describe("keeping a take", () => {
   it("offers a take again after the app is killed at the preview, and sends nothing", async () => {
     const { phone } = await lifterWithPhone();
     const recording = phone.film();
     const provisional = verdictWith({ score: 91 });
-    await phone.queue.keep(recording);
+    await phone.record(recording);
     await phone.queue.annotate(recording.lift.id, { provisional, thumbnailUri: null });
     await relaunch(phone);
 
@@ -32,30 +41,81 @@ describe("keeping a take", () => {
     expect(requests(phone)).toEqual([]);
   });
 
-  it.each(["storage.write", "files.writeText", "files.adopt"])(
-    "has the video after a kill straight after %s",
-    async (lastStep) => {
-      const { phone } = await lifterWithPhone();
-      const recording = phone.film();
-      phone.intercept = ({ name }, run) => run().finally(() => name === lastStep && phone.kill());
-      void phone.queue.keep(recording);
-      await eventually(() => !phone.alive);
-      phone.intercept = unharmed;
-      await relaunch(phone);
+  it("has the video and all but the last landmarks after a kill as the camera stops", async () => {
+    const { phone } = await lifterWithPhone();
+    const recording = phone.film();
+    const { frames, ...frameSize } = recording.track;
+    await phone.roll(recording);
+    expect(phone.takes).toEqual([]);
+    await relaunch(phone);
 
-      expect(phone.disk.bytesAt(phone.takes[0]!.localVideoPath)).toBe(recording.video);
-    },
-  );
+    expect(phone.takes).toMatchObject([{ status: "draft", lift: recording.lift, frameSize }]);
+    expectStored(phone, recording, frames.slice(0, -UNSAVED_FRAMES));
+  });
 
-  it("leaves the recording where it is on a full disk, so that keeping it can be repeated", async () => {
+  it.each([
+    ["files.adopt", -UNSAVED_FRAMES],
+    ["storage.write", -UNSAVED_FRAMES],
+    ["files.writeText", undefined],
+  ])("has a browser's video and landmarks after a kill straight after %s", async (step, end) => {
+    const { phone } = await lifterWithPhone();
+    const recording = { ...phone.film(), videoUri: "blob:take" };
+    await phone.roll(recording);
+    phone.intercept = ({ name }, run) => run().finally(() => name === step && phone.kill());
+    void phone.queue.keep(recording);
+    await eventually(() => !phone.alive);
+    phone.intercept = unharmed;
+    await relaunch(phone);
+
+    expectStored(phone, recording, recording.track.frames.slice(0, end));
+  });
+
+  it("forgets a take that was killed before it had a video", async () => {
+    const { phone } = await lifterWithPhone();
+    await phone.roll({ ...phone.film(), videoUri: "blob:take" });
+    phone.disk.contents.delete("blob:take");
+    await relaunch(phone);
+
+    expect([phone.takes, phone.disk.records.size, phone.disk.contents.size]).toEqual([[], 0, 0]);
+  });
+
+  it("keeps a take during which another tab was opened", async () => {
+    const { phone } = await lifterWithPhone();
+    const recording = { ...phone.film(), videoUri: "blob:take" };
+    await phone.roll(recording);
+    const { state } = phone.openTab();
+    await eventually(() => state.getState().loaded);
+    expect(state.getState().takes).toEqual([]);
+    await phone.queue.keep(recording);
+    await relaunch(phone);
+
+    expectStored(phone, recording);
+  });
+
+  it("keeps a take that filled the disk, and finds its landmarks again at Submit", async () => {
+    const { phone } = await lifterWithPhone({ online: false });
+    const recording = phone.film();
+    await phone.roll(recording);
+    phone.disk.full = true;
+    await phone.queue.keep(recording);
+    await relaunch(phone);
+    expect(phone.takes).toMatchObject([{ status: "draft" }]);
+    phone.disk.full = false;
+    await phone.queue.submit(recording.lift.id, { saveToPhotos: false });
+
+    expectStored(phone, recording, recording.track.frames.slice(0, -UNSAVED_FRAMES));
+  });
+
+  it("films without room for the record, so that keeping the take can be repeated", async () => {
     const { phone } = await lifterWithPhone();
     const recording = phone.film();
     phone.disk.full = true;
+    await phone.roll(recording);
     await expect(phone.queue.keep(recording)).rejects.toThrow("No space");
     phone.disk.full = false;
     await phone.queue.keep(recording);
 
-    expect(phone.disk.bytesAt(phone.takes[0]!.localVideoPath)).toBe(recording.video);
+    expectStored(phone, recording);
   });
 
   it("leaves alone a record that it cannot read, and sends the others", async () => {
@@ -118,7 +178,7 @@ describe("sending", () => {
       if ((chunkOf(step)?.index ?? 0) >= 6) await eventually(() => !phone.online);
       return run();
     };
-    await phone.queue.keep(recording);
+    await phone.record(recording);
     await Promise.all([1, 2].map(() => phone.queue.submit(id, { saveToPhotos: true })));
     await eventually(() => uploaded() > 0.59);
     phone.setOnline(false);

@@ -58,6 +58,22 @@ describe("failing", () => {
     expect(phone.takes).toMatchObject([{ attempts: 1 }]);
   });
 
+  it("never runs out of retries while each try stores a chunk, even if no reply arrives", async () => {
+    const { phone } = await lifterWithPhone();
+    const attempts: number[] = [];
+    phone.intercept = async (step, run) => {
+      const reply = await run();
+      if (step.name !== "server.upload" || !chunkOf(step)) return reply;
+      attempts.push(phone.takes[0]!.attempts);
+      throw new ApiError("timeout");
+    };
+    await phone.submit(phone.film({}, { chunks: 7 }));
+    await drain(phone);
+
+    expect(attempts).toEqual([0, 1, 1, 1, 1, 1, 1, 1]);
+    expect(phone.scored).toHaveLength(1);
+  });
+
   it.each([
     ["a Wi-Fi portal's 403", new ApiError("refused", 403)],
     ["a 429", new ApiError("refused", 429, { code: "rate_limited", message: "Too many." })],
@@ -124,10 +140,23 @@ describe("Photos", () => {
     expect(phone.scored).toHaveLength(1);
   });
 
+  it("is not tried for ever on a full disk", async () => {
+    const { phone } = await lifterWithPhone();
+    phone.photosAllowed = false;
+    phone.intercept = ({ name }, run) => {
+      phone.disk.full ||= name === "photos.save";
+      return run();
+    };
+    await phone.submit();
+    await drain(phone);
+
+    expect(phone.scored).toHaveLength(1);
+  });
+
   it("is left out where the setting is off", async () => {
     const { phone } = await lifterWithPhone();
     const recording = phone.film();
-    await phone.queue.keep(recording);
+    await phone.record(recording);
     await phone.queue.submit(recording.lift.id, { saveToPhotos: false });
     await drain(phone);
 
@@ -156,6 +185,18 @@ describe("discarding", () => {
 
     expect([phone.disk.records.size, phone.disk.contents.size]).toEqual([0, 0]);
     expect(requests(phone)).toEqual([]);
+  });
+
+  it("makes room on a full disk", async () => {
+    const { phone } = await lifterWithPhone({ online: false });
+    const id = await phone.submit();
+    phone.intercept = (_step, run) => {
+      phone.disk.full = phone.disk.contents.size > 0;
+      return run();
+    };
+    await phone.queue.discard(id);
+
+    expect([phone.disk.records.size, phone.disk.contents.size]).toEqual([0, 0]);
   });
 
   it("frees the files at once offline, and deletes the server's lift on reconnect", async () => {

@@ -3,8 +3,20 @@ import { type ReactElement, useState } from "react";
 
 import { Confirmation } from "@/components/ui/confirmation";
 
-/** Asks before a screen with unsaved text is left. */
-export function LeaveGuard({ unsaved }: { unsaved: boolean }): ReactElement {
+const DISCARDING_CHANGES = {
+  title: "Discard your changes?",
+  message: "What you changed here has not been saved.",
+  cancelLabel: "Keep editing",
+  confirmLabel: "Discard",
+};
+
+type LeaveGuardProps = { unsaved: boolean; question?: typeof DISCARDING_CHANGES };
+
+/** Asks before a screen with unsaved work is left. */
+export function LeaveGuard({
+  unsaved,
+  question = DISCARDING_CHANGES,
+}: LeaveGuardProps): ReactElement {
   const navigation = useNavigation();
   const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);
   usePreventRemove(unsaved, ({ data }) => setHeldBack(data.action));
@@ -13,10 +25,7 @@ export function LeaveGuard({ unsaved }: { unsaved: boolean }): ReactElement {
     <Confirmation
       open={heldBack !== null}
       onClose={() => setHeldBack(null)}
-      title="Discard your changes?"
-      message="What you changed here has not been saved."
-      cancelLabel="Keep editing"
-      confirmLabel="Discard"
+      {...question}
       destructive
       onConfirm={() => heldBack && navigation.dispatch(heldBack)}
     />

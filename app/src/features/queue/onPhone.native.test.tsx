@@ -69,7 +69,8 @@ async function recordAndSubmit(extension = "mp4") {
     ...{ id: randomUUID(), country: "DE", recordedAt: "2027-01-04T23:30:00-08:00" },
   };
   const queue = takeQueueOf(useSession.getState().accountId!);
-  await queue.keep({ lift, videoUri, frames: [], frameSize: null });
+  const localVideoPath = `takes/${lift.id}.${extension}`;
+  await queue.keep({ lift, localVideoPath, videoUri, track: null });
 
   render(<Screens />, { wrapper: AccountCacheProvider });
   await tap(/Not submitted/);

@@ -1,14 +1,19 @@
-import type { NewLift, PoseFrame, Verdict } from "@sidejudge/core";
+import type { NewLift, PoseTrack, Verdict } from "@sidejudge/core";
 
 export type FrameSize = { width: number; height: number };
 
-/** What the camera hands over when it stops. */
-export type RecordedTake = {
+/** What is known of a take before the camera starts. */
+export type NewTake = {
   lift: NewLift;
-  /** A `file:` URI on a phone, a `blob:` or `data:` URL in a browser. */
+  /** Relative to the documents folder, whose own path can change with an update. */
+  localVideoPath: string;
+};
+
+/** What the camera hands over when it stops. */
+export type RecordedTake = NewTake & {
+  /** On a phone the file at `localVideoPath` itself, in a browser a `blob:` URL. */
   videoUri: string;
-  frames: PoseFrame[];
-  frameSize: FrameSize | null;
+  track: PoseTrack | null;
 };
 
 /** What is worked out from a take once it is safe on disk. */
@@ -26,14 +31,11 @@ export const TAKE_STATUSES = [
 export type TakeStatus = (typeof TAKE_STATUSES)[number];
 
 /** A recording that this device keeps until the server has scored it. */
-export type Take = Pick<RecordedTake, "lift" | "frameSize"> & {
+export type Take = NewTake & {
   userId: string;
+  frameSize: FrameSize | null;
   provisional: Verdict | null;
   status: TakeStatus;
-  /** Relative to the documents folder, whose own path can change with an update. */
-  localVideoPath: string;
-  /** Where the camera left the video, until it has been moved to `localVideoPath`. */
-  cameraUri: string | null;
   photosPending: boolean;
   /** Whether the server may know of the lift, so that a discard has to reach it too. */
   onServer: boolean;

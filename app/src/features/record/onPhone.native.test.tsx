@@ -5,15 +5,20 @@ import { JOINT } from "@sidejudge/core";
 import type { PixelImage } from "@sidejudge/pose";
 import { act, render, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { Profiler } from "react";
-import { AppState, type AppStateStatus, Linking } from "react-native";
+import { AppState, type AppStateStatus, Linking, Platform } from "react-native";
 
 import { toast } from "@/components/ui/toast";
+import { Shelf } from "@/features/queue/machine/shelf";
 import {
   openTakePart,
   readTakeTrack,
   takeQueueOf,
 } from "@/features/queue/repositories/takeRepository";
+import { takeStorage } from "@/features/queue/repositories/takeStorage";
 import { RootStack } from "@/navigation/RootStack";
+import type { CameraFrame } from "@/services/device/camera/frameReader";
+import { createLocks } from "@/services/device/locks";
+import { takeFiles } from "@/services/device/takeFiles";
 import { AccountCacheProvider } from "@/services/query/AccountCacheProvider";
 import { replaceSession } from "@/services/session/store";
 
@@ -22,7 +27,9 @@ import { filmLifter } from "../../../../test/lifter/drawing/scene";
 import { lifterTimeline } from "../../../../test/lifter/performance";
 import { lifterTrack } from "../../../../test/lifter/track";
 import { sessionOf } from "../../../../test/native/account";
-import { device, disk, File, Paths } from "../../../../test/native/expo-file-system";
+import { device, disk, Paths } from "../../../../test/native/expo-file-system";
+import { photoLibrary } from "../../../../test/native/expo-media-library";
+import { shareSheets } from "../../../../test/native/expo-sharing";
 import { loadTensorflowModel, stopModels } from "../../../../test/native/fast-tflite";
 import { setConnected } from "../../../../test/native/netinfo";
 import { deliverFrame, phoneCamera, resetCamera } from "../../../../test/native/vision-camera";
@@ -258,14 +265,68 @@ test("a model that fails to load still lets the set be recorded", async () => {
   expect(await keptTake()).toMatchObject({ provisional: null });
 });
 
-test("a full disk is told before recording, and a take that did not fit can be saved again", async () => {
-  jest.replaceProperty(device, "freeBytes", 20e6);
+test("tracking goes on after frames that cannot be read, and says so while all are", async () => {
+  const unreadable = async (frames: number) => {
+    const frame = { dispose() {} } as CameraFrame;
+    await act(async () => Array.from({ length: frames }, () => phoneCamera.processor!(frame)));
+  };
   await openCamera();
-  expect(await screen.findByText(/20 MB free/)).toBeOnTheScreen();
+  await film(0, 0.2);
+  await unreadable(14);
+  expect(screen.queryByText(/Live tracking/)).toBeNull();
+  await unreadable(1);
+  expect(screen.getByText(/Live tracking stopped/)).toBeOnTheScreen();
 
-  jest.spyOn(File.prototype, "move").mockRejectedValueOnce(new Error("No space left."));
+  await film(0.2, 0.5);
+  expect(screen.queryByText(/Live tracking/)).toBeNull();
+  expect(screen.getByLabelText("Depth light red: High")).toBeOnTheScreen();
+});
+
+test("an app that never hears the recorder stop finds the take and its landmarks at the next start", async () => {
+  await openCamera();
   await tap("Start recording");
+  await film(0, 0.5);
+  await waitFor(() => expect([...disk.keys()]).toContainEqual(expect.stringMatching(/0\.json$/)));
+  disk.set(phoneCamera.take!.uri, phoneCamera.video);
+
+  const ports = { storage: takeStorage, files: takeFiles, locks: createLocks() };
+  const nextStart = new Shelf(ports, session.user.id);
+  await nextStart.load();
+  const { localVideoPath, frameSize, lift } = nextStart.state.getState().takes[0]!;
+  expect(localVideoPath).toBe(`takes/${lift.id}.${Platform.OS === "ios" ? "mov" : "mp4"}`);
+  expect((await readTakeTrack(localVideoPath, frameSize!))!.frames[0]).toMatchObject({ tMs: 0 });
   await tap("Stop recording");
-  await tap("Try again");
   await keptTake();
+});
+
+describe("with no room even for the take's record", () => {
+  async function filmOnFullDisk() {
+    const free = jest.replaceProperty(device, "freeBytes", 20e6);
+    const write = jest.spyOn(takeStorage, "write").mockRejectedValue(new Error("No space left."));
+    await openCamera();
+    expect(await screen.findByText(/20 MB free/)).toBeOnTheScreen();
+    await tap("Start recording");
+    await tap("Stop recording");
+    await screen.findByText(/could not be saved/);
+    write.mockRestore();
+    free.restore();
+  }
+
+  test("the video can be shared, and the take saved again", async () => {
+    await filmOnFullDisk();
+    await tap("Share video");
+    await waitFor(() => expect(shareSheets).toMatchObject([{ bytes: phoneCamera.video }]));
+    await tap("Try again");
+    await keptTake();
+  });
+
+  test("leaving asks first, and puts the video in Photos", async () => {
+    jest.spyOn(toast, "info").mockImplementation();
+    await filmOnFullDisk();
+    await tap("Back");
+    expect(photoLibrary.videos).toEqual([]);
+    await tap("Leave");
+    await waitFor(() => expect(photoLibrary.videos).toEqual([phoneCamera.video]));
+    await waitFor(() => expect([...disk.keys()].filter((uri) => /takes/.test(uri))).toEqual([]));
+  });
 });

@@ -1,9 +1,13 @@
-import type { Endpoint, ResponseOf } from "@sidejudge/core";
+import { type Endpoint, LIMITS, type ResponseOf } from "@sidejudge/core";
 import { type AxiosRequestConfig, create, isAxiosError, isCancel } from "axios";
 
 import { ApiError, toApiError } from "./errors";
 
 const TIMEOUT_MS = 15_000;
+/** The system counts bytes as sent once it has buffered them, and it can buffer a whole chunk. */
+const SEND_BUFFER_BYTES = LIMITS.chunkBytes;
+/** 64 kbit/s. */
+const SLOWEST_BYTES_PER_MS = 8;
 
 type RequestParts = { params?: unknown; query?: unknown; body?: unknown };
 
@@ -41,15 +45,11 @@ export function readAnswer<E extends Endpoint>(endpoint: E, data: unknown): Resp
   return answer?.data as ResponseOf<E>;
 }
 
-export type UploadOptions = {
-  signal?: AbortSignal;
-  /** From 0 to 1. */
-  onProgress?: (fraction: number) => void;
-};
+export type UploadOptions = { signal?: AbortSignal };
 
 /** A slow upload may take as long as it needs. It times out only when it stands still. */
 export async function untilStalled(
-  { signal, onProgress }: UploadOptions,
+  { signal }: UploadOptions,
   send: (watch: AxiosRequestConfig) => Promise<unknown>,
 ): Promise<unknown> {
   const upload = new AbortController();
@@ -61,10 +61,10 @@ export async function untilStalled(
     return await send({
       timeout: 0,
       signal: upload.signal,
-      onUploadProgress({ progress = 0 }) {
+      onUploadProgress({ loaded }) {
+        const drainMs = Math.min(loaded, SEND_BUFFER_BYTES) / SLOWEST_BYTES_PER_MS;
         clearTimeout(timer);
-        timer = setTimeout(abort, TIMEOUT_MS);
-        onProgress?.(progress);
+        timer = setTimeout(abort, drainMs + TIMEOUT_MS);
       },
     });
   } catch (error) {

@@ -3,7 +3,7 @@ import { File, FileMode, Paths } from "expo-file-system";
 import { sha256Hex } from "./sha256";
 import type { TakeFiles } from "./takeFiles.types";
 
-function fileAt(path: string): File {
+export function fileAt(path: string): File {
   return new File(Paths.document, path);
 }
 

@@ -7,7 +7,7 @@ export type OpenFile = { uri: string; close(): void };
 
 /** Files that outlive the app's process, by relative path. Each appears whole or not at all. */
 export type TakeFiles = {
-  /** Takes over the file that the camera left at `uri`. */
+  /** Takes over the temporary file or the blob at `uri`. */
   adopt(uri: string, path: string): Promise<void>;
   writeText(path: string, text: string): Promise<void>;
   readText(path: string): Promise<string | null>;

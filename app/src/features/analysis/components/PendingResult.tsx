@@ -53,10 +53,8 @@ function TakeStatusCard({ take }: { take: Take }): ReactElement {
   if (take.status !== "failed") {
     return <StatusCard {...description} explanation={EXPLANATIONS[take.status] ?? KEPT} />;
   }
-  const fate =
-    take.cameraUri === null ? KEPT : "The app was closed before it had stored the video.";
   return (
-    <StatusCard {...description} explanation={`${take.lastError} ${fate}`}>
+    <StatusCard {...description} explanation={`${take.lastError} ${KEPT}`}>
       <FailureActions take={take} />
     </StatusCard>
   );

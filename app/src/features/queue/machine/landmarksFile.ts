@@ -9,9 +9,13 @@ function isWhole({ tMs, landmarks, world = [] }: PoseFrame): boolean {
   );
 }
 
-/** The `landmarks` part of an upload, thinned evenly where the camera outran the server's limit. */
-export function encodeLandmarks(frames: PoseFrame[]): string {
+/** The frames worth storing, thinned evenly where the camera outran the server's limit. */
+export function storableFrames(frames: PoseFrame[]): PoseFrame[] {
   const stride = Math.ceil(frames.length / LIMITS.poseFrames);
-  const kept = frames.filter((frame, index) => index % stride === 0 && isWhole(frame));
-  return JSON.stringify(kept.map(shortFrame));
+  return frames.filter((frame, index) => index % stride === 0 && isWhole(frame)).map(shortFrame);
+}
+
+/** The `landmarks` part of an upload. */
+export function encodeLandmarks(frames: PoseFrame[]): string {
+  return JSON.stringify(storableFrames(frames));
 }

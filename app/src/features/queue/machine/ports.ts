@@ -35,7 +35,7 @@ export type Clock = {
 
 export type QueuePorts = {
   storage: TakeStorage;
-  files: Omit<TakeFiles, "open" | "readText" | "freeBytes">;
+  files: Omit<TakeFiles, "open" | "freeBytes">;
   locks: Locks;
   clock: Clock;
   /** The server, with every call cancelled by the signal. */

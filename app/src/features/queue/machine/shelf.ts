@@ -1,10 +1,14 @@
+import type { PoseTrack } from "@sidejudge/core";
 import { createStore } from "zustand/vanilla";
 
-import type { RecordedTake, Take, TakeNotes } from "../types";
+import type { NewTake, RecordedTake, Take, TakeNotes } from "../types";
 import { encodeLandmarks } from "./landmarksFile";
 import type { QueuePorts } from "./ports";
 import { decodeTake, draftOf, encodeTake, partPaths } from "./takeRecord";
+import { encodePiece, joinPieces, piecePaths } from "./trackPieces";
 import { advance, type TakeEvent } from "./transitions";
+
+type ShelfPorts = Pick<QueuePorts, "storage" | "files" | "locks">;
 
 export type QueueState = {
   loaded: boolean;
@@ -20,35 +24,59 @@ export type QueueState = {
  */
 export class Shelf {
   readonly state = createStore<QueueState>(() => ({ loaded: false, takes: [], uploaded: {} }));
-  private readonly ports: QueuePorts;
+  /** For each take that is being filmed, the paths left for pieces of its track. */
+  private readonly filming = new Map<string, string[]>();
+  private readonly ports: ShelfPorts;
   private readonly userId: string;
 
-  constructor(ports: QueuePorts, userId: string) {
+  constructor(ports: ShelfPorts, userId: string) {
     this.ports = ports;
     this.userId = userId;
   }
 
-  /** Reads every record, and finishes whatever a kill cut short. */
   async load(): Promise<void> {
     const liftIds = await this.ports.storage.liftIds();
-    await Promise.allSettled(liftIds.map((id) => this.withTake(id, (take) => this.mend(take))));
+    await Promise.allSettled(liftIds.map((id) => this.recover(id)));
     this.state.setState({ loaded: true });
   }
 
-  /** The record goes first and names the camera's file, so no kill can orphan the video. */
+  /** Comes before the camera starts, so that no kill can leave a video without its record. */
+  begin(take: NewTake): Promise<void> {
+    this.filming.set(take.lift.id, piecePaths(take));
+    return this.locked(take.lift.id, () => this.write(draftOf(take, this.userId)));
+  }
+
+  /** Saves the frames tracked since the last piece, so that a kill does not cost the badge. */
+  async saveTrackPiece(liftId: string, piece: PoseTrack): Promise<void> {
+    const path = this.filming.get(liftId)?.shift();
+    if (!path) return;
+    await this.withTake(liftId, () => this.ports.files.writeText(path, encodePiece(piece)));
+  }
+
+  /** Needs no space where `begin` succeeded and the camera recorded to the take's own path. */
   keep(recorded: RecordedTake): Promise<void> {
-    const { files } = this.ports;
-    return this.locked(recorded.lift.id, async () => {
+    const { lift, localVideoPath, videoUri, track } = recorded;
+    const { files, storage } = this.ports;
+    return this.locked(lift.id, async () => {
+      this.filming.delete(lift.id);
       const draft = draftOf(recorded, this.userId);
-      const paths = partPaths(draft.localVideoPath);
-      await this.write(draft);
-      await this.moveVideo(recorded.videoUri, paths.video);
-      if (recorded.frames.length > 0) {
-        // A lift is scored without its landmarks, so a disk that is now full must not cost it.
-        await files.writeText(paths.landmarks, encodeLandmarks(recorded.frames)).catch(() => null);
-      }
-      await this.commit(draft, { type: "videoMoved" });
+      if ((await storage.read(lift.id)) === null) await this.write(draft);
+      if ((await files.sizeOf(localVideoPath)) === 0) await files.adopt(videoUri, localVideoPath);
+      // A lift is scored without its landmarks, so a disk that is now full must not cost it.
+      await this.storeTrack(draft, track).catch(() => null);
+      await this.read(lift.id);
     });
+  }
+
+  /** For a camera that failed. Whatever it had filmed is kept. */
+  endFilming(liftId: string): Promise<void> {
+    this.filming.delete(liftId);
+    return this.recover(liftId);
+  }
+
+  /** Finishes whatever a kill or a full disk cut short. */
+  async recover(liftId: string): Promise<void> {
+    await this.withTake(liftId, (take) => this.mend(take));
   }
 
   /** Only for a draft: once an upload has begun, the size of each part is fixed. */
@@ -73,9 +101,11 @@ export class Shelf {
 
   /** The files go at once. The record stays for as long as the server has still to be told. */
   async discard(liftId: string): Promise<void> {
-    await this.withTake(liftId, async (take) =>
-      this.mend(await this.commit(take, { type: "discarded" })),
-    );
+    await this.withTake(liftId, async (take) => {
+      const note = (): Promise<Take> => this.commit(take, { type: "discarded" });
+      // A full disk has room for the note only once the files are gone.
+      await this.mend(await note().catch(() => this.removeFiles(take).then(note)));
+    });
   }
 
   async remove(liftId: string): Promise<void> {
@@ -92,26 +122,45 @@ export class Shelf {
 
   private withTake<T>(liftId: string, task: (take: Take) => Promise<T>): Promise<T | null> {
     return this.locked(liftId, async () => {
-      const record = await this.ports.storage.read(liftId);
-      const stored = record === null ? null : decodeTake(record);
-      const take = stored?.userId === this.userId ? stored : null;
-      this.mirror(liftId, take);
+      const take = await this.read(liftId);
       return take && task(take);
     });
   }
 
-  private async mend(take: Take): Promise<void> {
-    if (take.status === "discarded") {
-      await (take.onServer ? this.removeFiles(take) : this.erase(take));
-    } else if (take.cameraUri !== null) {
-      await this.moveVideo(take.cameraUri, take.localVideoPath);
-      await this.commit(take, { type: "videoMoved" });
-    }
+  private async read(liftId: string): Promise<Take | null> {
+    const record = await this.ports.storage.read(liftId);
+    const stored = record === null ? null : decodeTake(record);
+    const take = stored?.userId === this.userId ? stored : null;
+    this.mirror(liftId, take && (await this.isFilmed(take)) ? take : null);
+    return take;
   }
 
-  private async moveVideo(cameraUri: string, path: string): Promise<void> {
+  /** A draft is not shown until its video is there, whichever tab is filming it. */
+  private async isFilmed({ status, lift, localVideoPath }: Take): Promise<boolean> {
+    if (status !== "draft") return true;
+    return !this.filming.has(lift.id) && (await this.ports.files.sizeOf(localVideoPath)) > 0;
+  }
+
+  private async mend(take: Take): Promise<void> {
+    if (take.status === "discarded") {
+      return take.onServer ? this.removeFiles(take) : this.erase(take);
+    }
+    if (take.status !== "draft" || this.filming.has(take.lift.id)) return;
+    if (!(await this.isFilmed(take))) return this.erase(take);
+
     const { files } = this.ports;
-    if ((await files.sizeOf(path)) === 0) await files.adopt(cameraUri, path);
+    if ((await files.sizeOf(partPaths(take.localVideoPath).landmarks)) > 0) return;
+    await this.storeTrack(take, await joinPieces(take, files));
+  }
+
+  private async storeTrack(take: Take, track: PoseTrack | null): Promise<void> {
+    if (!track) return;
+    const { files } = this.ports;
+    const { frames, width, height } = track;
+    const { landmarks } = partPaths(take.localVideoPath);
+    await this.commit(take, { type: "tracked", frameSize: { width, height } });
+    if (frames.length > 0) await files.writeText(landmarks, encodeLandmarks(frames));
+    await files.remove(piecePaths(take));
   }
 
   private async commit(take: Take, event: TakeEvent): Promise<Take> {
@@ -133,7 +182,9 @@ export class Shelf {
   }
 
   private removeFiles(take: Take): Promise<void> {
-    return this.ports.files.remove(Object.values(partPaths(take.localVideoPath)));
+    return this.ports.files.remove(
+      Object.values(partPaths(take.localVideoPath)).concat(piecePaths(take)),
+    );
   }
 
   private mirror(liftId: string, take: Take | null): void {

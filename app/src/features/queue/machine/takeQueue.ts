@@ -1,6 +1,6 @@
-import type { Lift } from "@sidejudge/core";
+import type { Lift, PoseTrack } from "@sidejudge/core";
 
-import type { RecordedTake, Take, TakeNotes } from "../types";
+import type { NewTake, RecordedTake, Take, TakeNotes } from "../types";
 import type { Connectivity, QueueListener, QueuePorts } from "./ports";
 import { Sender } from "./sender";
 import { Shelf } from "./shelf";
@@ -46,6 +46,20 @@ export class TakeQueue {
     this.sender.wake(liftId);
   }
 
+  /** Never rejects: a disk too full for the record must not stop the set from being filmed. */
+  async begin(take: NewTake): Promise<void> {
+    await this.shelf.begin(take).catch(() => null);
+  }
+
+  /** Never rejects: `keep` brings the whole track. */
+  async saveTrackPiece(liftId: string, piece: PoseTrack): Promise<void> {
+    await this.shelf.saveTrackPiece(liftId, piece).catch(() => null);
+  }
+
+  endFilming(liftId: string): Promise<void> {
+    return this.shelf.endFilming(liftId);
+  }
+
   keep(recorded: RecordedTake): Promise<void> {
     return this.shelf.keep(recorded);
   }
@@ -56,6 +70,8 @@ export class TakeQueue {
 
   /** Does not wait for Photos, whose permission prompt may stay open. */
   async submit(liftId: string, options: { saveToPhotos: boolean }): Promise<void> {
+    // The last chance for landmarks that found no room when recording stopped.
+    await this.shelf.recover(liftId).catch(() => null);
     await this.shelf.apply(liftId, { type: "submitted", ...options });
     void this.settlePhotos(liftId);
   }
@@ -102,7 +118,8 @@ export class TakeQueue {
       const take = await this.shelf.refresh(liftId);
       if (!take?.photosPending) return;
       await this.ports.saveToPhotos(take).catch(() => this.listener?.onPhotosRefused());
-      await this.shelf.apply(liftId, { type: "photosSettled" });
+      // A disk too full for the note must not hold on to a take that has been scored.
+      await this.shelf.apply(liftId, { type: "photosSettled" }).catch(() => null);
     });
   }
 }

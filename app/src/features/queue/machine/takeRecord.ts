@@ -1,7 +1,7 @@
 import { DISCIPLINES, SEXES, type UploadPart, verdictSchema } from "@sidejudge/core";
 import { z } from "zod";
 
-import { type RecordedTake, type Take, TAKE_STATUSES } from "../types";
+import { type NewTake, type Take, TAKE_STATUSES } from "../types";
 
 const FORMAT_VERSION = 1;
 
@@ -24,7 +24,6 @@ const takeSchema = z.object({
   provisional: verdictSchema.nullable().catch(null),
   status: z.enum(TAKE_STATUSES),
   localVideoPath: z.string(),
-  cameraUri: z.string().nullable(),
   photosPending: z.boolean(),
   onServer: z.boolean(),
   attempts: z.int(),
@@ -47,17 +46,14 @@ export function decodeTake(record: string): Take | null {
   }
 }
 
-export function draftOf(recorded: RecordedTake, userId: string): Take {
-  // Apple's players go by the name, and misread a QuickTime movie that is called an MP4.
-  const extension = recorded.videoUri.endsWith(".mov") ? "mov" : "mp4";
+export function draftOf({ lift, localVideoPath }: NewTake, userId: string): Take {
   return {
     userId,
-    lift: recorded.lift,
-    frameSize: recorded.frameSize,
+    lift,
+    frameSize: null,
     provisional: null,
     status: "draft",
-    localVideoPath: `takes/${recorded.lift.id}.${extension}`,
-    cameraUri: recorded.videoUri,
+    localVideoPath,
     photosPending: false,
     onServer: false,
     attempts: 0,

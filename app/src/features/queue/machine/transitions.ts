@@ -1,11 +1,17 @@
 import { retryDelayS, STATUSES_BEFORE, type Verdict } from "@sidejudge/core";
 
-import type { Take } from "../types";
+import type { FrameSize, Take } from "../types";
 
-export type Failure = { message: string; retryable: boolean; atMs: number };
+export type Failure = {
+  message: string;
+  retryable: boolean;
+  /** Whether the server has more of the take than before this try. */
+  progressed?: boolean;
+  atMs: number;
+};
 
 export type TakeEvent =
-  | { type: "videoMoved" }
+  | { type: "tracked"; frameSize: FrameSize }
   | { type: "judgedOnDevice"; verdict: Verdict | null }
   | { type: "submitted"; saveToPhotos: boolean }
   | { type: "photosSettled" }
@@ -24,11 +30,11 @@ function enter(
   return allowed ? { ...take, ...changes, status } : take;
 }
 
-function retrySchedule(take: Take, { retryable, atMs }: Failure): Partial<Take> {
+function retrySchedule(take: Take, { retryable, progressed, atMs }: Failure): Partial<Take> {
   if (!retryable) return { retryAtMs: null };
   // A try brought forward by a reconnect or a return to the app is free.
-  if (take.retryAtMs !== null && atMs < take.retryAtMs) return {};
-  const attempts = take.attempts + 1;
+  if (!progressed && take.retryAtMs !== null && atMs < take.retryAtMs) return {};
+  const attempts = progressed ? 1 : take.attempts + 1;
   const delayS = retryDelayS(attempts);
   return { attempts, retryAtMs: delayS === null ? null : atMs + delayS * 1000 };
 }
@@ -36,8 +42,8 @@ function retrySchedule(take: Take, { retryable, atMs }: Failure): Partial<Take> 
 /** The take after an event. One that does not apply in its status gives the same object back. */
 export function advance(take: Take, event: TakeEvent): Take {
   switch (event.type) {
-    case "videoMoved":
-      return { ...take, cameraUri: null };
+    case "tracked":
+      return { ...take, frameSize: event.frameSize };
     case "judgedOnDevice":
       return { ...take, provisional: event.verdict };
     case "submitted":

@@ -63,6 +63,7 @@ async function deliver(take: Take, server: LiftServer, turn: Turn): Promise<void
     await uploadTake(take, {
       server,
       files: turn.ports.files,
+      clock: turn.ports.clock,
       onProgress: (fraction) => turn.shelf.showUploaded(id, fraction),
     });
   }
@@ -72,10 +73,13 @@ async function deliver(take: Take, server: LiftServer, turn: Turn): Promise<void
 /** Learns where the server is with a take, and moves it as far on as it can. Never rejects. */
 export async function takeTurn(take: Take, turn: Turn): Promise<void> {
   const server = turn.ports.connect(turn.signal);
+  const uploaded = (): number => turn.shelf.state.getState().uploaded[take.lift.id] ?? 0;
+  const uploadedBefore = uploaded();
   try {
     await (take.status === "discarded" ? withdraw : deliver)(take, server, turn);
   } catch (error) {
     // Going offline or signing out cancels the turn, and uses up no retry.
-    if (!turn.signal.aborted) await fail(take, failureOf(error), turn);
+    if (turn.signal.aborted) return;
+    await fail(take, { ...failureOf(error), progressed: uploaded() > uploadedBefore }, turn);
   }
 }

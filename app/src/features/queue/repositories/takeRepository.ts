@@ -1,7 +1,8 @@
-import type { PoseFrame, PoseTrack, UploadPart } from "@sidejudge/core";
+import type { NewLift, PoseFrame, PoseTrack, UploadPart } from "@sidejudge/core";
 
 import { liftFileStem } from "@/features/lifts/wording";
 import { callApi, sendForm } from "@/services/api";
+import { VIDEO_EXTENSION } from "@/services/device/camera/recordingSettings";
 import { createLocks } from "@/services/device/locks";
 import { saveVideoToPhotos } from "@/services/device/photos";
 import { takeFiles } from "@/services/device/takeFiles";
@@ -10,7 +11,7 @@ import type { OpenFile } from "@/services/device/takeFiles.types";
 import type { QueuePorts } from "../machine/ports";
 import { TakeQueue } from "../machine/takeQueue";
 import { partPaths } from "../machine/takeRecord";
-import type { FrameSize, Take } from "../types";
+import type { FrameSize, NewTake, RecordedTake, Take } from "../types";
 import { liftServer } from "./liftServer";
 import { takeStorage } from "./takeStorage";
 
@@ -41,6 +42,16 @@ export function takeQueueOf(userId: string): TakeQueue {
   const queue = queues.get(userId) ?? new TakeQueue(DEVICE_PORTS, userId);
   queues.set(userId, queue);
   return queue;
+}
+
+export function newTake(lift: NewLift): NewTake {
+  return { lift, localVideoPath: `takes/${lift.id}.${VIDEO_EXTENSION}` };
+}
+
+/** Moves the video of a take that could not be stored to Photos, or to the browser's downloads. */
+export async function rescueVideo({ lift, localVideoPath, videoUri }: RecordedTake): Promise<void> {
+  await saveVideoToPhotos({ uri: videoUri, stem: liftFileStem(lift) });
+  await takeFiles.remove([localVideoPath]);
 }
 
 export function openTakePart(localVideoPath: string, part: UploadPart): Promise<OpenFile | null> {

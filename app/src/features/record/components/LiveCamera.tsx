@@ -2,7 +2,6 @@ import { useKeepAwake } from "expo-keep-awake";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { EmptyView } from "@/components/common/EmptyView";
 import { Screen } from "@/components/common/Screen";
 import { IconButton } from "@/components/ui/icon-button";
 import { Tag } from "@/components/ui/tag";
@@ -15,6 +14,7 @@ import { CameraNotices } from "./CameraNotices";
 import { DepthIndicator } from "./DepthIndicator";
 import { LiveSkeleton } from "./LiveSkeleton";
 import { RepCount } from "./RepCount";
+import { SetbackView } from "./SetbackView";
 import { Viewfinder } from "./Viewfinder";
 import { type Filming, type FilmingOptions, useFilming } from "../hooks/useFilming";
 
@@ -71,13 +71,7 @@ export function LiveCamera(options: FilmingOptions): ReactElement {
       }
     >
       {setback ? (
-        <View role="alert" className="flex-1 justify-center">
-          <EmptyView
-            icon="alert-circle"
-            message={setback.message}
-            action={{ label: "Try again", onPress: setback.retry }}
-          />
-        </View>
+        <SetbackView {...setback} />
       ) : (
         <>
           <Stage filming={filming} plannedReps={options.plan.reps} />

@@ -6,6 +6,7 @@ import type {
   Picture,
   TrackingStatus,
 } from "@/services/device/camera/types";
+import { useCloseWarning } from "@/services/device/closeWarning";
 
 import type { Sight } from "../handsFree";
 import type { SetPlan } from "../setPlan";
@@ -51,7 +52,8 @@ export function useFilming({ plan, microphoneAllowed, onKept }: FilmingOptions):
   const readout = useLiveReadout(plan.discipline);
   const keeper = useKeepShot(plan, onKept);
   const inBackground = useInBackground();
-  const recorder = useRecorder({ camera, inBackground, onShot: keeper.keep, onFailure });
+  const recorder = useRecorder({ camera, inBackground, openTake: keeper.openTake, onFailure });
+  useCloseWarning(recorder.phase !== "idle");
   const sight = tracking === "ready" ? readout.sight : null;
 
   const waiting = recorder.phase === "idle" && camera !== null && tracking !== "loading";

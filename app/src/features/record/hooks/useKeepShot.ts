@@ -1,21 +1,30 @@
 import { judgeLift } from "@sidejudge/judge";
 import { useMutation } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
-import { useState } from "react";
+import { DateTime } from "luxon";
+import { useEffect } from "react";
+import useLatestCallback from "use-latest-callback";
 
 import { toast } from "@/components/ui/toast";
 import { useAthleteAccount } from "@/features/account/hooks/useAccount";
+import { useSpaceWarning } from "@/features/queue/hooks/useSpaceWarning";
 import { useTakeActions } from "@/features/queue/hooks/useTakeActions";
 import { useTakeQueue } from "@/features/queue/hooks/useTakeQueue";
+import { newTake } from "@/features/queue/repositories/takeRepository";
+import type { RecordedTake } from "@/features/queue/types";
+import type { Footage } from "@/services/device/camera/types";
 
 import { takeThumbnail } from "../repositories/takeThumbnail";
 import type { SetPlan } from "../setPlan";
-import type { Shot } from "./useRecorder";
+import type { OpenTake } from "./useRecorder";
+import { useVideoRescue } from "./useVideoRescue";
 
-export type Setback = { message: string; retry: () => void };
+type Shot = RecordedTake & Omit<Footage, "uri">;
+
+export type Setback = { message: string; retry: () => void; unsaved?: RecordedTake };
 
 type ShotKeeper = {
-  keep(shot: Shot): void;
+  openTake(): Promise<OpenTake>;
   /** Set where the device could not store the take, which is then still held for another try. */
   setback: Setback | null;
 };
@@ -25,35 +34,60 @@ export function useKeepShot(plan: SetPlan, onKept: (liftId: string) => void): Sh
   const { sex, country, town, gymId } = useAthleteAccount();
   const takes = useTakeActions();
   const queue = useTakeQueue();
-  const [id] = useState(randomUUID);
+  const spaceIsShort = useSpaceWarning() !== null;
+  const holdUnsaved = useVideoRescue();
 
-  async function annotate({ track }: Shot): Promise<void> {
-    const provisional =
-      track && judgeLift(track, { discipline: plan.discipline, claimedReps: plan.reps });
+  async function annotate({ track, ...take }: Shot): Promise<void> {
+    const { id, discipline, reps } = take.lift;
+    const provisional = track && judgeLift(track, { discipline, claimedReps: reps });
     const firstBottomMs = provisional?.reps[0]?.evidence.depth.tMs ?? 0;
-    const take = queue.state.getState().takes.find(({ lift }) => lift.id === id);
-    const thumbnailUri = take ? await takeThumbnail(take, firstBottomMs) : null;
+    const thumbnailUri = await takeThumbnail(take, firstBottomMs);
     await takes.annotate(id, { provisional, thumbnailUri });
   }
 
-  const { mutate, error, variables } = useMutation({
+  const { mutate, error, variables, isSuccess } = useMutation({
     networkMode: "always",
     meta: { silent: true },
+    onMutate: () => holdUnsaved(null),
     async mutationFn(shot: Shot) {
-      const { uri, track, recordedAt } = shot;
-      await takes.keep({
-        lift: { ...plan, id, sex, country, town, gymId, recordedAt },
-        videoUri: uri,
-        frames: track?.frames ?? [],
-        frameSize: track && { width: track.width, height: track.height },
-      });
+      await takes.keep(shot);
       shot.release?.();
       // The take is safe by now, and the server judges it in any case.
       await annotate(shot).catch(() => {});
       if (shot.interrupted) toast.info("Recording was interrupted. What was filmed is kept.");
     },
+    onError: (_error, shot) => holdUnsaved(shot),
   });
 
-  const keep = (shot: Shot): void => mutate(shot, { onSuccess: () => onKept(id) });
-  return { keep, setback: error && { message: error.message, retry: () => keep(variables) } };
+  // After the render, by when the question before leaving an unsaved take is gone.
+  const announce = useLatestCallback(onKept);
+  const keptId = isSuccess ? variables.lift.id : null;
+  useEffect(() => {
+    if (keptId) announce(keptId);
+  }, [keptId, announce]);
+
+  async function openTake(): Promise<OpenTake> {
+    const id = randomUUID();
+    const recordedAt = DateTime.now().toISO();
+    const take = newTake({ ...plan, id, sex, country, town, gymId, recordedAt });
+    await queue.begin(take);
+    return {
+      videoPath: take.localVideoPath,
+      savePiece(piece) {
+        // The video has first call on what space is left.
+        if (!spaceIsShort) void queue.saveTrackPiece(id, piece);
+      },
+      keep: ({ uri, ...footage }, track) => mutate({ ...take, ...footage, videoUri: uri, track }),
+      abandon: () => void queue.endFilming(id),
+    };
+  }
+
+  return {
+    openTake,
+    setback: error && {
+      message: error.message,
+      retry: () => mutate(variables),
+      unsaved: variables,
+    },
+  };
 }

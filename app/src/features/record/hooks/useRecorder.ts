@@ -1,16 +1,21 @@
 import type { PoseTrack } from "@sidejudge/core";
-import { DateTime } from "luxon";
 import { useEffect, useRef, useState } from "react";
 
+import { TRACK_PIECE_MS } from "@/features/queue/machine/trackPieces";
 import type { Footage, OpenCamera, Recording, TrackedFrame } from "@/services/device/camera/types";
 
 import { takeTrack } from "../takeTrack";
 
-export type Shot = Footage & { track: PoseTrack | null; recordedAt: string };
+/** A take that storage already knows of, and that ends in `keep` or `abandon`. */
+export type OpenTake = {
+  videoPath: string;
+  savePiece(piece: PoseTrack): void;
+  keep(footage: Footage, track: PoseTrack | null): void;
+  abandon(): void;
+};
 
-type RecorderState =
-  | { phase: "idle" | "starting" | "ended" }
-  | { phase: "recording"; recording: Recording; startedAtMs: number };
+type Running = { recording: Recording; startedAtMs: number };
+type RecorderState = { phase: "idle" | "starting" | "ended" } | ({ phase: "recording" } & Running);
 
 export type Recorder = RecorderState & {
   start(): Promise<void>;
@@ -22,15 +27,30 @@ export type Recorder = RecorderState & {
 type RecorderOptions = {
   camera: OpenCamera | null;
   inBackground: boolean;
-  onShot: (shot: Shot) => void;
+  openTake: () => Promise<OpenTake>;
   onFailure: (message: string) => void;
 };
 
-/** Films one take. However it ends, even with the screen closed, `onShot` gets what was filmed. */
+/** Saves the frames as they come, until the footage is there. */
+function footageOf(
+  { recording, startedAtMs }: Running,
+  frames: TrackedFrame[],
+  take: OpenTake,
+): Promise<Footage> {
+  let saved = 0;
+  const timer = setInterval(() => {
+    const piece = takeTrack(frames.slice(saved), startedAtMs);
+    saved = frames.length;
+    if (piece) take.savePiece(piece);
+  }, TRACK_PIECE_MS);
+  return recording.footage.finally(() => clearInterval(timer));
+}
+
+/** Films one take. However it ends, even with the screen closed, what was filmed is kept. */
 export function useRecorder({
   camera,
   inBackground,
-  onShot,
+  openTake,
   onFailure,
 }: RecorderOptions): Recorder {
   const [state, setState] = useState<RecorderState>({ phase: "idle" });
@@ -41,15 +61,16 @@ export function useRecorder({
     const frames: TrackedFrame[] = [];
     tracked.current = frames;
     setState({ phase: "starting" });
+    const take = await openTake();
     try {
-      const recording = await camera.record();
-      const startedAtMs = performance.now();
-      const recordedAt = DateTime.now().toISO();
-      setState({ phase: "recording", recording, startedAtMs });
-      const footage = await recording.footage;
-      onShot({ ...footage, recordedAt, track: takeTrack(frames, startedAtMs) });
+      const recording = await camera.record(take.videoPath);
+      const running = { recording, startedAtMs: performance.now() };
+      setState({ phase: "recording", ...running });
+      const footage = await footageOf(running, frames, take);
+      take.keep(footage, takeTrack(frames, running.startedAtMs));
       setState({ phase: "ended" });
     } catch {
+      take.abandon();
       onFailure("The camera stopped before anything was recorded.");
       setState({ phase: "idle" });
     } finally {

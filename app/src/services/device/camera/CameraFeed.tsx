@@ -33,8 +33,6 @@ export function CameraFeed({
     targetResolution: CommonResolutions.HD_16_9,
     targetBitRate: VIDEO_BITS_PER_S,
     enableAudio: wantsSound && !microphoneTaken,
-    // Named .mp4, an iOS take of over 10 s plays without its sound or its end. Android ignores this.
-    fileType: "mov",
   });
   const poseOutput = usePoseOutput({
     discipline,
@@ -48,7 +46,7 @@ export function CameraFeed({
   const [running, setRunning] = useState(false);
   useEffect(() => {
     if (!running) return undefined;
-    onCamera({ record: () => recordOutput(videoOutput) });
+    onCamera({ record: (path) => recordOutput(videoOutput, path) });
     return () => onCamera(null);
   }, [running, videoOutput, onCamera]);
 

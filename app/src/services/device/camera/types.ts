@@ -30,8 +30,11 @@ export type Recording = {
 };
 
 export type OpenCamera = {
-  /** Resolves once recording has begun. It ends by itself at the time limit. */
-  record(): Promise<Recording>;
+  /**
+   * Resolves once recording has begun. It ends by itself at the time limit. A phone records
+   * straight to `path` among the take files, and a browser to memory.
+   */
+  record(path: string): Promise<Recording>;
 };
 
 export type TrackingStatus = "loading" | "ready" | "failed";
