@@ -50,7 +50,7 @@ it.each([
   ["ohp", "leanBack", "side"],
   ["ohp", "unevenLockout", "front"],
 ] as const)(
-  "%s with %s loses points from the %s alone, and keeps the badge",
+  "%s with %s loses points from the %s but not square to it, and keeps the badge",
   (discipline, fault, view) => {
     const reps = [{}, { faults: [fault], ascentS: 2 }];
     const verdict = verdictOf({ discipline, view, reps });
@@ -61,6 +61,16 @@ it.each([
     ).not.toContain(fault);
   },
 );
+
+it.each([
+  ["squat", "hipsRiseFirst"],
+  ["squat", "heelsLift"],
+  ["bench", "hipsLift"],
+  ["ohp", "leanBack"],
+] as const)("%s with %s is also coached from 45°", (discipline, fault) => {
+  const reps = [{ faults: [fault], ascentS: 2 }];
+  expect(faultsOf(verdictOf({ discipline, view: "diagonal", reps }))).toEqual([fault]);
+});
 
 it("explains the whole score, and puts the worst first", () => {
   const faults = ["heelsLift", "hipsRiseFirst", "barSinks"] as const;

@@ -1,5 +1,6 @@
 export { decidingSpans } from "./deciding-spans";
 export { judgeLift, type JudgeOptions } from "./judge-lift";
+export { quantile, sum } from "./numbers";
 export { barPoint, type EvidenceLine, evidenceLines, SKELETON_BONES } from "./overlay";
 export type { TimeSpan } from "./reps/timing";
 export { speedLoss } from "./speed-loss";

@@ -3,6 +3,9 @@ import type { Evidence } from "@sidejudge/core";
 import type { LiftRules } from "../lifts/rules";
 import type { Rep } from "../reps/rep";
 
+/** The front stands for the rear too. */
+export type View = "side" | "diagonal" | "front";
+
 export type Fault = {
   title: string;
   /** What the rep did, to be followed by the amount. */
@@ -10,8 +13,8 @@ export type Fault = {
   cue: string;
   /** Whether a referee would turn the lift down. Any other fault is one of style. */
   noLift?: true;
-  /** The only view that can show it. The front stands for the rear too. */
-  view?: "side" | "front";
+  /** The views that can show it, if not all. */
+  views?: readonly View[];
   /** How much of it a rep has; 0 where that can't be seen. */
   measure: (rep: Rep, rules: LiftRules) => number;
   unit: Evidence["unit"];

@@ -1,11 +1,11 @@
-import { above, extensionDeg, KNEE, shows } from "../body/measures";
+import { above, jointDeg, KNEE, shows } from "../body/measures";
 import type { JointName, Posture } from "../body/posture";
 import type { LiftRules } from "../lifts/rules";
 import { medianOf, quantile } from "../numbers";
+import type { Fault } from "./fault";
 import type { Rep } from "../reps/rep";
 import { type Sample, shareOfWay, valueNear } from "../reps/samples";
 import { barHeight, phaseOf } from "../reps/timing";
-import type { Fault } from "./fault";
 
 const SPIKE_MS = 100;
 /** Noise alone makes setbacks of up to this many times its usual size. */
@@ -55,7 +55,7 @@ function hipHeight(posture: Posture): number {
 }
 
 function kneeDeg(posture: Posture): number {
-  return extensionDeg(posture, KNEE);
+  return jointDeg(posture, KNEE);
 }
 
 /** How far the knees bend again. The hips must drop with them, or it is only a hidden knee. */

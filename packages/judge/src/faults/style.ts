@@ -12,9 +12,9 @@ import {
 import type { JointName, Posture } from "../body/posture";
 import type { LiftRules } from "../lifts/rules";
 import { medianOf, quantile } from "../numbers";
+import type { Fault } from "./fault";
 import type { Rep } from "../reps/rep";
 import { type Sample, shareOfWay } from "../reps/samples";
-import type { Fault } from "./fault";
 
 type Measure = (sample: Sample) => number;
 
@@ -89,7 +89,7 @@ export const STYLE_FAULTS = {
     title: "Knees cave",
     did: "the knees caved on the way up",
     cue: "Push your knees out over your toes.",
-    view: "front",
+    views: ["front"],
     measure: (rep) => medianOf(onBothSides(stickingPart(rep), "knee", "ankle"), kneesInside),
     unit: "height",
     limit: 0.015,
@@ -98,7 +98,7 @@ export const STYLE_FAULTS = {
     title: "Hip shift",
     did: "the hips shifted to one side",
     cue: "Push evenly through both feet.",
-    view: "front",
+    views: ["front"],
     measure: (rep) =>
       Math.abs(change(rep.high.samples, onBothSides(stickingPart(rep), "ankle"), hipsOffCentre)),
     unit: "height",
@@ -108,7 +108,7 @@ export const STYLE_FAULTS = {
     title: "Hips rise first",
     did: "the hips rose first and tipped the chest forward",
     cue: "Raise your chest and hips together.",
-    view: "side",
+    views: ["side", "diagonal"],
     measure: (rep) => change(rep.low.samples, partOfAscent(rep, 0.12, 0.4), trunkLeanDeg),
     unit: "deg",
     limit: 10,
@@ -117,7 +117,7 @@ export const STYLE_FAULTS = {
     title: "Heels lift",
     did: "the heels rose",
     cue: "Keep your weight over the middle of the foot.",
-    view: "side",
+    views: ["side", "diagonal"],
     measure: heelRise,
     unit: "height",
     limit: 0.03,
@@ -126,7 +126,7 @@ export const STYLE_FAULTS = {
     title: "Bar drift",
     did: "the bar drifted off a straight path",
     cue: "Keep the bar close and drive it in one line.",
-    view: "side",
+    views: ["side"],
     measure: barBow,
     unit: "height",
     limit: 0.06,
@@ -135,7 +135,7 @@ export const STYLE_FAULTS = {
     title: "Hips lift",
     did: "the hips rose off the bench",
     cue: "Push with your feet towards your head, not upwards.",
-    view: "side",
+    views: ["side", "diagonal"],
     measure: (rep) =>
       change(rep.high.samples, stickingPart(rep), (sample) => above(sample, "hip", "shoulder")),
     unit: "height",
@@ -145,7 +145,7 @@ export const STYLE_FAULTS = {
     title: "Elbow flare",
     did: "the elbows flared from the body",
     cue: "Tuck your elbows a little and touch lower on the chest.",
-    view: "front",
+    views: ["front"],
     measure: ({ low }) =>
       medianOf(onBothSides(low.samples, "elbow"), (sample) =>
         spaceDeg(sample, ["hip", "shoulder", "elbow"]),
@@ -157,7 +157,7 @@ export const STYLE_FAULTS = {
     title: "Uneven lockout",
     did: "one hand lagged behind the other",
     cue: "Centre your grip and finish with both sides together.",
-    view: "front",
+    views: ["front"],
     measure: (rep) =>
       Math.abs(
         change(
@@ -173,7 +173,7 @@ export const STYLE_FAULTS = {
     title: "Leaning back",
     did: "the trunk leaned back",
     cue: "Squeeze your glutes and keep your ribs over your hips.",
-    view: "side",
+    views: ["side", "diagonal"],
     measure: ({ high }) => quantile(high.samples.map(backwardLeanDeg), 0.7),
     unit: "deg",
     limit: 16,

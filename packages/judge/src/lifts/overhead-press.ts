@@ -1,8 +1,8 @@
 "worklet";
 
+import type { LiftRules } from "./rules";
 import { forearmsPointUp, keepsGrip, pressedOutDeg } from "../body/arms";
 import { above, ELBOW, KNEE, shows, trunkLeanDeg } from "../body/measures";
-import type { LiftRules } from "./rules";
 
 /** The chin is below the mouth, and the bar above the wrists. */
 const WRISTS_BELOW_MOUTH = 0.03;

@@ -1,6 +1,6 @@
-import type { LiftRules } from "../lifts/rules";
 import type { Ascent } from "./ascents";
 import { between, type Sample, shareOfWay } from "./samples";
+import type { LiftRules } from "../lifts/rules";
 
 /** One end of a rep. */
 export type Turn = {

@@ -10,8 +10,8 @@ import {
 
 import type { CallName, LiftRules } from "../lifts/rules";
 import { mostly, sum } from "../numbers";
-import type { Rep } from "../reps/rep";
 import { countText, repsCalled, repsText } from "./wording";
+import type { Rep } from "../reps/rep";
 
 const MIN_MEAN_VISIBILITY = 0.6;
 const NO_REP = "No rep was found.";

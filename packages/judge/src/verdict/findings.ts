@@ -1,13 +1,13 @@
 import { BADGE_MIN_SCORE, type Deduction, type Feedback, type RepResult } from "@sidejudge/core";
 
+import { amountText, CALL_NAMES, repsText } from "./wording";
 import { frontality } from "../body/measures";
-import type { Fault } from "../faults/fault";
+import type { Fault, View } from "../faults/fault";
 import { NO_LIFT_FAULTS } from "../faults/no-lift";
 import { STYLE_FAULTS } from "../faults/style";
 import type { CallName, FaultId, LiftRules } from "../lifts/rules";
 import { medianOf } from "../numbers";
 import type { Rep } from "../reps/rep";
-import { amountText, CALL_NAMES, repsText } from "./wording";
 
 /** One kind of fault, in all the reps that have it. */
 export type Finding = { deduction: Deduction; feedback: Feedback };
@@ -26,10 +26,10 @@ const FRONTALITY = { side: 0.55, front: 0.98 };
 
 const FAULTS: Record<FaultId, Fault> = { ...NO_LIFT_FAULTS, ...STYLE_FAULTS };
 
-function viewOf({ rising }: Rep): Fault["view"] {
+function viewOf({ rising }: Rep): View {
   const turned = medianOf(rising, frontality);
   if (turned > FRONTALITY.front) return "front";
-  return turned < FRONTALITY.side ? "side" : undefined;
+  return turned < FRONTALITY.side ? "side" : "diagonal";
 }
 
 function toFindings(fault: string, about: Description, occurrences: Occurrence[]): Finding[] {
@@ -62,7 +62,9 @@ function failedCalls(name: CallName, results: RepResult[], rules: LiftRules): Fi
 function measuredFaults(id: FaultId, reps: Rep[], rules: LiftRules): Finding[] {
   const fault = FAULTS[id];
   const measured = reps.flatMap((rep, repIndex) =>
-    fault.view && fault.view !== viewOf(rep) ? [] : { repIndex, amount: fault.measure(rep, rules) },
+    fault.views && !fault.views.includes(viewOf(rep))
+      ? []
+      : { repIndex, amount: fault.measure(rep, rules) },
   );
   return toFindings(
     id,
