@@ -1,6 +1,7 @@
 import type { Discipline, PoseFrame, PoseTrack } from "@sidejudge/core";
+import { quantile } from "@sidejudge/judge";
 
-import { covariance, maxBy, mean, quantile } from "../statistics";
+import { covariance, maxBy, mean } from "../statistics";
 import { bothSides, MOVING_JOINTS } from "../tracking/body";
 
 /** Where the moving joints are: from the picture's centre, in the lifter's body lengths. */

@@ -1,7 +1,6 @@
 import type { BadgeCondition, PoseFrame } from "@sidejudge/core";
+import { quantile } from "@sidejudge/judge";
 
-import type { Reel } from "../../video";
-import { quantile } from "../statistics";
 import {
   type Box,
   brightness,
@@ -10,6 +9,7 @@ import {
   distanceFromMix,
   shapeDifference,
 } from "./miniatures";
+import type { Reel } from "../../video";
 
 type Film = { timesMs: number[]; frames: Uint8Array[] };
 

@@ -26,7 +26,7 @@ export async function turnsToUpright(reader: PoseReader, discipline: Discipline)
   for (const [scanTurns, index] of spread([...reader.timesMs.keys()], VOTERS).entries()) {
     const [surest] = await reader.detect(index, scanTurns);
     const sighting = surest && (await reader.sight(index, surest.region));
-    if (!sighting || limbClarity(sighting) < CLARITY.doubtful) continue;
+    if (!sighting || limbClarity(sighting) < CLARITY.guessed) continue;
     const turns = turnsFor(sighting.landmarks, reader.size, discipline);
     if (turns === null) continue;
     // Nearly every video is upright, so that takes one frame's word, and any other way two.

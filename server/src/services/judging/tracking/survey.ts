@@ -1,7 +1,8 @@
 import { type Discipline, JOINT, type PoseFrame } from "@sidejudge/core";
+import { sum } from "@sidejudge/judge";
 import { prominence, type Region, regionDistance, type Sighting } from "@sidejudge/pose";
 
-import { maxBy, spread, sum } from "../statistics";
+import { maxBy, spread } from "../statistics";
 import { CLARITY, isWithin, jointDistance, limbClarity, SAME_POSTURE, stationLeeway } from "./body";
 import type { PoseReader } from "./pose-reader";
 
