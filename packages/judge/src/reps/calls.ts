@@ -11,13 +11,27 @@ type Ruling = { call: Call; evidence: Evidence };
 const NOISE_SHARE = 0.2;
 const MAX_NOISE_FRAMES = 2;
 
+type Reading = Evidence & { margin: number };
+
+function bestFirst(readings: Reading[]): Reading[] {
+  return readings.slice().sort((a, b) => b.margin - a.margin);
+}
+
+/** The best reading that others bear out: a share of the turn's, or the frame right beside it. */
+function bestBorneOut(readings: Reading[]): Reading | undefined {
+  const noise = Math.min(Math.floor(readings.length * NOISE_SHARE), MAX_NOISE_FRAMES);
+  const seconded = readings.filter(({ margin }, index) =>
+    [readings[index - 1], readings[index + 1]].some((beside) => beside && beside.margin >= margin),
+  );
+  return bestFirst([...bestFirst(readings).slice(noise), ...seconded])[0];
+}
+
 export function makeCall({ samples, extreme, whole }: Turn, rule: CallRule): Ruling {
   const { unit, joints, isDoubtful } = rule;
   const usable = samples.filter((sample) => sample.plausible && inPicture(sample, joints));
-  const ranked = usable
-    .map((sample) => ({ tMs: sample.tMs, margin: rule.margin(sample), unit }))
-    .sort((a, b) => b.margin - a.margin);
-  const evidence = ranked[Math.min(Math.floor(ranked.length * NOISE_SHARE), MAX_NOISE_FRAMES)];
+  const evidence = bestBorneOut(
+    usable.map((sample) => ({ tMs: sample.tMs, margin: rule.margin(sample), unit })),
+  );
   if (!evidence) return { call: "unclear", evidence: { tMs: extreme.tMs, margin: null, unit } };
   if (evidence.margin >= 0) {
     return { call: isDoubtful && mostly(usable, isDoubtful) ? "unclear" : "pass", evidence };
