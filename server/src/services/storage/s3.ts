@@ -1,26 +1,15 @@
 import { openAsBlob } from "node:fs";
 import { Readable } from "node:stream";
-import { ReadableStream } from "node:stream/web";
+import type { ReadableStream } from "node:stream/web";
 
 import { S3mini, S3ServiceError } from "s3mini";
 
+import { leanFetch } from "./lean-fetch";
 import type { Storage } from "./storage";
 import type { Config } from "../../config";
 import { OperatorError } from "../../operator-error";
 
 const LIST_BATCH = 1000;
-const ANSWER_WITHIN_MS = 30_000;
-
-/** Limits the wait for an answer, but not its body, which a slow viewer may read for long. */
-async function fetchPromptly(...[url, init]: Parameters<typeof fetch>): Promise<Response> {
-  const patience = new AbortController();
-  const timer = setTimeout(() => patience.abort(), ANSWER_WITHIN_MS);
-  // With no redirect or prompt to send it again for, fetch keeps no second copy of the body.
-  const once = { redirect: "error", window: null, duplex: "half" } as const;
-  return fetch(url, { ...init, ...once, signal: patience.signal }).finally(() =>
-    clearTimeout(timer),
-  );
-}
 
 async function* listKeys(
   bucket: S3mini,
@@ -38,9 +27,7 @@ async function* listKeys(
 function storageIn(bucket: S3mini): Storage {
   return {
     async put(key, bytes) {
-      // As a stream, which fetch sends without first copying it.
-      const body = ReadableStream.from([bytes]) as globalThis.ReadableStream;
-      await bucket.putObject(key, body, undefined, undefined, undefined, bytes.length);
+      await bucket.putObject(key, bytes);
     },
     async putFile(key, path) {
       await bucket.putAnyObject(key, await openAsBlob(path));
@@ -82,7 +69,7 @@ export async function openS3Storage(endpoint: string, config: Config): Promise<S
     region: config.S3_REGION,
     accessKeyId: config.S3_ACCESS_KEY_ID,
     secretAccessKey: config.S3_SECRET_ACCESS_KEY,
-    fetch: fetchPromptly,
+    fetch: leanFetch,
   });
   const usable = await bucket.bucketExists().catch((error: unknown) => {
     throw OperatorError.from(error, "Cannot reach the store at S3_URL");

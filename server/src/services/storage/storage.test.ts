@@ -81,3 +81,12 @@ for (const [name, storage] of Object.entries(STORES) as [string, Storage][]) {
 test.runIf(store)("wrong S3 keys are reported at start", async () => {
   await expect(openBucket({ S3_SECRET_ACCESS_KEY: "wrong" })).rejects.toThrow(/refuses these keys/);
 });
+
+test.runIf(store)("a store that is down is not taken for an empty one", async () => {
+  const storage = await openBucket();
+  await store!.crash();
+
+  await expect(storage.size("a/1/file")).rejects.toThrow();
+  await expect(storage.put("a/1/file", Buffer.from("."))).rejects.toThrow();
+  await expect(storage.removeFolder("a/1")).rejects.toThrow();
+});
