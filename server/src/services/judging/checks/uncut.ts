@@ -11,19 +11,28 @@ import {
 } from "./miniatures";
 import type { Reel } from "../../video";
 
-type Film = { timesMs: number[]; frames: Uint8Array[] };
+type Film = {
+  timesMs: number[];
+  frames: Uint8Array[];
+  /** The most time that can have passed between each frame and the one before. */
+  gapsMs: number[];
+};
 
 /** Bodies and cameras have inertia: no one frame changes more than the tenth of a second beside it. */
 const INERTIA_MS = 100;
+/** A frame at 24 a second. Longer gaps mean a struggling recorder. */
+const STEADY_GAP_MS = 42;
 const HELD_DIFFERENCE = 0.02;
 /** Over a longer dropout a lifter can start and finish a movement unseen. */
 const LONGEST_BRIDGED_MS = 400;
 /** A longer dropout can hide a whole rep. */
 const LONGEST_DROPOUT_MS = 2000;
 const SCENE = { difference: 0.55, surprise: 0.18 };
-const JUMP = { difference: 0.2, detailRatio: 1.8, shapeRatio: 2.6 };
+const JUMP = { difference: 0.25, detailRatio: 1.8, shapeRatio: 2.6 };
+/** A stabiliser can jolt the whole picture within one frame, and then the room jumps too. */
+const JOLT = { shareInRoom: 0.75, difference: 0.4 };
 /** A step in brightness burns out or blacks out detail, so then only a wholly new picture counts. */
-const RELIT = { levels: 12, difference: 0.85 };
+const RELIGHT = { levels: 12, difference: 0.85 };
 const BLANK_DETAIL = 4;
 const DISSOLVE = { reachesMs: [130, 330], distanceFromMix: 0.16 };
 /** A camera that wakes up fades in, and one that is put down fades out. */
@@ -40,28 +49,17 @@ function frameAt({ timesMs }: Film, from: number, offsetMs: number): number {
 
 /** How much change into a frame the movement on either side of it accounts for. */
 function expectedChange(film: Film, index: number, box?: Box, measure = difference): number {
-  const { timesMs, frames } = film;
+  const { frames, gapsMs } = film;
   const movement = (from: number, offsetMs: number): number =>
     measure(frames[from]!, frames[frameAt(film, from, offsetMs)]!, box);
   const pace = Math.max(movement(index - 1, -INERTIA_MS), movement(index, INERTIA_MS));
-  const gapMs = Math.min(LONGEST_BRIDGED_MS, timesMs[index]! - timesMs[index - 1]!);
+  const gapMs = Math.min(LONGEST_BRIDGED_MS, gapsMs[index]!);
   return pace * Math.max(1, gapMs / INERTIA_MS);
 }
 
-function changesBy(before: Uint8Array, after: Uint8Array, least: number, box?: Box): boolean {
-  const change = difference(before, after, box);
-  if (change <= least || Math.min(detail(before), detail(after)) < BLANK_DETAIL) return false;
-  return (
-    change > RELIT.difference || Math.abs(brightness(after) - brightness(before)) < RELIT.levels
-  );
-}
-
 function isSceneCut(film: Film, index: number): boolean {
-  const [before, after] = [film.frames[index - 1]!, film.frames[index]!];
-  return (
-    changesBy(before, after, SCENE.difference) &&
-    difference(before, after) > expectedChange(film, index) + SCENE.surprise
-  );
+  const change = difference(film.frames[index - 1]!, film.frames[index]!);
+  return change > SCENE.difference && change > expectedChange(film, index) + SCENE.surprise;
 }
 
 function isDissolve(film: Film, index: number): boolean {
@@ -77,16 +75,26 @@ function isDissolve(film: Film, index: number): boolean {
   });
 }
 
+/** Whether something other than the lifter can account for a change of this size. */
+function isExcused(before: Uint8Array, after: Uint8Array, change: number): boolean {
+  const jolted = difference(before, after) > JOLT.shareInRoom * change;
+  const relit = Math.abs(brightness(after) - brightness(before)) > RELIGHT.levels;
+  return (jolted && change < JOLT.difference) || (relit && change < RELIGHT.difference);
+}
+
 /** Within one scene only the lifter gives a cut away, by being somewhere else at once. */
 function isJumpCut(film: Film, index: number, lifter?: Box): boolean {
-  if (film.timesMs[index]! - film.timesMs[index - 1]! > LONGEST_BRIDGED_MS) return false;
+  if (film.gapsMs[index]! > LONGEST_BRIDGED_MS) return false;
   const [before, after] = [film.frames[index - 1]!, film.frames[index]!];
+  const change = difference(before, after, lifter);
+  if (change < JUMP.difference || isExcused(before, after, change)) return false;
   const outruns = (measure: typeof difference, ratio: number): boolean =>
     measure(before, after, lifter) > ratio * expectedChange(film, index, lifter, measure);
-  return (
-    changesBy(before, after, JUMP.difference, lifter) &&
-    (outruns(difference, JUMP.detailRatio) || outruns(shapeDifference, JUMP.shapeRatio))
-  );
+  return outruns(difference, JUMP.detailRatio) || outruns(shapeDifference, JUMP.shapeRatio);
+}
+
+function bordersOnBlank({ frames }: Film, index: number): boolean {
+  return Math.min(detail(frames[index - 1]!), detail(frames[index]!)) < BLANK_DETAIL;
 }
 
 function boxAround(set: PoseFrame[]): Box {
@@ -100,12 +108,19 @@ function boxAround(set: PoseFrame[]): Box {
   };
 }
 
+/** A recorder that drops frames also stamps them late, so there both ends of a gap are in doubt. */
+function clockDoubtMs(timesMs: number[], index: number): number {
+  const around = timesMs.slice(Math.max(0, index - 2), index + 2);
+  return 2 * Math.max(0, around.at(-1)! - around[0]! - STEADY_GAP_MS * (around.length - 1));
+}
+
 /** A busy recorder repeats a frame and then catches up, so repeats count as dropped frames. */
 async function withoutHeldFrames(miniatures: Reel<Uint8Array>, lifter?: Box): Promise<Film> {
-  const film: Film = { timesMs: [], frames: [] };
+  const film: Film = { timesMs: [], frames: [], gapsMs: [] };
   for (const [index, tMs] of miniatures.timesMs.entries()) {
     const [kept, frame] = [film.frames.at(-1), await miniatures.read(index)];
     if (kept && difference(kept, frame, lifter) < HELD_DIFFERENCE) continue;
+    film.gapsMs.push(tMs - (film.timesMs.at(-1) ?? tMs) + clockDoubtMs(miniatures.timesMs, index));
     film.timesMs.push(tMs);
     film.frames.push(frame);
   }
@@ -119,12 +134,13 @@ async function findCutMs(
   const lifter = set.length > 0 ? boxAround(set) : undefined;
   const inSet = (tMs: number): boolean => !!lifter && tMs > set[0]!.tMs && tMs <= set.at(-1)!.tMs;
   const film = await withoutHeldFrames(miniatures, lifter);
+  const isHardCut = (tMs: number, index: number): boolean =>
+    (isSceneCut(film, index) || (inSet(tMs) && isJumpCut(film, index, lifter))) &&
+    !bordersOnBlank(film, index);
   const isEdit = (tMs: number, index: number): boolean =>
     index > 0 &&
     tMs < miniatures.timesMs.at(-1)! &&
-    (isSceneCut(film, index) ||
-      isDissolve(film, index) ||
-      (inSet(tMs) && isJumpCut(film, index, lifter)));
+    (isHardCut(tMs, index) || isDissolve(film, index));
   const endsDropout = (tMs: number, index: number, timesMs: number[]): boolean =>
     inSet(tMs) && tMs - timesMs[index - 1]! > LONGEST_DROPOUT_MS;
   return film.timesMs.find(isEdit) ?? miniatures.timesMs.find(endsDropout);
