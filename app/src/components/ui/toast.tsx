@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { COLORS, FONTS } from "@/lib/theme";
 import { messageOf } from "@/services/api/errors";
@@ -8,6 +9,9 @@ import { toast, Toaster } from "./toast-library";
 export { toast };
 
 const SHOWN_MS = 3000;
+
+/** Leaves the header's Back and Done within reach. */
+const BELOW_HEADER = 64;
 
 const TOAST_TEXT = { color: COLORS.ink, fontFamily: FONTS.strong, fontSize: 14 };
 const TOAST_BOX = { backgroundColor: COLORS.raised, borderColor: COLORS.firm, borderWidth: 1 };
@@ -19,8 +23,12 @@ export function toastError(error: unknown): void {
 }
 
 export function ToastHost(): ReactElement {
+  const top = useSafeAreaInsets().top + BELOW_HEADER;
+  // In a narrow browser window only `mobileOffset` counts.
+  const placement = { offset: top, mobileOffset: { top } };
   return (
     <Toaster
+      {...placement}
       theme="dark"
       position="top-center"
       duration={SHOWN_MS}
