@@ -43,30 +43,19 @@ export function CallLight({ call, size = "small", subject }: CallLightProps): Re
   );
 }
 
-type RefereeLightsProps = Record<"depth" | "lockout" | "video", Call | null> & {
-  size?: LightSize;
-  labelled?: boolean;
-};
+type RefereeLightsProps = Record<"depth" | "lockout" | "video", Call | null>;
 
 /** The three lights that carry every verdict. */
-export function RefereeLights({
-  depth,
-  lockout,
-  video,
-  size = "small",
-  labelled = false,
-}: RefereeLightsProps): ReactElement {
+export function RefereeLights({ depth, lockout, video }: RefereeLightsProps): ReactElement {
   const calls = { Depth: depth, Lockout: lockout, Video: video };
   return (
-    <View className={cn("flex-row", size === "large" ? "gap-3" : "gap-1")}>
+    <View className="flex-row">
       {Object.entries(calls).map(([subject, call]) => (
-        <View key={subject} className={cn("items-center gap-2", labelled && "min-w-14")}>
-          <CallLight call={call} size={size} subject={subject} />
-          {labelled && (
-            <Text aria-hidden variant="detail">
-              {subject}
-            </Text>
-          )}
+        <View key={subject} className="min-w-[60px] items-center gap-2 px-1.5">
+          <CallLight call={call} size="large" subject={subject} />
+          <Text aria-hidden variant="detail">
+            {subject}
+          </Text>
         </View>
       ))}
     </View>

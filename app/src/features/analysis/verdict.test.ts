@@ -2,6 +2,7 @@ import { VIDEO_CONDITIONS } from "@sidejudge/core";
 import { judgeLift, withConditions } from "@sidejudge/judge";
 import { describe, expect, it } from "vitest";
 
+import { badgeObstacles } from "./badgeObstacles";
 import { disagreements } from "./disagreements";
 import { verdictLights } from "./verdictLights";
 import { lifterTrack } from "../../../../test/lifter";
@@ -29,6 +30,19 @@ describe("verdictLights", () => {
 
   it("passes nothing where there was no rep", () => {
     expect(verdictLights({ ...clean, reps: [] })).toMatchObject({ depth: null, lockout: null });
+  });
+});
+
+describe("badgeObstacles", () => {
+  it("gives each unmet condition as a sentence that stands alone", () => {
+    const cut = { id: "uncut", met: false, detail: "The video has a cut at 4.9 s." } as const;
+    expect(badgeObstacles(withConditions(clean, [cut]))).toEqual([cut.detail]);
+    expect(badgeObstacles(oneHigh)).toContain("Depth missed at rep 2.");
+  });
+
+  it("gives none for a clean set, or for a video without a rep", () => {
+    expect(badgeObstacles(clean)).toEqual([]);
+    expect(badgeObstacles({ ...oneHigh, reps: [] })).toEqual([]);
   });
 });
 

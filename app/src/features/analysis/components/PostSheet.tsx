@@ -16,8 +16,8 @@ import { useUpdateLift } from "@/features/lifts/hooks/useUpdateLift";
 const AUDIENCES: Record<Visibility, { label: string; effect: string; done: string }> = {
   public: {
     label: "Public",
-    effect: "Anyone can see it, and it can stand on the leaderboard.",
-    done: "Posted for everyone",
+    effect: "Anyone can see it in Discover, and it can stand on the leaderboard.",
+    done: "Posted to Discover and your followers",
   },
   followers: {
     label: "Followers",

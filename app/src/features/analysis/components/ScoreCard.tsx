@@ -9,6 +9,7 @@ import { Tag } from "@/components/ui/tag";
 import { Text } from "@/components/ui/text";
 import { countOf } from "@/lib/format";
 
+import { badgeObstacles } from "../badgeObstacles";
 import { verdictLights } from "../verdictLights";
 import { ScoreRing } from "./ScoreRing";
 
@@ -35,6 +36,7 @@ function tally({ reps }: Verdict): string {
 }
 
 export function ScoreCard({ verdict, lift }: ScoreCardProps): ReactElement {
+  const obstacles = badgeObstacles(verdict);
   return (
     <Card className="gap-4">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
@@ -43,13 +45,21 @@ export function ScoreCard({ verdict, lift }: ScoreCardProps): ReactElement {
         </Text>
         <BadgeStatus lift={lift} />
       </View>
-      <View className="flex-row flex-wrap items-center justify-between gap-y-4">
+      <View className="flex-row flex-wrap items-center justify-center gap-x-3 gap-y-4">
         <ScoreRing score={verdict.score} provisional={!lift} />
         <View className="grow items-center gap-3">
-          <RefereeLights {...verdictLights(verdict)} size="large" labelled />
+          <RefereeLights {...verdictLights(verdict)} />
           <Text variant="row">{tally(verdict)}</Text>
         </View>
       </View>
+      {obstacles.length > 0 && (
+        <View className="gap-1 border-t border-line pt-3">
+          <Text variant="label" tone="amber">
+            {lift ? "Why no badge" : "May cost the badge"}
+          </Text>
+          <Text>{obstacles.join(" ")}</Text>
+        </View>
+      )}
       {!lift && (
         <Text tone="muted" className="border-t border-line pt-3 text-[13px]">
           Judged on this device. The server checks the video again, and only it gives the badge.
