@@ -153,3 +153,30 @@ test("blocking removes an athlete from the feed and the board, both ways", async
   await expect(page.getByText("No one is ranked yet")).toBeVisible();
   expect((await pest.send(API.getAthlete, { params: { id: viewer.id } })).status).toBe(404);
 });
+
+test("a pull refreshes the feed, and a second press on its tab goes back to the top", async ({
+  page,
+  context,
+  server,
+}) => {
+  const lifter = await server.athlete();
+  for (const weightKg of [100, 110, 120, 130]) await server.scoredLift(lifter, { weightKg });
+  await openAs(page, await server.athlete());
+  await choose(page, "Discover");
+  await expect(card(page, "130 kg")).toBeVisible();
+  await server.scoredLift(lifter, { weightKg: 140 });
+
+  const screen = await context.newCDPSession(page);
+  const touch = (type: "touchStart" | "touchMove" | "touchEnd", y: number) =>
+    screen.send("Input.dispatchTouchEvent", { type, touchPoints: [{ x: 195, y }] });
+  await touch("touchStart", 300);
+  for (const y of [350, 400, 450]) await touch("touchMove", y);
+  await touch("touchEnd", 450);
+  await expect(card(page, "140 kg")).toBeInViewport();
+
+  await page.mouse.move(195, 420);
+  await page.mouse.wheel(0, 900);
+  await expect(card(page, "140 kg")).not.toBeInViewport();
+  await openTab(page, "Feed");
+  await expect(card(page, "140 kg")).toBeInViewport();
+});

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
 import { OfflineBanner } from "@/components/common/OfflineBanner";
-import { PagedList } from "@/components/common/PagedList";
 import { Screen } from "@/components/common/Screen";
+import { TabList } from "@/components/common/TabList";
 import { IconButton } from "@/components/ui/icon-button";
 import { EmptyFeed } from "@/features/feed/components/EmptyFeed";
 import { FeedCard } from "@/features/feed/components/FeedCard";
@@ -29,7 +29,7 @@ export function FeedScreen({ navigation }: TabProps<"Feed">): ReactElement {
       {feed.data && (
         <OfflineBanner unreachable={feed.isRefetchError} onRetry={feed.refetchFromStart} />
       )}
-      <PagedList
+      <TabList
         // Another filter is another list, which starts at its top.
         key={JSON.stringify(filtering.filter)}
         query={feed}

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 
 import { EmptyView } from "@/components/common/EmptyView";
 import { OfflineBanner } from "@/components/common/OfflineBanner";
-import { PagedList } from "@/components/common/PagedList";
 import { Screen } from "@/components/common/Screen";
+import { TabList } from "@/components/common/TabList";
 import { NoticeRow } from "@/features/notifications/components/NoticeRow";
 import { useNotices } from "@/features/notifications/hooks/useNotices";
 import type { TabProps } from "@/navigation/routes";
@@ -15,7 +15,7 @@ export function NotificationsScreen({ navigation }: TabProps<"Notifications">): 
       {notices.data && (
         <OfflineBanner unreachable={notices.isRefetchError} onRetry={notices.refetchFromStart} />
       )}
-      <PagedList
+      <TabList
         query={notices}
         keyOf={(notice) => notice.id}
         renderItem={(notice) => <NoticeRow notice={notice} />}

@@ -1,21 +1,22 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import type { Page } from "@sidejudge/core";
-import { type ReactElement, useMemo, useState } from "react";
-import { RefreshControl, View } from "react-native";
+import { type ReactElement, type Ref, useMemo, useState } from "react";
+import { View } from "react-native";
 
+import { PullToRefresh } from "@/components/ui/pull-to-refresh";
 import { Spinner } from "@/components/ui/spinner";
 import { toastError } from "@/components/ui/toast";
-import { COLORS } from "@/lib/theme";
 import { isGone } from "@/services/api/errors";
 import { itemsOf, type PagedQuery } from "@/services/query/usePagedQuery";
 
 import { FailureView } from "./FailureView";
 import { QueryView } from "./QueryView";
 
-type PagedListProps<T> = Pick<
+export type PagedListProps<T> = Pick<
   FlashListProps<T>,
   "numColumns" | "contentContainerStyle" | "getItemType" | "extraData"
 > & {
+  ref?: Ref<FlashListRef<T>>;
   query: PagedQuery<Page<T>>;
   renderItem: (item: T, index: number) => ReactElement;
   keyOf: (item: T) => string;
@@ -72,13 +73,7 @@ export function PagedList<T>({
       onEndReached={() => void loadMore()}
       onEndReachedThreshold={1.5}
       refreshControl={
-        <RefreshControl
-          refreshing={pulled && query.isFetching}
-          onRefresh={() => void refresh()}
-          tintColor={COLORS.lime}
-          colors={[COLORS.lime]}
-          progressBackgroundColor={COLORS.raised}
-        />
+        <PullToRefresh refreshing={pulled && query.isFetching} onRefresh={() => void refresh()} />
       }
       ListHeaderComponent={header}
       ListEmptyComponent={

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import { OfflineBanner } from "@/components/common/OfflineBanner";
-import { PagedList } from "@/components/common/PagedList";
+import { TabList } from "@/components/common/TabList";
 import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { useTakes } from "@/features/queue/hooks/useTakes";
@@ -43,7 +43,7 @@ export function LiftGrid({ userId, empty, onRefresh, children }: LiftGridProps):
           onRetry={() => Promise.all([onRefresh(), lifts.refetchFromStart()])}
         />
       )}
-      <PagedList
+      <TabList
         query={lifts}
         // A lift that is still on this device has its own row, with its upload's state.
         omit={({ id }) => takes.some((take) => take.lift.id === id)}

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import useLatestCallback from "use-latest-callback";
 
 import { OfflineBanner } from "@/components/common/OfflineBanner";
-import { PagedList } from "@/components/common/PagedList";
+import { TabList } from "@/components/common/TabList";
 import type { FilterProps } from "@/navigation/useRouteFilter";
 
 import type { BoardChoice } from "../boardChoice";
@@ -37,7 +37,7 @@ export function Rankings({ filter, onChange }: FilterProps<BoardChoice>): ReactE
       {firstPage && (
         <OfflineBanner unreachable={board.isRefetchError} onRetry={board.refetchFromStart} />
       )}
-      <PagedList
+      <TabList
         query={board}
         keyOf={(row) => `${row.rank}:${row.athlete.id}`}
         renderItem={(row) => <RankRow row={row} onOpen={openRow} />}
