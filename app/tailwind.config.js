@@ -20,4 +20,9 @@ module.exports = {
       maxWidth: { page: "640px" },
     },
   },
+  // For page.css, which does not pass through Tailwind.
+  plugins: [
+    ({ addBase }) =>
+      addBase({ ":root": { "--page": colors.page, "--selection": `${colors.lime}4D` } }),
+  ],
 };

@@ -8,7 +8,7 @@ body,
 
 body {
   overflow: hidden;
-  background: theme("colors.page");
+  background: var(--page);
   -webkit-font-smoothing: antialiased;
 }
 
@@ -16,13 +16,8 @@ body {
   display: flex;
 }
 
-:focus-visible {
-  outline: 2px solid theme("colors.ink");
-  outline-offset: -2px;
-}
-
 ::selection {
-  background: theme("colors.dimLime");
+  background: var(--selection);
 }
 
 /* view-shot finds a font's baseline with an inline image, which Tailwind would make a block. */
