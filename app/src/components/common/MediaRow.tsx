@@ -35,7 +35,7 @@ export function MediaRow({
     <>
       {leading}
       <View className="flex-1 gap-0.5">
-        <Text variant="row" numberOfLines={1}>
+        <Text variant="row" numberOfLines={2}>
           {title}
         </Text>
         {detail ? (

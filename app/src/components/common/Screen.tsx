@@ -89,9 +89,15 @@ function PushedHeader({ title, action }: TitleBarProps): ReactElement {
   const goBack = useGoBack();
   return (
     <View className="border-b border-line">
-      <View className={cn(PAGE_COLUMN, "min-h-14 flex-row items-center gap-1 pl-1 pr-2")}>
+      <View className={cn(PAGE_COLUMN, "min-h-14 flex-row items-center gap-1 py-1 pl-1 pr-2")}>
         <IconButton icon="chevron-left" label="Back" onPress={goBack} />
-        <Text role="heading" aria-level={1} variant="panel" numberOfLines={1} className="flex-1">
+        <Text
+          role="heading"
+          aria-level={1}
+          variant="panel"
+          numberOfLines={2}
+          className="min-w-0 flex-1"
+        >
           {title}
         </Text>
         {action}

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
@@ -13,17 +13,22 @@ type StatTile = {
   onPress?: () => void;
 };
 
-/** A row of figures, three across at most. */
+/** Fits the longest label at the usual text size. */
+const LEAST_WIDTH = 88;
+
+/** A row of figures, three across at most, and fewer under large text. */
 export function StatTiles({ tiles }: { tiles: readonly StatTile[] }): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       {tiles.map(({ label, value, unit, accent, onPress }) => (
         <Card
           key={label}
           accessible
           accent={accent}
           onPress={onPress}
-          className="min-h-[76px] flex-1 justify-between gap-2 p-3 pr-1"
+          className="min-h-[76px] grow justify-between gap-2 p-3 pr-1"
+          style={{ flexBasis: LEAST_WIDTH * fontScale }}
         >
           <Text variant="label" tone={accent ? "lime" : "label"} className="tracking-[0.66px]">
             {label}

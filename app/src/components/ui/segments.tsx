@@ -15,13 +15,13 @@ export function Segments<T>({
   className,
 }: ChoiceProps<T>): ReactElement {
   // Many segments only fit a small phone when each is as wide as its word.
-  const width = options.length > 3 ? "shrink grow" : "flex-1";
+  const width = options.length > 3 ? "grow" : "flex-1";
   const unanswered = !options.some((option) => option.value === value);
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      className={cn("flex-row rounded-control border border-line bg-bar", className)}
+      className={cn("flex-row flex-wrap rounded-control border border-line bg-bar", className)}
     >
       {options.map((option) => {
         const chosen = option.value === value;

@@ -17,7 +17,7 @@ export const LiftTile = memo(function LiftTile({ lift }: { lift: LiftSummary }):
   const unit = useUnit();
   const restriction = restrictionOf(lift);
   return (
-    <View className="p-[3px]">
+    <View className="grow p-[3px]">
       <Pressable
         role="button"
         aria-label={joinDetails(
@@ -26,7 +26,7 @@ export const LiftTile = memo(function LiftTile({ lift }: { lift: LiftSummary }):
           restriction?.label,
         )}
         onPress={() => navigation.navigate("LiftDetail", { liftId: lift.id })}
-        className="overflow-hidden rounded-inner border border-line bg-card active:opacity-70"
+        className="grow overflow-hidden rounded-inner border border-line bg-card active:opacity-70"
       >
         <LiftThumbnail lift={lift} className="aspect-[3/4] w-full rounded-none">
           <View className="absolute right-1.5 top-1.5 flex-row items-center gap-1">
@@ -39,10 +39,10 @@ export const LiftTile = memo(function LiftTile({ lift }: { lift: LiftSummary }):
           </View>
         </LiftThumbnail>
         <View className="px-2 py-1.5">
-          <Text variant="number" numberOfLines={1} className="text-[14px]">
+          <Text variant="number" className="text-[14px]">
             {formatLoad(lift.weightKg, unit)}
           </Text>
-          <Text variant="detail" numberOfLines={1} className="tracking-normal">
+          <Text variant="detail" className="tracking-normal">
             {`${lift.discipline} ×${lift.reps}`}
           </Text>
         </View>

@@ -67,12 +67,12 @@ export const RankRow = memo(function RankRow({ row, onOpen }: RankRowProps): Rea
       <Avatar athlete={row.athlete} size={38} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-1.5">
-          <Text variant="row" tone={tone} numberOfLines={1} className="shrink">
+          <Text variant="row" tone={tone} numberOfLines={2} className="min-w-0 shrink">
             {row.athlete.displayName}
           </Text>
           {row.verified && <VerifiedBadge compact />}
         </View>
-        <Text variant="detail" numberOfLines={1}>
+        <Text variant="detail">
           {joinDetails(`BW ${formatBodyweight(row.bodyweightKg, unit)}`, division)}
         </Text>
       </View>

@@ -26,7 +26,7 @@ export const NoticeRow = memo(function NoticeRow({ notice }: { notice: Notice })
       onPress={() => open(notice)}
       className={cn(
         "min-h-[68px] flex-row items-center gap-3 border-b border-divider px-4 py-3 active:bg-raised",
-        !read && "bg-card",
+        !read && "border-line bg-card",
       )}
     >
       {actor ? <Avatar athlete={actor} /> : <IconDisc icon={icon} tone="ink" />}

@@ -43,9 +43,9 @@ export function PermissionCard({ kind, status, onAsk }: PermissionCardProps): Re
   const granted = status === "granted";
   return (
     <Card role="group" aria-label={title} accent={granted}>
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center gap-3">
         <IconDisc icon={icon} tone={granted ? "lime" : "ink"} />
-        <Text variant="row" className="flex-1">
+        <Text variant="row" className="grow">
           {title}
         </Text>
         {status === "undetermined" && onAsk && (

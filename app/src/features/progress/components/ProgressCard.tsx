@@ -18,18 +18,20 @@ export function ProgressCard({ records }: { records: readonly LiftSummary[] }): 
     <Card onPress={() => navigation.navigate("Progress")}>
       <View className="flex-row items-center gap-2">
         <Icon name="trending-up" size={18} tone="lime" />
-        <Text variant="panel" className="flex-1">
+        <Text variant="panel" className="grow">
           Progress
         </Text>
-        <Text variant="detail">{joinDetails("Est. 1RM", unit)}</Text>
+        <Text variant="detail" className="shrink">
+          {joinDetails("Est. 1RM", unit)}
+        </Text>
         <Icon name="chevron-right" size={17} tone="label" />
       </View>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {DISCIPLINE_CHOICES.map(({ value, label }) => {
           const estimates = records.filter((lift) => lift.discipline === value).map(estimatedMaxKg);
           const lifted = estimates.length > 0;
           return (
-            <View key={value} className="flex-1 gap-1">
+            <View key={value} className="min-w-[20%] grow gap-1">
               <Text variant="detail" tone="label">
                 {label}
               </Text>
