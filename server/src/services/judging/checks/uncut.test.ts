@@ -41,7 +41,7 @@ async function check(script: LifterScript, options: string) {
 test.each([
   ["a passer-by and a change of light", BUSY_TRIPLE, "-c copy"],
   ["a hand-held camera", SINGLE, "-vf crop=320:580:20+20*sin(5*t):30+25*sin(7*t)"],
-  ["a jolt of the camera", SINGLE, `-vf crop=340:620:0:2*gte(t,${ascentStartS + 0.05})`],
+  ["a jolt of the camera", SINGLE, `-vf crop=340:620:0:'2*gte(t,${ascentStartS + 0.05})'`],
   ["a recorder that loses a tenth of a second", SINGLE, cuttingOut(startS + 0.5, startS + 0.6)],
   ["a stuttering recorder", SINGLE, STUTTERING],
   ["frames dropped in mid-descent", SINGLE, dropping(startS + 0.3, startS + 0.9)],

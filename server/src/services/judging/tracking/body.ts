@@ -37,7 +37,7 @@ export const CLARITY = { guessed: 0.3, doubtful: 0.45, plain: 0.55 };
 export type Leeway = { distance: number; scale: number; lean: number };
 
 /** The same person in the same place, anywhere in a rep. */
-export const SAME_STATION: Leeway = { distance: 0.3, scale: 1.7, lean: 1.7 };
+const SAME_STATION: Leeway = { distance: 0.3, scale: 1.7, lean: 1.7 };
 /** The same person, barely moved. */
 export const SAME_POSTURE: Leeway = { distance: 0.15, scale: 1.5, lean: 0.5 };
 
