@@ -50,8 +50,8 @@ export type LiftRules = {
   isInPosition: (posture: Posture) => boolean;
   /** Whether a frame could be the bottom of a rep, however short. */
   isBottom: (posture: Posture) => boolean;
-  /** Whether the hands are on a bar, given the frames at both ends of a rep. */
-  holdsBar: (bottom: Posture[], top: Posture[]) => boolean;
+  /** Whether the hands are on a bar, given the frames at both ends of a rep and on its way up. */
+  holdsBar: (bottom: Posture[], top: Posture[], rising: Posture[]) => boolean;
   /** Whether a bottom with empty hands can only be a rep for practice, which the live count takes. */
   isPractice?: (posture: Posture) => boolean;
   /** Whether a lifter who has put the bar down goes through the same motion once more. */

@@ -12,6 +12,8 @@ const WOBBLE_SHARE = 0.35;
 const QUICKEST_REP_MS = 700;
 /** A top that misses lockout by this many times the model's error was never meant as the end. */
 const FAR_DOUBTS = 4;
+/** Nor was one that the next top passes by this share of the travel. */
+const HIGHER_SHARE = 0.2;
 const SETTLE_MS = 1000;
 const LIFT_OFF_MS = 2500;
 
@@ -55,8 +57,11 @@ function resumes(first: Ascent, next: Ascent, samples: Sample[], rules: LiftRule
     quantile(marginsAround(samples, bottom, rules.depth), 0.75) >= 0;
   const doubtsShort =
     -median(marginsAround(samples, first.top, rules.lockout)) / rules.lockout.doubt;
-  const stalled = doubtsShort > (share(next.top) > 1.15 ? 0 : FAR_DOUBTS);
-  return stalled && !isDeep(next) && (isDeep(first) || share(next.bottom) > 0.3);
+  // The higher the bar goes afterwards, the less a straight-looking limb counts.
+  const stalled = doubtsShort > FAR_DOUBTS * (1 - Math.max(0, share(next.top) - 1) / HIGHER_SHARE);
+  // Half reps that stay in one place are reps of their own.
+  const climbs = share(next.bottom) > 0.3 || share(next.top) > 1.5;
+  return stalled && !isDeep(next) && (isDeep(first) || climbs);
 }
 
 function joinResumed(ascents: Ascent[], samples: Sample[], rules: LiftRules): Ascent[] {

@@ -66,7 +66,7 @@ function completes(counter: RepCounter, bottom: Moment, now: Moment, rules: Lift
     now.height - bottom.height >= FULL_SHARE * counter.longest &&
     (counter.reps > 0 || startsSet(bottom, rules)) &&
     mostly(bottom.postures, rules.isBottom) &&
-    (rules.holdsBar(bottom.postures, now.postures) || isPractice(bottom, rules))
+    (rules.holdsBar(bottom.postures, now.postures, counter.recent) || isPractice(bottom, rules))
   );
 }
 

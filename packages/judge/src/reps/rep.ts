@@ -40,17 +40,22 @@ function runAround(samples: Sample[], centre: Sample, test: (sample: Sample) => 
   return samples.slice(from, to + 1);
 }
 
+/** Whether no frames are missing beside these. A turn that the track ends in must have been held. */
+function isWhole(there: Sample[], samples: Sample[]): boolean {
+  const heldMs = (there.at(-1)?.tMs ?? 0) - (there[0]?.tMs ?? 0);
+  return there.every(({ index, tMs }) =>
+    [samples[index - 1], samples[index + 1]].every((beside) =>
+      beside ? Math.abs(beside.tMs - tMs) <= MAX_GAP_MS : heldMs > MAX_GAP_MS,
+    ),
+  );
+}
+
 function turnAt(samples: Sample[], extreme: Sample, opposite: Sample): Turn {
   const share = (sample: Sample): number => shareOfWay(sample, extreme, opposite);
-  const nearerHalf = runAround(samples, extreme, (sample) => share(sample) < 0.5);
-  const isClose = (sample: Sample): boolean => Math.abs(sample.tMs - extreme.tMs) <= MAX_GAP_MS;
-  const isThere = (sample: Sample): boolean =>
-    share(sample) <= TURN_SHARE || Math.abs(sample.tMs - extreme.tMs) <= INSTANT_MS;
-  const neighbours = samples.slice(Math.max(0, extreme.index - 1), extreme.index + 2);
-  const there = nearerHalf.filter(isThere);
-  const cutOff =
-    there.every(isClose) && there.some(({ index }) => index === 0 || index === samples.length - 1);
-  return { extreme, samples: there, whole: neighbours.every(isClose) && !cutOff };
+  const there = runAround(samples, extreme, (sample) => share(sample) < 0.5).filter(
+    (sample) => share(sample) <= TURN_SHARE || Math.abs(sample.tMs - extreme.tMs) <= INSTANT_MS,
+  );
+  return { extreme, samples: there, whole: isWhole(there, samples) };
 }
 
 function fallingOf(
@@ -66,6 +71,7 @@ export function describeRep(ascent: Ascent, samples: Sample[], rules: LiftRules)
   const { bottom, top } = ascent;
   const low = turnAt(samples, bottom, top);
   const high = turnAt(samples, top, bottom);
+  const rising = between(samples, bottom, top);
   // Once up, the lifter is free to rack the bar or let go of it.
   const arriving = high.samples.filter(({ index }) => index <= top.index);
   return {
@@ -73,8 +79,8 @@ export function describeRep(ascent: Ascent, samples: Sample[], rules: LiftRules)
     low,
     high,
     leadIn: runAround(samples, bottom, ({ index }) => index < bottom.index).slice(0, -1),
-    rising: between(samples, bottom, top),
+    rising,
     falling: fallingOf(ascent, samples, rules),
-    holdsBar: [arriving, high.samples].some((atTop) => rules.holdsBar(low.samples, atTop)),
+    holdsBar: [arriving, high.samples].some((atTop) => rules.holdsBar(low.samples, atTop, rising)),
   };
 }
