@@ -102,6 +102,8 @@ export const DEMO_LIFTS: DemoLift[] = [
     weightKg: 125,
     script: { discipline: "squat", reps: [{ faults: ["hipsRiseFirst"] }], look: 1 },
   },
+  { by: "presser", weightKg: 130, script: { discipline: "squat", reps: 1, look: 3 } },
+  { by: "moderator", weightKg: 112.5, script: { discipline: "squat", reps: 1, look: 1 } },
   {
     by: "presser",
     weightKg: 52.5,
