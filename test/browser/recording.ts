@@ -47,7 +47,7 @@ async function rewindCamera(page: Page): Promise<void> {
   await button(page, "Open camera").click();
 }
 
-export async function waitForCameraSecond(page: Page, second: number): Promise<void> {
+async function waitForCameraSecond(page: Page, second: number): Promise<void> {
   const video = await page.getByTestId("viewfinder").locator("video").elementHandle();
   await page.waitForFunction(
     ([element, wanted]) => (element as HTMLVideoElement).currentTime >= wanted,
