@@ -3,6 +3,6 @@
 export { lifterFrame } from "./drawing/scene";
 export { lifterTimeline } from "./performance";
 export { LIFTER_FAULTS } from "./script";
-export type { LifterFault, LifterScript, LifterView, RepScript } from "./script";
+export type { LifterScript, RepScript } from "./script";
 export { lifterTrack } from "./track";
 export { cameraFile, lifterVideo } from "./video";

@@ -15,7 +15,7 @@ const FRAMING: Record<Discipline, { centre: Point3; wideM: number; tallM: number
 };
 
 /** A point of the picture in pixels, its distance, and the size of a metre there. */
-export type Spot = { x: number; y: number; depthM: number; pxPerM: number };
+type Spot = { x: number; y: number; depthM: number; pxPerM: number };
 
 export type Lens = {
   position: Point3;

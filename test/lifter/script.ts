@@ -39,7 +39,7 @@ export type RepScript = {
 };
 
 const VIEW_YAW_DEG = { front: 0, diagonal: 45, side: 90, rear: 180 };
-export type LifterView = keyof typeof VIEW_YAW_DEG;
+type LifterView = keyof typeof VIEW_YAW_DEG;
 
 export type LifterScript = {
   discipline: Discipline;

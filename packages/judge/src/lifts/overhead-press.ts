@@ -1,7 +1,8 @@
 "worklet";
 
+import { pressLockout } from "./press-lockout";
 import type { LiftRules } from "./rules";
-import { forearmsPointUp, keepsGrip, pressedOutDeg } from "../body/arms";
+import { forearmsPointUp, keepsGrip } from "../body/arms";
 import { above, ELBOW, KNEE, shows, trunkLeanDeg } from "../body/measures";
 
 /** The chin is below the mouth, and the bar above the wrists. */
@@ -31,16 +32,7 @@ export const OVERHEAD_PRESS: LiftRules = {
     did: "the bar stayed above the chin",
     cue: "Start every rep with the bar at your collarbones.",
   },
-  lockout: {
-    margin: (posture) => pressedOutDeg(posture) - LOCKED_ELBOW_DEG,
-    unit: "deg",
-    doubt: 8,
-    joints: ELBOW,
-    drawn: ELBOW,
-    title: "No lockout",
-    did: "the elbows stayed short of straight",
-    cue: "Press until your arms are straight overhead.",
-  },
+  lockout: pressLockout(LOCKED_ELBOW_DEG, "Press until your arms are straight overhead."),
   faults: ["legDrive", "notStanding", "leanBack", "barDrift", "unevenLockout"],
   cameraAdvice:
     "Film from 45° off the front, far enough away to show your feet and the bar overhead.",
