@@ -7,6 +7,7 @@ import path from "node:path";
 import { API } from "@sidejudge/core";
 import { expect, onTestFinished, test } from "vitest";
 
+import { clientOf, expectIntact, launch, outcomeOf, submitLift } from "./support";
 import { startMailbox } from "../../dev/mailbox";
 import { RATES } from "../../server/src/services/limiter";
 import { createClient } from "../server/client";
@@ -19,7 +20,6 @@ import { tinyVideo } from "../server/takes";
 import { postgresProgram, queryOnce } from "../services/postgres";
 import { runProgram } from "../services/processes";
 import { dirForFile } from "../services/temporary-dir";
-import { clientOf, expectIntact, launch, outcomeOf, submitLift } from "./support";
 
 const root = dirForFile();
 const SIGNING_SECRET = randomUUID();

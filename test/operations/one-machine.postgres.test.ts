@@ -4,6 +4,7 @@ import path from "node:path";
 import { API, type Session } from "@sidejudge/core";
 import { beforeAll, expect, onTestFinished, test } from "vitest";
 
+import { clientOf, expectIntact, launch, outcomeOf, submitLift } from "./support";
 import { createPostgresDatabase } from "../server/database";
 import { runCommand, startCommand } from "../server/process";
 import { signUpAthlete } from "../server/sign-up";
@@ -12,7 +13,6 @@ import { tinyVideo } from "../server/takes";
 import { queryOnce } from "../services/postgres";
 import { findSeaweedFs, startSeaweedFs } from "../services/seaweedfs";
 import { dirForFile } from "../services/temporary-dir";
-import { clientOf, expectIntact, launch, outcomeOf, submitLift } from "./support";
 
 const root = dirForFile();
 const original = path.join(root, "original");

@@ -2,6 +2,12 @@ import { randomBytes } from "node:crypto";
 
 import type { Lift, UserChanges } from "@sidejudge/core";
 
+import { type Client, createClient } from "./client";
+import { openTestDatabase } from "./database";
+import { finishJobs, runRecurringJobs } from "./jobs";
+import { addMember, addScoredLift, type LiftRecipe, type Member } from "./members";
+import { createMemoryStorage, type MemoryStorage } from "./memory-storage";
+import { createScriptedJudge } from "./scripted-judge";
 import { startApiServer } from "../../server/src/api-server";
 import { readConfig } from "../../server/src/config";
 import { type Context, createContext } from "../../server/src/context";
@@ -10,12 +16,6 @@ import { startWorker } from "../../server/src/services/jobs/worker";
 import type { VideoJudge } from "../../server/src/services/judging";
 import { createLogger } from "../../server/src/services/log";
 import type { Mail } from "../../server/src/services/mail";
-import { type Client, createClient } from "./client";
-import { openTestDatabase } from "./database";
-import { finishJobs, runRecurringJobs } from "./jobs";
-import { addMember, addScoredLift, type LiftRecipe, type Member } from "./members";
-import { createMemoryStorage, type MemoryStorage } from "./memory-storage";
-import { createScriptedJudge } from "./scripted-judge";
 
 export type { Client, Member };
 export { newLift, tinyVideo, uploadTake } from "./takes";

@@ -9,17 +9,17 @@ import {
   type UserChanges,
 } from "@sidejudge/core";
 
+import { type Client, createClient } from "./client";
+import { EMPTY_TRACK, verdictWith } from "./scripted-judge";
+import { newProfile } from "./sign-up";
+import { openSocket, type TestSocket } from "./socket";
+import { newLift } from "./takes";
 import type { Context } from "../../server/src/context";
 import { insertUser } from "../../server/src/features/account/repository";
 import { issueTokens, openSession } from "../../server/src/features/auth/sessions";
 import { moveStatus } from "../../server/src/features/lifts/repository";
 import { recordVerdict } from "../../server/src/features/standing/outcomes";
 import { liftKeys } from "../../server/src/services/storage/keys";
-import { type Client, createClient } from "./client";
-import { EMPTY_TRACK, verdictWith } from "./scripted-judge";
-import { newProfile } from "./sign-up";
-import { openSocket, type TestSocket } from "./socket";
-import { newLift } from "./takes";
 
 /** Someone signed in, whose calls stay signed in however far the clock is moved. */
 export type Member = Client & {

@@ -12,9 +12,9 @@ import {
   type UploadSizes,
 } from "@sidejudge/core";
 
+import type { Client } from "./client";
 import { withScratchDir } from "../../server/src/services/scratch";
 import { runProgram } from "../services/processes";
-import type { Client } from "./client";
 
 export type TakeFiles = { video: Buffer; thumbnail?: Buffer; landmarks?: Buffer };
 export type ChunkForm = { fields: UploadSizes & ChunkLabel; file: Buffer };

@@ -7,8 +7,8 @@ import path from "node:path";
 
 import { Client } from "pg";
 
-import { findProgram } from "../../dev/setup/programs.mjs";
 import { endProcess, eventually, freePorts, runProgram } from "./processes";
+import { findProgram } from "../../dev/setup/programs.mjs";
 
 /** PostgreSQL refuses to run as root. */
 const RUN_AS = process.getuid?.() === 0 ? { uid: 65534, gid: 65534 } : null;

@@ -6,9 +6,9 @@ import path from "node:path";
 
 import { S3mini } from "s3mini";
 
+import { endProcess, eventually, freePorts, runProgram } from "./processes";
 import { CACHE_DIR } from "../../dev/paths";
 import { findProgram } from "../../dev/setup/programs.mjs";
-import { endProcess, eventually, freePorts, runProgram } from "./processes";
 
 const PORT_FLAGS = ["s3", "master", "volume", "filer"].flatMap((part) => [
   `-${part}.port`,

@@ -3,9 +3,9 @@ import type { Request } from "express";
 import ipaddr from "ipaddr.js";
 
 import type { Context } from "../context";
-import { authenticate } from "../features/auth/sessions";
 import { forbidden, unauthorized } from "./errors";
 import type { SignedInViewer } from "./route";
+import { authenticate } from "../features/auth/sessions";
 
 /** Whoever the request's access token belongs to, if it has a good one. */
 export async function bearerOf(ctx: Context, request: Request): Promise<SignedInViewer | null> {

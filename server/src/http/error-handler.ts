@@ -2,8 +2,8 @@ import type { ErrorBody } from "@sidejudge/core";
 import type { ErrorRequestHandler } from "express";
 import type { Logger } from "pino";
 
-import { RateLimitError } from "../services/limiter";
 import { HttpError } from "./errors";
+import { RateLimitError } from "../services/limiter";
 
 /** Null for an error that is the server's own fault. */
 function refusalFor(error: unknown): HttpError | null {

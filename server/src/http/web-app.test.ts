@@ -6,9 +6,9 @@ import { brotliCompressSync, gzipSync } from "node:zlib";
 import express from "express";
 import { afterAll, expect, test } from "vitest";
 
-import { dirForFile } from "../../../test/services/temporary-dir";
 import { localOrigin } from "./origin";
 import { webApp } from "./web-app";
+import { dirForFile } from "../../../test/services/temporary-dir";
 
 const SCRIPT = `index-${"0f".repeat(16)}.js`;
 
