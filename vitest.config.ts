@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { fileURLToPath } from "node:url";
 
 import { defineConfig } from "vitest/config";
@@ -12,6 +13,8 @@ const patience = { testTimeout: 120_000, hookTimeout: 120_000 };
 export default defineConfig({
   test: {
     globalSetup: "test/setup/build.ts",
+    // The default leaves one core idle, which on two is half the machine.
+    maxWorkers: Math.min(availableParallelism(), 8),
     projects: [
       {
         resolve,
