@@ -3,6 +3,7 @@ import { type ReactElement, useState } from "react";
 
 import { ChipRail } from "@/components/common/ChipRail";
 import { Chip } from "@/components/ui/chip";
+import { pressOnSpace } from "@/components/ui/keyboard";
 import { Segments } from "@/components/ui/segments";
 import { DISCIPLINE_CHOICES } from "@/lib/choices";
 import type { FilterProps } from "@/navigation/useRouteFilter";
@@ -20,6 +21,7 @@ export function BoardControls({ filter, onChange }: FilterProps<BoardChoice>): R
   const [editing, setEditing] = useState(false);
   const { gym } = useBoardGym(filter.gymId);
   const edit = (): void => setEditing(true);
+  const toggleVerified = (): void => onChange({ verifiedOnly: !filter.verifiedOnly });
   return (
     <>
       <Segments
@@ -47,7 +49,8 @@ export function BoardControls({ filter, onChange }: FilterProps<BoardChoice>): R
             icon={filter.verifiedOnly ? "check" : undefined}
             label="Verified only"
             selected={filter.verifiedOnly}
-            onPress={() => onChange({ verifiedOnly: !filter.verifiedOnly })}
+            onPress={toggleVerified}
+            {...pressOnSpace(toggleVerified)}
           />
         )}
       </ChipRail>

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
+import { pressOnSpace } from "@/components/ui/keyboard";
 import { Text } from "@/components/ui/text";
 import { REACTION_EMOJI } from "@/lib/choices";
 import { cn } from "@/lib/cn";
@@ -16,15 +17,19 @@ const PILL =
 
 function ReactionPill({ lift, kind }: { lift: LiftSummary; kind: ReactionKind }): ReactElement {
   const { on, count, toggle } = useReaction(lift, kind);
+
+  function press(): void {
+    tickHaptic();
+    toggle();
+  }
+
   return (
     <Pressable
       role="checkbox"
       aria-checked={on}
       aria-label={`${kind}, ${count}`}
-      onPress={() => {
-        tickHaptic();
-        toggle();
-      }}
+      onPress={press}
+      {...pressOnSpace(press)}
       className={cn(
         PILL,
         "border active:opacity-60",
