@@ -67,7 +67,7 @@ test.each(["closed", "running"])(
   },
 );
 
-test("case 8: the app opens offline with an expired token, and renews it on reconnecting", async () => {
+test("the app opens offline with an expired token, and renews it on reconnecting", async () => {
   const lifter = await server.athlete();
   await replaceSession({ ...lifter, accessToken: "expired" });
   setConnected(false);

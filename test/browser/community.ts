@@ -1,12 +1,6 @@
 import type { Locator, Page } from "@playwright/test";
 
-export function button(scope: Page | Locator, name: string | RegExp): Locator {
-  return scope.getByRole("button", { name, exact: true });
-}
-
-export function choose(page: Page, name: string): Promise<void> {
-  return page.getByRole("radio", { name, exact: true }).click();
-}
+import { button } from "./controls";
 
 export function openTab(page: Page, name: string): Promise<void> {
   return page.getByRole("tab", { name }).click();

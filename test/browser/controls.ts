@@ -16,6 +16,11 @@ export async function choose(page: Page, name: string): Promise<void> {
   await page.getByRole("radio", { name, exact: true }).click();
 }
 
+/** Presses a button of the open confirmation, which may share its name with one on the screen. */
+export function confirmWith(page: Page, name: string): Promise<void> {
+  return button(page.getByRole("alertdialog"), name).click();
+}
+
 export async function typeCredentials(
   page: Page,
   { email, password }: { email: string; password: string },

@@ -1,6 +1,7 @@
 import { API } from "@sidejudge/core";
 
-import { button, card, choose, openCard, openTab, pickCountry, scrollDownTo } from "./community";
+import { card, openCard, openTab, pickCountry, scrollDownTo } from "./community";
+import { button, choose, confirmWith } from "./controls";
 import { expect, expectAccessible, openAs, test } from "./support";
 
 test("acceptance check 9: following shows followers-only lifts, and notifies", async ({
@@ -146,7 +147,7 @@ test("blocking removes an athlete from the feed and the board, both ways", async
   await button(card(page, "Unwanted"), /Unwanted/).click();
   await button(page, "More").click();
   await button(page, "Block").click();
-  await button(page.getByRole("alertdialog"), "Block").click();
+  await confirmWith(page, "Block");
 
   await expect(page.getByText("Follow athletes or switch to Discover.")).toBeVisible();
   await openTab(page, "Leaderboard");

@@ -1,6 +1,7 @@
 import { API } from "@sidejudge/core";
 
-import { button, choose, ownRank, pickCountry, ranking, scrollDownTo } from "./community";
+import { ownRank, pickCountry, ranking, scrollDownTo } from "./community";
+import { button, choose } from "./controls";
 import { expect, expectAccessible, openAs, test } from "./support";
 
 test("acceptance check 7: a lift that scored 65 is ranked only with verified only off", async ({

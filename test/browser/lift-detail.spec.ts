@@ -1,7 +1,8 @@
 import type { Page } from "@playwright/test";
 import { API, toKilograms } from "@sidejudge/core";
 
-import { button, card, choose, openCard, openTab, ownRank } from "./community";
+import { card, openCard, openTab, ownRank } from "./community";
+import { button, choose, confirmWith } from "./controls";
 import { expect, expectAccessible, openAs, test } from "./support";
 
 async function manage(page: Page, option: string) {
@@ -69,7 +70,7 @@ test("a comment survives leaving and a lost reply, counts on its card, and can b
   await button(page, "Back").click();
   await button(card(page, "Squat"), "1 comment").click();
   await button(page, "Delete comment").click();
-  await button(page.getByRole("alertdialog"), "Delete comment").click();
+  await confirmWith(page, "Delete comment");
   await expect(page.getByText("No comments yet")).toBeVisible();
   await button(page, "Back").click();
   await expect(button(card(page, "Squat"), "0 comments")).toBeVisible();
@@ -93,7 +94,7 @@ test("acceptance check 12: a deleted lift leaves Profile, Feed and Leaderboard, 
 
   await records(page).getByText("Squat 200 kg").click();
   await manage(page, "Delete lift");
-  await button(page.getByRole("alertdialog"), "Delete lift").click();
+  await confirmWith(page, "Delete lift");
 
   await expect(records(page)).toHaveText([/Squat 180 kg/]);
   await expect(button(page, /200 kg/i)).toHaveCount(0);

@@ -2,7 +2,8 @@ import type { Page } from "@playwright/test";
 import { API, type ReportTarget } from "@sidejudge/core";
 
 import type { TestServer } from "../server";
-import { button, card, choose, ownRank } from "./community";
+import { card, ownRank } from "./community";
+import { button, choose, confirmWith } from "./controls";
 import { expect, expectAccessible, openAs, test } from "./support";
 
 async function reportAsStranger(server: TestServer, targetType: ReportTarget, targetId: string) {
@@ -12,7 +13,7 @@ async function reportAsStranger(server: TestServer, targetType: ReportTarget, ta
 
 async function confirmRuling(page: Page, label: string) {
   await button(page, new RegExp(`^${label}`)).click();
-  await button(page.getByRole("alertdialog"), label).click();
+  await confirmWith(page, label);
 }
 
 test("a third report hides a lift until a moderator restores it", async ({ page, server }) => {

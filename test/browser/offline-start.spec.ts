@@ -1,9 +1,10 @@
+import { openTab } from "./community";
 import { button } from "./controls";
 import { expect, expectAccessible, openAs, test } from "./support";
 
 test.use({ serviceWorkers: "allow" });
 
-test("case 8: opened offline with an expired token, the app is still signed in", async ({
+test("opened offline with an expired token, the app is still signed in", async ({
   page,
   context,
   server,
@@ -29,6 +30,6 @@ test("case 8: opened offline with an expired token, the app is still signed in",
   await expectAccessible(page);
 
   await context.setOffline(false);
-  await page.getByRole("tab", { name: "Leaderboard" }).click();
+  await openTab(page, "Leaderboard");
   await expect(button(page, /^Rank 1/).first()).toBeVisible();
 });

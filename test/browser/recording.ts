@@ -4,6 +4,7 @@ import { rm } from "node:fs/promises";
 import type { Page } from "@playwright/test";
 import type { Discipline } from "@sidejudge/core";
 
+import { openTab } from "./community";
 import { button } from "./controls";
 import { expect, type FakeCamera } from "./support";
 import { probeVideo } from "../../server/src/services/video";
@@ -30,7 +31,7 @@ export async function openCamera(
   page: Page,
   { discipline = "squat", weight = "200", reps = 1 }: SetChoice = {},
 ): Promise<void> {
-  await page.getByRole("tab", { name: "Record" }).click();
+  await openTab(page, "Record");
   await page.getByRole("radio", { name: discipline }).click();
   await page.getByRole("textbox", { name: "Weight in" }).fill(weight);
   await page.getByRole("textbox", { name: "Reps" }).fill(String(reps));

@@ -3,7 +3,7 @@ import { readFile } from "node:fs/promises";
 import { API } from "@sidejudge/core";
 import sharp from "sharp";
 
-import { button, field, heading } from "./controls";
+import { button, confirmWith, field, heading } from "./controls";
 import { expect, expectAccessible, openAs, test } from "./support";
 import { newCredentials, signUpAthlete } from "../server/sign-up";
 
@@ -75,7 +75,7 @@ test("a lifter unblocks someone, exports their lifts and deletes their account",
 
   await button(page, "Delete account").click();
   await expectAccessible(page);
-  await button(page.getByRole("alertdialog"), "Delete account").click();
+  await confirmWith(page, "Delete account");
   await expect(heading(page, "Sidejudge")).toBeVisible();
   expect((await other.call(API.getFeed, { query: { scope: "discover" } })).items).toEqual([]);
 });

@@ -1,6 +1,7 @@
 import { API } from "@sidejudge/core";
 
-import { button, choose, field, heading, typeCredentials } from "./controls";
+import { openTab } from "./community";
+import { button, choose, confirmWith, field, heading, typeCredentials } from "./controls";
 import { expect, expectAccessible, openAs, test } from "./support";
 import { newCredentials, signUpAthlete } from "../server/sign-up";
 
@@ -121,19 +122,19 @@ test("signing out reaches every tab, and leaves nothing for the next account", a
   const otherTab = await context.newPage();
   await otherTab.goto("/app/settings");
   await button(otherTab, /^Sign out/).click();
-  await button(otherTab.getByRole("alertdialog"), "Sign out").click();
+  await confirmWith(otherTab, "Sign out");
   await expect(heading(otherTab, "Sidejudge")).toBeVisible();
 
   await typeCredentials(page, next);
   await expect(heading(page, "Feed")).toBeVisible();
-  await page.getByRole("tab", { name: "Notifications" }).click();
+  await openTab(page, "Notifications");
   await expect(page.getByText("arrive here")).toBeVisible();
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(lifter.id);
 });
 
 test("the browser's back, forward and reload follow the screens", async ({ page, server }) => {
   await openAs(page, await server.athlete());
-  await page.getByRole("tab", { name: "Profile" }).click();
+  await openTab(page, "Profile");
   await button(page, "Settings").click();
   await expect(page).toHaveURL("/app/settings");
 

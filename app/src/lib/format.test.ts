@@ -3,7 +3,7 @@ import { expect, test } from "vitest";
 
 import { formatAgo, formatClock, formatCount, formatDay, formatPlace, initialsOf } from "./format";
 
-test("case 3: a lift recorded on Monday night in Los Angeles is dated Monday", () => {
+test("a lift recorded on Monday night in Los Angeles is dated Monday", () => {
   expect(formatDay("2027-01-04T23:30:00-08:00")).toBe("Mon 4 Jan 2027");
 });
 

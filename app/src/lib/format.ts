@@ -39,6 +39,11 @@ export function formatCount(count: number): string {
   return count < 1e6 ? `${Math.floor(count / 1e2) / 10}k` : `${Math.floor(count / 1e5) / 10}M`;
 }
 
+/** A fraction as a percentage. It rounds down, so that 100% means done. */
+export function formatProgress(fraction: number): string {
+  return `${Math.floor(fraction * 100)}%`;
+}
+
 export function countOf(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? "" : "s"}`;
 }

@@ -2,7 +2,7 @@ import { getStateFromPath, type LinkingOptions } from "@react-navigation/native"
 import { Platform } from "react-native";
 
 import { stageOf } from "@/features/auth/hooks/useStage";
-import { holdLink } from "@/services/session/waitingLink";
+import { holdLink } from "@/services/session/heldLink";
 
 import type { StackParams } from "./routes";
 

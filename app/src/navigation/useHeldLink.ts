@@ -2,7 +2,7 @@ import { useLinkTo } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 import { AppState } from "react-native";
 
-import { takeHeldLink } from "@/services/session/waitingLink";
+import { takeHeldLink } from "@/services/session/heldLink";
 
 /** Opens the link that was waiting for this sign-in. */
 export function useHeldLink(): void {

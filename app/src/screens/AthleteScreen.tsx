@@ -1,26 +1,14 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import { QueryView } from "@/components/common/QueryView";
 import { Screen } from "@/components/common/Screen";
-import { Skeleton } from "@/components/ui/skeleton";
 import { useAccount } from "@/features/account/hooks/useAccount";
 import { AthleteMenu } from "@/features/athletes/components/AthleteMenu";
 import { AthleteProfile } from "@/features/athletes/components/AthleteProfile";
+import { AthleteSkeleton } from "@/features/athletes/components/AthleteSkeleton";
 import { OwnProfile } from "@/features/athletes/components/OwnProfile";
 import { useAthlete } from "@/features/athletes/hooks/useAthlete";
 import type { ScreenProps } from "@/navigation/routes";
-
-const SKELETON = (
-  <View role="progressbar" aria-label="Loading" className="gap-6 px-4 py-3">
-    <View className="flex-row items-center gap-4">
-      <Skeleton className="size-[76px] rounded-full" />
-      <Skeleton className="h-6 w-1/2" />
-    </View>
-    <Skeleton className="h-32 rounded-card" />
-    <Skeleton className="h-56 rounded-card" />
-  </View>
-);
 
 export function AthleteScreen({ route }: ScreenProps<"Athlete">): ReactElement {
   const { userId } = route.params;
@@ -35,7 +23,7 @@ export function AthleteScreen({ route }: ScreenProps<"Athlete">): ReactElement {
       {own ? (
         <OwnProfile />
       ) : (
-        <QueryView query={query} skeleton={SKELETON}>
+        <QueryView query={query} skeleton={<AthleteSkeleton />}>
           {(athlete) => <AthleteProfile key={userId} athlete={athlete} onRefresh={query.refetch} />}
         </QueryView>
       )}

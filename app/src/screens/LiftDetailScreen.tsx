@@ -1,22 +1,12 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import { QueryView } from "@/components/common/QueryView";
 import { Screen } from "@/components/common/Screen";
-import { Skeleton } from "@/components/ui/skeleton";
 import { LiftPage } from "@/features/lifts/components/LiftPage";
+import { LiftPageSkeleton } from "@/features/lifts/components/LiftPageSkeleton";
 import { useLift } from "@/features/lifts/hooks/useLift";
 import type { ScreenProps } from "@/navigation/routes";
 import { isGone } from "@/services/api/errors";
-
-const SKELETON = (
-  <View role="progressbar" aria-label="Loading" className="gap-3">
-    <Skeleton className="h-10 w-1/2" />
-    <Skeleton className="h-96 rounded-card" />
-    <Skeleton className="h-11 w-3/5 rounded-full" />
-    <Skeleton className="h-[76px] rounded-card" />
-  </View>
-);
 
 export function LiftDetailScreen({ route }: ScreenProps<"LiftDetail">): ReactElement {
   const { liftId, section } = route.params;
@@ -27,7 +17,7 @@ export function LiftDetailScreen({ route }: ScreenProps<"LiftDetail">): ReactEle
   }
   return (
     <Screen title="Lift">
-      <QueryView query={query} skeleton={SKELETON}>
+      <QueryView query={query} skeleton={<LiftPageSkeleton />}>
         {() => null}
       </QueryView>
     </Screen>

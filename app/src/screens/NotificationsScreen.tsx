@@ -1,20 +1,19 @@
 import type { ReactElement } from "react";
 
 import { EmptyView } from "@/components/common/EmptyView";
-import { OfflineBanner } from "@/components/common/OfflineBanner";
+import { SavedListBanner } from "@/components/common/SavedListBanner";
 import { Screen } from "@/components/common/Screen";
 import { TabList } from "@/components/common/TabList";
 import { NoticeRow } from "@/features/notifications/components/NoticeRow";
 import { useNotices } from "@/features/notifications/hooks/useNotices";
-import type { TabProps } from "@/navigation/routes";
+import { useRecordAction } from "@/navigation/useRecordAction";
 
-export function NotificationsScreen({ navigation }: TabProps<"Notifications">): ReactElement {
+export function NotificationsScreen(): ReactElement {
+  const recordAction = useRecordAction();
   const notices = useNotices();
   return (
     <Screen kind="tab" title="Notifications" scroll={false}>
-      {notices.data && (
-        <OfflineBanner unreachable={notices.isRefetchError} onRetry={notices.refetchFromStart} />
-      )}
+      <SavedListBanner query={notices} />
       <TabList
         query={notices}
         keyOf={(notice) => notice.id}
@@ -23,7 +22,7 @@ export function NotificationsScreen({ navigation }: TabProps<"Notifications">): 
           <EmptyView
             icon="bell"
             message="Verdicts, new followers, reactions and comments arrive here."
-            action={{ label: "Record a lift", onPress: () => navigation.navigate("Record") }}
+            action={recordAction}
           />
         }
       />

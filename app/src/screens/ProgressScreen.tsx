@@ -12,9 +12,10 @@ import { FrequentFault } from "@/features/progress/components/FrequentFault";
 import { TrendCard } from "@/features/progress/components/TrendCard";
 import { useProgress } from "@/features/progress/hooks/useProgress";
 import { DISCIPLINE_CHOICES } from "@/lib/choices";
-import type { ScreenProps } from "@/navigation/routes";
+import { useRecordAction } from "@/navigation/useRecordAction";
 
-export function ProgressScreen({ navigation }: ScreenProps<"Progress">): ReactElement {
+export function ProgressScreen(): ReactElement {
+  const recordAction = useRecordAction();
   const [discipline, setDiscipline] = useState<Discipline>("squat");
   const progress = useProgress(discipline);
   return (
@@ -41,10 +42,7 @@ export function ProgressScreen({ navigation }: ScreenProps<"Progress">): ReactEl
             <EmptyView
               icon="trending-up"
               message={`Your first judged ${DISCIPLINE_NAMES[discipline].toLowerCase()} starts this chart.`}
-              action={{
-                label: "Record a lift",
-                onPress: () => navigation.popTo("Tabs", { screen: "Record" }),
-              }}
+              action={recordAction}
             />
           )
         }

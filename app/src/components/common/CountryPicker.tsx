@@ -6,7 +6,7 @@ import { Pressable, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
-import { findCountries } from "@/lib/find-countries";
+import { findCountries } from "@/lib/findCountries";
 
 import { EmptyView } from "./EmptyView";
 import { PickerField } from "./PickerField";

@@ -1,7 +1,7 @@
 import type { PoseFrame, PoseTrack } from "@sidejudge/core";
 import { barPoint, type EvidenceLine, evidenceLines } from "@sidejudge/judge";
 
-import { bonesOf, strokesPath } from "@/lib/pose-paths";
+import { bonesOf, strokesPath } from "@/lib/posePaths";
 
 import { framesBetween, poseAt } from "./trackTime";
 import type { CallName, JudgedSet } from "./types";

@@ -1,3 +1,5 @@
+import { formatProgress } from "@/lib/format";
+
 import type { Take } from "./types";
 
 export type TakeDescription = {
@@ -22,14 +24,10 @@ function nextTry(retryAtMs: number | null, { online, nowMs }: Circumstances): st
   return `Retrying in ${waitS < 60 ? `${waitS} sec` : `${Math.ceil(waitS / 60)} min`}`;
 }
 
-function percent(fraction: number): string {
-  return `${Math.floor(fraction * 100)}%`;
-}
-
 export function describeAnalysis(online: boolean, analysed: number | null): TakeDescription {
   const status = "Analysing…";
   if (!online) return { status, tone: "muted", next: "Verdict when online", progress: null };
-  const next = analysed === null ? "With the judge" : percent(analysed);
+  const next = analysed === null ? "With the judge" : formatProgress(analysed);
   return { status, tone: "lime", next, progress: analysed };
 }
 
@@ -44,7 +42,7 @@ export function describeTake(take: Take, circumstances: Circumstances): TakeDesc
       return { status: "Local", tone: "muted", next, progress: null };
     }
     case "uploading": {
-      const next = online ? percent(uploaded) : "Resumes when online";
+      const next = online ? formatProgress(uploaded) : "Resumes when online";
       return { status: "Uploading", tone: online ? "lime" : "muted", next, progress: uploaded };
     }
     case "analysing":

@@ -7,15 +7,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { PortalHost } from "@rn-primitives/portal";
-import {
-  act,
-  fireEvent,
-  render,
-  renderHook,
-  screen,
-  userEvent,
-  waitFor,
-} from "@testing-library/react-native";
+import { act, fireEvent, render, renderHook, screen, waitFor } from "@testing-library/react-native";
 
 import { toast } from "@/components/ui/toast";
 import type { StackParams } from "@/navigation/routes";
@@ -30,6 +22,7 @@ import { QueueStrip } from "./components/QueueStrip";
 import { useQueueRunner } from "./hooks/useQueueRunner";
 import { useSpaceWarning } from "./hooks/useSpaceWarning";
 import { takeQueueOf } from "./repositories/takeRepository";
+import { tap } from "../../../../test/native/controls";
 import { device, disk, moveContainer, Paths } from "../../../../test/native/expo-file-system";
 import { photoLibrary } from "../../../../test/native/expo-media-library";
 import { shareSheets } from "../../../../test/native/expo-sharing";
@@ -54,10 +47,6 @@ function Screens() {
       <PortalHost />
     </NavigationContainer>
   );
-}
-
-async function tap(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole("button", { name, disabled: false }));
 }
 
 /** Hands the queue a recording as the camera does, and submits it from the preview. */

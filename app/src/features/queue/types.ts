@@ -1,6 +1,5 @@
 import type { NewLift, PoseTrack, Verdict } from "@sidejudge/core";
-
-export type FrameSize = { width: number; height: number };
+import type { Size } from "@sidejudge/pose";
 
 /** What is known of a take before the camera starts. */
 export type NewTake = {
@@ -33,7 +32,7 @@ export type TakeStatus = (typeof TAKE_STATUSES)[number];
 /** A recording that this device keeps until the server has scored it. */
 export type Take = NewTake & {
   userId: string;
-  frameSize: FrameSize | null;
+  frameSize: Size | null;
   provisional: Verdict | null;
   status: TakeStatus;
   photosPending: boolean;

@@ -27,6 +27,7 @@ import { filmLifter } from "../../../../test/lifter/drawing/scene";
 import { lifterTimeline } from "../../../../test/lifter/performance";
 import { lifterTrack } from "../../../../test/lifter/track";
 import { sessionOf } from "../../../../test/native/account";
+import { tap } from "../../../../test/native/controls";
 import { device, disk, Paths } from "../../../../test/native/expo-file-system";
 import { photoLibrary } from "../../../../test/native/expo-media-library";
 import { shareSheets } from "../../../../test/native/expo-sharing";
@@ -44,10 +45,6 @@ const session = sessionOf();
 const queue = takeQueueOf(session.user.id);
 const onRender = jest.fn();
 let clockMs = 0;
-
-async function tap(name: string) {
-  await userEvent.press(await screen.findByRole("button", { name, disabled: false }));
-}
 
 function openRecord() {
   const onRecordTab = { routes: [{ name: "Tabs", state: { routes: [{ name: "Record" }] } }] };

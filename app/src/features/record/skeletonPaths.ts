@@ -1,7 +1,7 @@
 import type { PoseFrame } from "@sidejudge/core";
 import type { Size } from "@sidejudge/pose";
 
-import { bonesOf, strokesPath } from "@/lib/pose-paths";
+import { bonesOf, strokesPath } from "@/lib/posePaths";
 
 /** SVG path data in the frame's own pixels. A joint is a stroke of no length, drawn by its caps. */
 export type SkeletonPaths = { bones: string; joints: string };

@@ -29,7 +29,7 @@ test.each<[string, (response: ServerResponse) => void, string]>([
   ["a rate limit", (response) => refuse(response, 429), "refused"],
   ["a Wi-Fi portal's page", (response) => response.end("<h1>Welcome</h1>"), "server"],
   ["a proxy's own 401", (response) => response.writeHead(401).end("Who are you?"), "refused"],
-])("case 8: a refresh that meets %s leaves the user signed in", async (_, answerRefresh, kind) => {
+])("a refresh that meets %s leaves the user signed in", async (_, answerRefresh, kind) => {
   const { api, writes } = await clientOf((request, response) =>
     request.url === API.refreshSession.path ? answerRefresh(response) : refuse(response, 401),
   );

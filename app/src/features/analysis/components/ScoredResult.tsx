@@ -10,6 +10,7 @@ import { liftTitle } from "@/features/lifts/wording";
 import { LiftPlayer } from "@/features/playback/components/LiftPlayer";
 import { useEvidence } from "@/features/playback/hooks/useEvidence";
 import { NextSetButton } from "@/features/record/components/NextSetButton";
+import { SharePrButton } from "@/features/share/components/SharePrButton";
 
 import { DisagreementRemark } from "./DisagreementRemark";
 import { LiftFigures } from "./LiftFigures";
@@ -19,22 +20,13 @@ import { RepCorrection } from "./RepCorrection";
 import { VerdictReport } from "./VerdictReport";
 
 function ResultActions({ lift }: { lift: Lift }): ReactElement {
-  const navigation = useNavigation();
   const [posting, setPosting] = useState(false);
   const unposted = lift.visibility === "private";
   return (
     <>
       <NextSetButton />
       <View className="flex-row gap-2">
-        {lift.isPR && (
-          <Button
-            variant={unposted ? "outline" : "primary"}
-            icon="share"
-            label="Share PR"
-            className="flex-1"
-            onPress={() => navigation.navigate("SharePr", { liftId: lift.id })}
-          />
-        )}
+        {lift.isPR && <SharePrButton liftId={lift.id} variant={unposted ? "outline" : "primary"} />}
         <Button
           variant={unposted ? "primary" : "outline"}
           label={unposted ? "Post to Feed" : "Edit post"}

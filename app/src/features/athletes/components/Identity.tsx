@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import type { Athlete } from "@sidejudge/core";
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
@@ -7,13 +6,14 @@ import { Avatar } from "@/components/common/Avatar";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { formatPlace } from "@/lib/format";
+import { useOpenGymBoard } from "@/navigation/useOpenGymBoard";
 
 type IdentityProps = {
   athlete: Pick<Athlete, "displayName" | "avatarUrl" | "country" | "town" | "gym">;
 };
 
 export function Identity({ athlete }: IdentityProps): ReactElement {
-  const navigation = useNavigation();
+  const openGymBoard = useOpenGymBoard();
   const { gym } = athlete;
   return (
     <View className="flex-row items-center gap-4">
@@ -32,13 +32,7 @@ export function Identity({ athlete }: IdentityProps): ReactElement {
           <Pressable
             role="button"
             aria-label={`${gym.name} leaderboard`}
-            onPress={() =>
-              navigation.navigate(
-                "Tabs",
-                { screen: "Leaderboard", params: { gymId: gym.id } },
-                { pop: true },
-              )
-            }
+            onPress={() => openGymBoard(gym.id)}
             className="-my-2.5 min-h-11 flex-row items-center gap-1.5 active:opacity-60"
           >
             <Icon name="map-pin" size={14} tone="lime" />

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
-import { OfflineBanner } from "@/components/common/OfflineBanner";
+import { SavedListBanner } from "@/components/common/SavedListBanner";
 import { TabList } from "@/components/common/TabList";
 import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
@@ -37,12 +37,10 @@ export function LiftGrid({ userId, empty, onRefresh, children }: LiftGridProps):
   const takes = useTakes();
   return (
     <>
-      {lifts.data && (
-        <OfflineBanner
-          unreachable={lifts.isRefetchError}
-          onRetry={() => Promise.all([onRefresh(), lifts.refetchFromStart()])}
-        />
-      )}
+      <SavedListBanner
+        query={lifts}
+        onRetry={() => Promise.all([onRefresh(), lifts.refetchFromStart()])}
+      />
       <TabList
         query={lifts}
         // A lift that is still on this device has its own row, with its upload's state.

@@ -7,6 +7,7 @@ import { Button } from "@/components/ui/button";
 import { useAthleteAccount } from "@/features/account/hooks/useAccount";
 import { ProgressCard } from "@/features/progress/components/ProgressCard";
 import { LocalLifts } from "@/features/queue/components/LocalLifts";
+import { useRecordAction } from "@/navigation/useRecordAction";
 import { itemsOf } from "@/services/query/usePagedQuery";
 
 import { Bests } from "./Bests";
@@ -24,7 +25,7 @@ export function OwnProfile(): ReactElement {
   const athlete = useAthlete(account.id);
   const recordsQuery = useRecords();
   const records = itemsOf(recordsQuery.data);
-  const record = (): void => navigation.navigate("Tabs", { screen: "Record" }, { pop: true });
+  const recordAction = useRecordAction();
 
   return (
     <LiftGrid
@@ -34,7 +35,7 @@ export function OwnProfile(): ReactElement {
         <EmptyView
           icon="video"
           message="Your lifts, bests and PRs gather here."
-          action={{ label: "Record a lift", onPress: record }}
+          action={recordAction}
         />
       }
     >

@@ -2,12 +2,14 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { EmptyView } from "@/components/common/EmptyView";
+import { useRecordAction } from "@/navigation/useRecordAction";
 import type { FilterProps } from "@/navigation/useRouteFilter";
 
 import { ANYWHERE, type FeedFilter } from "../feedFilter";
 
 export function EmptyFeed({ filter, onChange }: FilterProps<FeedFilter>): ReactElement {
   const navigation = useNavigation();
+  const recordAction = useRecordAction();
   const followed = filter.scope === "followed";
 
   if (filter.country || filter.town) {
@@ -32,10 +34,7 @@ export function EmptyFeed({ filter, onChange }: FilterProps<FeedFilter>): ReactE
     <EmptyView
       icon="video"
       message="No one has posted a public lift yet. Be the first."
-      action={{
-        label: "Record a lift",
-        onPress: () => navigation.navigate("Tabs", { screen: "Record" }),
-      }}
+      action={recordAction}
     />
   );
 }

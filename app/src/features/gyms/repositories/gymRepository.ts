@@ -4,7 +4,7 @@ import { callApi } from "@/services/api";
 
 export type NewGym = RequestOf<typeof API.createGym>["body"];
 
-export function listGyms(
+export function fetchGyms(
   query: RequestOf<typeof API.listGyms>["query"],
   signal: AbortSignal,
 ): Promise<Page<Gym>> {
@@ -13,4 +13,8 @@ export function listGyms(
 
 export function createGym(gym: NewGym): Promise<Gym> {
   return callApi(API.createGym, { body: gym });
+}
+
+export function fetchGym(id: string, signal: AbortSignal): Promise<Gym> {
+  return callApi(API.getGym, { params: { id } }, { signal });
 }

@@ -1,8 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
 import { DISCIPLINE_NAMES } from "@sidejudge/core";
 import type { ReactElement } from "react";
 
 import { EmptyView } from "@/components/common/EmptyView";
+import { useRecordAction } from "@/navigation/useRecordAction";
 import type { FilterProps } from "@/navigation/useRouteFilter";
 
 import { type BoardChoice, EVERYONE, narrowingsOf } from "../boardChoice";
@@ -15,7 +15,7 @@ function howToEnter({ discipline, verifiedOnly }: BoardChoice): string {
 }
 
 export function EmptyBoard({ filter, onChange }: FilterProps<BoardChoice>): ReactElement {
-  const navigation = useNavigation();
+  const recordAction = useRecordAction();
   if (narrowingsOf(filter).length > 0) {
     return (
       <EmptyView
@@ -30,10 +30,7 @@ export function EmptyBoard({ filter, onChange }: FilterProps<BoardChoice>): Reac
       icon="award"
       title="No one is ranked yet"
       message={howToEnter(filter)}
-      action={{
-        label: "Record a lift",
-        onPress: () => navigation.navigate("Tabs", { screen: "Record" }),
-      }}
+      action={recordAction}
     />
   );
 }

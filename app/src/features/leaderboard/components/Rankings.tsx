@@ -4,7 +4,7 @@ import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import useLatestCallback from "use-latest-callback";
 
-import { OfflineBanner } from "@/components/common/OfflineBanner";
+import { SavedListBanner } from "@/components/common/SavedListBanner";
 import { TabList } from "@/components/common/TabList";
 import type { FilterProps } from "@/navigation/useRouteFilter";
 
@@ -34,9 +34,7 @@ export function Rankings({ filter, onChange }: FilterProps<BoardChoice>): ReactE
 
   return (
     <>
-      {firstPage && (
-        <OfflineBanner unreachable={board.isRefetchError} onRetry={board.refetchFromStart} />
-      )}
+      <SavedListBanner query={board} />
       <TabList
         query={board}
         keyOf={(row) => `${row.rank}:${row.athlete.id}`}

@@ -1,7 +1,7 @@
 import type { Gym } from "@sidejudge/core";
 import { skipToken, useQuery, useQueryClient } from "@tanstack/react-query";
 
-import { fetchBoardGym } from "../repositories/leaderboardRepository";
+import { fetchGym } from "@/features/gyms/repositories/gymRepository";
 
 type BoardGym = {
   gym: Gym | undefined;
@@ -14,7 +14,7 @@ export function useBoardGym(gymId: string | null | undefined): BoardGym {
   const client = useQueryClient();
   const { data } = useQuery({
     queryKey: ["gym", gymId],
-    queryFn: gymId ? ({ signal }) => fetchBoardGym(gymId, signal) : skipToken,
+    queryFn: gymId ? ({ signal }) => fetchGym(gymId, signal) : skipToken,
     staleTime: Infinity,
     meta: { persist: true },
   });

@@ -1,4 +1,4 @@
-import { API, type Gym, type RequestOf, type ResponseOf } from "@sidejudge/core";
+import { API, type RequestOf, type ResponseOf } from "@sidejudge/core";
 
 import { callApi } from "@/services/api";
 
@@ -9,8 +9,4 @@ export function fetchBoard(
   signal: AbortSignal,
 ): Promise<BoardPage> {
   return callApi(API.getLeaderboard, { query }, { signal });
-}
-
-export function fetchBoardGym(id: string, signal: AbortSignal): Promise<Gym> {
-  return callApi(API.getGym, { params: { id } }, { signal });
 }

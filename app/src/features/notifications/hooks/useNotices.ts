@@ -6,7 +6,7 @@ import { AppState } from "react-native";
 
 import { itemsOf, type PagedQuery, usePagedQuery } from "@/services/query/usePagedQuery";
 
-import { countUnread, listNotices, markRead } from "../repositories/notificationRepository";
+import { countUnread, fetchNotices, markRead } from "../repositories/notificationRepository";
 
 export const NOTICES_KEY = ["notifications"];
 const LIST_KEY = [...NOTICES_KEY, "list"];
@@ -31,7 +31,7 @@ export function useNotices(): PagedQuery<Page<Notice>> {
   const focused = useIsFocused();
   const notices = usePagedQuery({
     queryKey: LIST_KEY,
-    fetchPage: listNotices,
+    fetchPage: fetchNotices,
     enabled: focused,
     persist: true,
   });

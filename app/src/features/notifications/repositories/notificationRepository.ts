@@ -2,7 +2,7 @@ import { API, type Notice, type Page } from "@sidejudge/core";
 
 import { callApi } from "@/services/api";
 
-export function listNotices(
+export function fetchNotices(
   cursor: string | undefined,
   signal: AbortSignal,
 ): Promise<Page<Notice>> {

@@ -1,6 +1,7 @@
 import { retryDelayS, STATUSES_BEFORE, type Verdict } from "@sidejudge/core";
+import type { Size } from "@sidejudge/pose";
 
-import type { FrameSize, Take } from "../types";
+import type { Take } from "../types";
 
 export type Failure = {
   message: string;
@@ -11,7 +12,7 @@ export type Failure = {
 };
 
 export type TakeEvent =
-  | { type: "tracked"; frameSize: FrameSize }
+  | { type: "tracked"; frameSize: Size }
   | { type: "judgedOnDevice"; verdict: Verdict | null }
   | { type: "submitted"; saveToPhotos: boolean }
   | { type: "photosSettled" }

@@ -1,4 +1,5 @@
 import type { NewLift, PoseFrame, PoseTrack, UploadPart } from "@sidejudge/core";
+import type { Size } from "@sidejudge/pose";
 
 import { liftFileStem } from "@/features/lifts/wording";
 import { callApi, sendForm } from "@/services/api";
@@ -11,7 +12,7 @@ import type { OpenFile } from "@/services/device/takeFiles.types";
 import type { QueuePorts } from "../machine/ports";
 import { TakeQueue } from "../machine/takeQueue";
 import { partPaths } from "../machine/takeRecord";
-import type { FrameSize, NewTake, RecordedTake, Take } from "../types";
+import type { NewTake, RecordedTake, Take } from "../types";
 import { liftServer } from "./liftServer";
 import { takeStorage } from "./takeStorage";
 
@@ -58,10 +59,7 @@ export function openTakePart(localVideoPath: string, part: UploadPart): Promise<
   return takeFiles.open(partPaths(localVideoPath)[part]);
 }
 
-export async function readTakeTrack(
-  localVideoPath: string,
-  size: FrameSize,
-): Promise<PoseTrack | null> {
+export async function readTakeTrack(localVideoPath: string, size: Size): Promise<PoseTrack | null> {
   const text = await takeFiles.readText(partPaths(localVideoPath).landmarks);
   return text === null ? null : { ...size, frames: JSON.parse(text) as PoseFrame[] };
 }

@@ -5,7 +5,7 @@ import { EmptyView } from "@/components/common/EmptyView";
 import { LeaveGuard } from "@/components/common/LeaveGuard";
 import { ShareButton } from "@/features/share/components/ShareButton";
 
-import type { Setback } from "../hooks/useKeepShot";
+import type { Setback } from "../hooks/useTakeKeeper";
 
 const LEAVING = {
   title: "Leave without this take?",

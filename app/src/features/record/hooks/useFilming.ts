@@ -12,10 +12,10 @@ import type { Sight } from "../handsFree";
 import type { SetPlan } from "../setPlan";
 import { useHandsFree } from "./useHandsFree";
 import { useInBackground } from "./useInBackground";
-import { type Setback, useKeepShot } from "./useKeepShot";
 import { type LiveReadout, useLiveReadout } from "./useLiveReadout";
 import { type Recorder, useRecorder } from "./useRecorder";
 import { useRecordPreference } from "./useRecordPreference";
+import { type Setback, useTakeKeeper } from "./useTakeKeeper";
 
 /** What a phone's camera shows, assumed until the camera says. */
 const PORTRAIT: Picture = { size: { width: 720, height: 1280 }, mirrored: false, turnDeg: 0 };
@@ -50,7 +50,7 @@ export function useFilming({ plan, microphoneAllowed, onKept }: FilmingOptions):
   const [failure, onFailure] = useState<string | null>(null);
 
   const readout = useLiveReadout(plan.discipline);
-  const keeper = useKeepShot(plan, onKept);
+  const keeper = useTakeKeeper(plan, onKept);
   const inBackground = useInBackground();
   const recorder = useRecorder({ camera, inBackground, openTake: keeper.openTake, onFailure });
   useCloseWarning(recorder.phase !== "idle");

@@ -6,17 +6,18 @@ import { AthleteRow } from "@/components/common/AthleteRow";
 import { EmptyView } from "@/components/common/EmptyView";
 import { PagedList } from "@/components/common/PagedList";
 import { GymRow } from "@/features/gyms/components/GymRow";
+import { useOpenGymBoard } from "@/navigation/useOpenGymBoard";
 
 import { useSearch } from "../hooks/useSearch";
 
 export function SearchResults({ text }: { text: string }): ReactElement {
   const navigation = useNavigation();
+  const openGymBoard = useOpenGymBoard();
   const hits = useSearch(text);
 
   function open({ type, id }: SearchHit): void {
     if (type === "athlete") navigation.navigate("Athlete", { userId: id });
-    else
-      navigation.navigate("Tabs", { screen: "Leaderboard", params: { gymId: id } }, { pop: true });
+    else openGymBoard(id);
   }
 
   return (

@@ -4,10 +4,10 @@ import { useMutation, type UseMutationResult, useQueryClient } from "@tanstack/r
 import { toast } from "@/components/ui/toast";
 import { type PagedQuery, usePagedQuery } from "@/services/query/usePagedQuery";
 
-import { listBlocked, unblock } from "../repositories/blockedRepository";
+import { fetchBlocked, unblock } from "../repositories/blockedRepository";
 
 export function useBlockedAthletes(): PagedQuery<Page<AthleteSummary>> {
-  return usePagedQuery({ queryKey: ["blocked"], fetchPage: listBlocked });
+  return usePagedQuery({ queryKey: ["blocked"], fetchPage: fetchBlocked });
 }
 
 export function useUnblock(): UseMutationResult<void, Error, AthleteSummary> {

@@ -2,7 +2,7 @@ import { API, type AthleteSummary, type Page } from "@sidejudge/core";
 
 import { callApi } from "@/services/api";
 
-export function listBlocked(
+export function fetchBlocked(
   cursor: string | undefined,
   signal: AbortSignal,
 ): Promise<Page<AthleteSummary>> {

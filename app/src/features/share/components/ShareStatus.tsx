@@ -5,6 +5,7 @@ import { Button } from "@/components/ui/button";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import { Remark } from "@/features/analysis/components/Remark";
+import { formatProgress } from "@/lib/format";
 import { useOnline } from "@/services/device/connectivity";
 import { shareSheet } from "@/services/device/sharing";
 
@@ -47,7 +48,9 @@ export function ShareStatus({ ready, progress, error, onRetry }: ShareStatusProp
     <View className="gap-2">
       <View className="flex-row items-center justify-between">
         <Text variant="label">Making your video</Text>
-        <Text variant="detail" tone="lime">{`${Math.floor(progress * 100)}%`}</Text>
+        <Text variant="detail" tone="lime">
+          {formatProgress(progress)}
+        </Text>
       </View>
       <ProgressBar label="Making your video" value={progress} />
     </View>

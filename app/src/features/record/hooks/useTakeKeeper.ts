@@ -19,25 +19,25 @@ import type { SetPlan } from "../setPlan";
 import type { OpenTake } from "./useRecorder";
 import { useVideoRescue } from "./useVideoRescue";
 
-type Shot = RecordedTake & Omit<Footage, "uri">;
+type FilmedTake = RecordedTake & Omit<Footage, "uri">;
 
 export type Setback = { message: string; retry: () => void; unsaved?: RecordedTake };
 
-type ShotKeeper = {
+type TakeKeeper = {
   openTake(): Promise<OpenTake>;
   /** Set where the device could not store the take, which is then still held for another try. */
   setback: Setback | null;
 };
 
 /** Stores a take on the device, and then adds its provisional verdict and thumbnail. */
-export function useKeepShot(plan: SetPlan, onKept: (liftId: string) => void): ShotKeeper {
+export function useTakeKeeper(plan: SetPlan, onKept: (liftId: string) => void): TakeKeeper {
   const { sex, country, town, gymId } = useAthleteAccount();
   const takes = useTakeActions();
   const queue = useTakeQueue();
   const spaceIsShort = useSpaceWarning() !== null;
   const holdUnsaved = useVideoRescue();
 
-  async function annotate({ track, ...take }: Shot): Promise<void> {
+  async function annotate({ track, ...take }: FilmedTake): Promise<void> {
     const { id, discipline, reps } = take.lift;
     const provisional = track && judgeLift(track, { discipline, claimedReps: reps });
     const firstBottomMs = provisional?.reps[0]?.evidence.depth.tMs ?? 0;
@@ -49,14 +49,14 @@ export function useKeepShot(plan: SetPlan, onKept: (liftId: string) => void): Sh
     networkMode: "always",
     meta: { silent: true },
     onMutate: () => holdUnsaved(null),
-    async mutationFn(shot: Shot) {
-      await takes.keep(shot);
-      shot.release?.();
+    async mutationFn(filmed: FilmedTake) {
+      await takes.keep(filmed);
+      filmed.release?.();
       // The take is safe by now, and the server judges it in any case.
-      await annotate(shot).catch(() => {});
-      if (shot.interrupted) toast.info("Recording was interrupted. What was filmed is kept.");
+      await annotate(filmed).catch(() => {});
+      if (filmed.interrupted) toast.info("Recording was interrupted. What was filmed is kept.");
     },
-    onError: (_error, shot) => holdUnsaved(shot),
+    onError: (_error, filmed) => holdUnsaved(filmed),
   });
 
   // After the render, by when the question before leaving an unsaved take is gone.

@@ -1,7 +1,7 @@
 import { COUNTRIES } from "@sidejudge/core";
 import { expect, test } from "vitest";
 
-import { findCountries } from "./find-countries";
+import { findCountries } from "./findCountries";
 
 test.each([
   [" GERM ", "DE"],

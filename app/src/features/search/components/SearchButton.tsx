@@ -1,0 +1,9 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { IconButton } from "@/components/ui/icon-button";
+
+export function SearchButton(): ReactElement {
+  const navigation = useNavigation();
+  return <IconButton icon="search" label="Search" onPress={() => navigation.navigate("Search")} />;
+}
