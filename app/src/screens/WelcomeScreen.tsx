@@ -1,3 +1,4 @@
+import { LIMITS } from "@sidejudge/core";
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/ui/button";
@@ -14,7 +15,7 @@ export function WelcomeScreen(): ReactElement {
       <EntryPage
         eyebrow="Link sent"
         title="Check your email"
-        pitch={`Open the link that we sent to ${form.linkSentTo}. It works once, within 10 minutes.`}
+        pitch={`Open the link that we sent to ${form.linkSentTo}. It works once, within ${LIMITS.magicLinkMinutes} minutes.`}
       >
         <Text tone="muted">
           Forgot your password? Once you are in, choose a new one in Settings.

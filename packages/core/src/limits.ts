@@ -19,6 +19,8 @@ export const LIMITS = {
   reportReason: { min: 1, max: 500 },
   search: { min: 1, max: 80 },
 
+  magicLinkMinutes: 10,
+
   takeS: 90,
   /** A recorder told to stop at the cap can run a little over it. */
   videoS: 93,

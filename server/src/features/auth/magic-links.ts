@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from "node:crypto";
 
-import type { Session } from "@sidejudge/core";
+import { LIMITS, type Session } from "@sidejudge/core";
 
 import { insertMagicLink, takeMagicLink } from "./repository";
 import { endSessions, issueTokens, openSession } from "./sessions";
@@ -11,8 +11,6 @@ import { forbidden, HttpError, unavailable } from "../../http/errors";
 import type { Viewer } from "../../http/route";
 import type { Mail } from "../../services/mail";
 import { insertUser, lockUser, updateUser } from "../account/repository";
-
-const VALID_MINUTES = 10;
 
 function hashOf(token: string): string {
   return createHash("sha256").update(token).digest("hex");
@@ -32,7 +30,7 @@ function linkMail(to: string, origin: string, token: string): Mail {
     new URL(`/app/magic?token=${token}`, origin),
     "Or in the app on this phone:",
     `sidejudge://magic?token=${token}`,
-    `The link works once, for ${VALID_MINUTES} minutes. If you didn't ask for it, ignore this email.`,
+    `The link works once, for ${LIMITS.magicLinkMinutes} minutes. If you didn't ask for it, ignore this email.`,
   ];
   return { to, subject: "Your Sidejudge sign-in link", text: paragraphs.join("\n\n") };
 }
@@ -47,7 +45,7 @@ export async function sendMagicLink(
   await ctx.limiter.consume("mailFromAddress", caller.network);
 
   const token = randomBytes(32).toString("hex");
-  const expiresAt = new Date(ctx.now().getTime() + VALID_MINUTES * 60_000);
+  const expiresAt = new Date(ctx.now().getTime() + LIMITS.magicLinkMinutes * 60_000);
   await insertMagicLink(ctx.db, { tokenHash: hashOf(token), email, expiresAt });
   try {
     await ctx.mailer.send(linkMail(email, caller.origin, token));
