@@ -16,6 +16,12 @@ import {
 } from "./tracks";
 
 const SHORT_CM = { squat: -10, bench: -24, deadlift: -25, ohp: -10 };
+const PRAISE = {
+  squat: "You hit depth and stood tall on every rep.",
+  bench: "You brought the bar to your chest and locked out on every rep.",
+  deadlift: "You pulled from the floor and locked out on every rep.",
+  ohp: "You pressed from below the chin and locked out overhead on every rep.",
+};
 
 describe.each(DISCIPLINES)("%s", (discipline) => {
   describe.each(VIEWS)("from the %s", (view) => {
@@ -23,10 +29,7 @@ describe.each(DISCIPLINES)("%s", (discipline) => {
       const verdict = verdictOf({ discipline, view, reps: 3 });
       expect(callsOf(verdict)).toEqual(["pass pass", "pass pass", "pass pass"]);
       expect(verdictSchema.parse(verdict)).toMatchObject({ score: 100, verified: true });
-      expect(verdict.feedback[0]).toEqual({
-        severity: "info",
-        text: "Good depth and lockout on every rep.",
-      });
+      expect(verdict.feedback[0]).toEqual({ severity: "info", text: PRAISE[discipline] });
     });
 
     it("fails the one short rep", () => {

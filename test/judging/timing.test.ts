@@ -1,9 +1,15 @@
-import { DISCIPLINES } from "@sidejudge/core";
+import { DISCIPLINES, JOINT } from "@sidejudge/core";
 import { speedLoss } from "@sidejudge/judge";
 import { describe, expect, it } from "vitest";
 
-import { phaseErrorsS, speedLossErrorPoints, TIMED_REPS } from "./timed-set";
-import { changeLandmarks, trackOf, verdictOf } from "./tracks";
+import {
+  MAX_PHASE_ERROR_S,
+  MAX_SPEED_LOSS_ERROR_POINTS,
+  phaseErrorsS,
+  speedLossErrorPoints,
+  TIMED_REPS,
+} from "./timed-set";
+import { changeLandmarks, noise, trackOf, verdictOf } from "./tracks";
 
 describe.each(DISCIPLINES.flatMap((discipline) => [5, 15].map((fps) => ({ discipline, fps }))))(
   "$discipline at $fps frames a second",
@@ -11,14 +17,38 @@ describe.each(DISCIPLINES.flatMap((discipline) => [5, 15].map((fps) => ({ discip
     const { reps } = verdictOf({ discipline, fps, reps: TIMED_REPS });
 
     it("has each phase within 0.15 s", () => {
-      expect(Math.max(...phaseErrorsS(discipline, reps))).toBeLessThanOrEqual(0.15);
+      const errorsS = phaseErrorsS(discipline, reps, TIMED_REPS);
+      expect(Math.max(...errorsS)).toBeLessThanOrEqual(MAX_PHASE_ERROR_S);
     });
 
     it("has the loss of speed within 5 points", () => {
-      expect(speedLossErrorPoints(reps)).toBeLessThanOrEqual(5);
+      const errorPoints = speedLossErrorPoints(reps, TIMED_REPS);
+      expect(errorPoints).toBeLessThanOrEqual(MAX_SPEED_LOSS_ERROR_POINTS);
     });
   },
 );
+
+it("times a deadlift whose knees are misread behind the plate", () => {
+  const script = { discipline: "deadlift", fps: 5, reps: TIMED_REPS } as const;
+  const shakyKnees = changeLandmarks(trackOf(script), ({ y }, index, { tMs }) =>
+    index === JOINT.leftKnee || index === JOINT.rightKnee ? { y: y + 0.02 * noise(tMs) } : {},
+  );
+  const errorsS = phaseErrorsS("deadlift", verdictOf(script, shakyKnees).reps, TIMED_REPS);
+  expect(Math.max(...errorsS)).toBeLessThanOrEqual(MAX_PHASE_ERROR_S);
+});
+
+it("times a grind with a sticking point within a tenth of its length", () => {
+  const reps = [{ descentS: 1, pauseS: 1, ascentS: 1 }];
+  const script = { discipline: "squat", fps: 30, stillBeforeS: 1, reps } as const;
+  const track = trackOf(script);
+  // Spreads one more second around the middle of the ascent.
+  const frames = track.frames.map((frame) => ({
+    ...frame,
+    tMs: frame.tMs + 500 * (1 + Math.tanh((frame.tMs - 3450) / 150)),
+  }));
+  const [rep] = verdictOf(script, { ...track, frames }).reps;
+  expect(Math.abs((rep?.timing.ascentS ?? 0) - 2)).toBeLessThanOrEqual(0.2);
+});
 
 it("does not count the walk-out as part of the first descent", () => {
   const script = { discipline: "squat", reps: 1, stillBeforeS: 8 } as const;

@@ -4,8 +4,8 @@ import { LIFTS } from "./lifts";
 import type { CallRule } from "./lifts/rules";
 import { makeCall } from "./reps/calls";
 import { findReps } from "./reps/find-reps";
+import type { TimeSpan } from "./reps/phase";
 import type { Turn } from "./reps/rep";
-import type { TimeSpan } from "./reps/timing";
 
 const AROUND_MS = 260;
 /** A pass by this many times the model's error stands, whatever lies between the frames. */

@@ -14,7 +14,7 @@ import { quantile, sum } from "./numbers";
 import { makeCall } from "./reps/calls";
 import { findReps } from "./reps/find-reps";
 import type { Rep } from "./reps/rep";
-import { timeRep } from "./reps/timing";
+import { timePhases, timeRep } from "./reps/timing";
 import {
   barCondition,
   callCondition,
@@ -45,6 +45,7 @@ function smallestDeg({ low }: Rep, hinge: Hinge): number {
 }
 
 function judgeReps(reps: Rep[], rules: LiftRules): RepResult[] {
+  const phases = timePhases(reps, rules);
   return reps.map((rep, repIndex) => {
     const depth = makeCall(rep.low, rules.depth);
     const lockout = makeCall(rep.high, rules.lockout);
@@ -57,7 +58,7 @@ function judgeReps(reps: Rep[], rules: LiftRules): RepResult[] {
       minKneeAngle: smallestDeg(rep, KNEE),
       minHipAngle: smallestDeg(rep, HIP),
       evidence: { depth: depth.evidence, lockout: lockout.evidence },
-      timing: timeRep(rep, reps[repIndex - 1], rules),
+      timing: timeRep(rep, repIndex, phases, rules),
     };
   });
 }

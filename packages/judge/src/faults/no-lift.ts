@@ -3,9 +3,10 @@ import type { JointName, Posture } from "../body/posture";
 import type { LiftRules } from "../lifts/rules";
 import { medianOf, quantile } from "../numbers";
 import type { Fault } from "./fault";
+import { phaseOf } from "../reps/phase";
 import type { Rep } from "../reps/rep";
 import { type Sample, shareOfWay, valueNear } from "../reps/samples";
-import { barHeight, phaseOf } from "../reps/timing";
+import { barHeight } from "../reps/timing";
 
 const SPIKE_MS = 100;
 /** Noise alone makes setbacks of up to this many times its usual size. */

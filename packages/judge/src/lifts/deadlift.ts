@@ -55,6 +55,7 @@ export const DEADLIFT: LiftRules = {
   holdsBar: (bottom, top) => keepsGrip(bottom, top) && mostly(top, armsHang),
   endsEmptyHanded: true,
   bar: "wrist",
+  timedBy: [{ joint: "shoulder", share: 1 }],
   showsStance: (posture) => shows(posture, ["knee"]),
   depth: {
     margin: (posture) => handsBelowKnees(posture) - MIN_HANDS_BELOW_KNEES,
@@ -84,6 +85,7 @@ export const DEADLIFT: LiftRules = {
     did: "the hips or knees stayed short of straight",
     cue: "Finish tall, with hips through and shoulders back.",
   },
+  praise: { depth: "pulled from the floor", lockout: "locked out" },
   faults: [
     "barSinks",
     "hitch",

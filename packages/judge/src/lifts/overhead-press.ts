@@ -20,6 +20,7 @@ export const OVERHEAD_PRESS: LiftRules = {
   isBottom: forearmsPointUp,
   holdsBar: keepsGrip,
   bar: "wrist",
+  timedBy: [{ joint: "wrist", share: 1 }],
   showsStance: (posture) => shows(posture, KNEE),
   depth: {
     margin: (posture) => above(posture, "mouth", "wrist") - WRISTS_BELOW_MOUTH,
@@ -33,6 +34,7 @@ export const OVERHEAD_PRESS: LiftRules = {
     cue: "Start every rep with the bar at your collarbones.",
   },
   lockout: pressLockout(LOCKED_ELBOW_DEG, "Press until your arms are straight overhead."),
+  praise: { depth: "pressed from below the chin", lockout: "locked out overhead" },
   faults: ["legDrive", "notStanding", "leanBack", "barDrift", "unevenLockout"],
   cameraAdvice:
     "Film from 45° off the front, far enough away to show your feet and the bar overhead.",

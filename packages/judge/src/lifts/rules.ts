@@ -58,10 +58,14 @@ export type LiftRules = {
   endsEmptyHanded?: true;
   /** The joints that the bar moves with. */
   bar: JointName;
+  /** The joints that keep pace with the bar and that the model follows best. Phases are timed on them. */
+  timedBy: readonly { joint: JointName; share: number }[];
   /** Whether enough of the legs shows to tell this lift from an easier one. The badge needs it. */
   showsStance: (posture: Posture) => boolean;
   depth: CallRule;
   lockout: CallRule;
+  /** What the lifter did to pass each call, to follow "You". */
+  praise: Record<CallName, string>;
   faults: readonly FaultId[];
   cameraAdvice: string;
 };

@@ -82,6 +82,7 @@ export const SQUAT: LiftRules = {
   // Hands that go down to the floor are picking something up.
   isPractice: (posture) => above(posture, "wrist", "ankle") > 0.12,
   bar: "shoulder",
+  timedBy: [{ joint: "shoulder", share: 1 }],
   showsStance: (posture) => shows(posture, KNEE),
   depth: {
     margin: (posture) => above(posture, "knee", "hip") + CREASE_ALLOWANCE - kneeShift(posture),
@@ -108,6 +109,7 @@ export const SQUAT: LiftRules = {
     did: "the knees or hips stayed short of straight",
     cue: "Stand tall on locked knees before the next rep.",
   },
+  praise: { depth: "hit depth", lockout: "stood tall" },
   faults: ["barSinks", "kneesCave", "hipShift", "hipsRiseFirst", "heelsLift", "barDrift"],
   cameraAdvice:
     "Film from the side at hip height, about 3 m away, with head and feet in the picture.",

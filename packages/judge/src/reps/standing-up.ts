@@ -3,9 +3,9 @@ import type { Posture } from "../body/posture";
 import type { LiftRules } from "../lifts/rules";
 import { medianOf } from "../numbers";
 import { makeCall } from "./calls";
+import { phaseOf } from "./phase";
 import type { Rep } from "./rep";
 import type { Sample } from "./samples";
-import { phaseOf } from "./timing";
 
 /** Further than this, in standing heights, the lifter has walked. */
 const STEP = 0.3;

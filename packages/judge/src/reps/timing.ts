@@ -3,86 +3,90 @@ import type { RepTiming } from "@sidejudge/core";
 import { bothSides } from "../body/measures";
 import type { Posture } from "../body/posture";
 import type { LiftRules } from "../lifts/rules";
-import { clamp } from "../numbers";
+import { medianOf, sum } from "../numbers";
+import { fitMovement, type Trace } from "./movement-fit";
+import { phaseOf, type TimeSpan } from "./phase";
 import type { Rep } from "./rep";
-import { type Sample, shareOfWay } from "./samples";
+import type { Sample } from "./samples";
 
-export type TimeSpan = { fromMs: number; toMs: number };
+/** When the bar moved one way. Null where that wasn't filmed. */
+type Phase = TimeSpan | null;
 
-/** The first share of a movement that stands out from the model's jitter. */
-const EARLY_SHARE = 0.12;
-const LATER_SHARE = 0.45;
-const MIN_LOOK_BACK_MS = 1200;
+/** This much of the wait on each side of a movement shows the heights that it rests at. */
+const REST_MS = 700;
 
-/** How far along its travel a movement is at one moment. */
-type Progress = { tMs: number; share: number };
-
-/** The share of its time that a smooth movement, from rest to rest, takes for a share of its travel. */
-function timeShare(share: number): number {
-  return Math.acos(1 - 2 * clamp(share, 0, 1)) / Math.PI;
-}
-
-/** When the movement, on its way to half its travel, last passed `share` of it. */
-function passedMs(path: Progress[], share: number): number {
-  const half = path.findIndex((step) => step.share > 0.5);
-  const index = path.slice(0, half).findLastIndex((step) => step.share <= share);
-  const [a, b] = [path[index], path[index + 1]];
-  if (!a || !b) return path[0]?.tMs ?? 0;
-
-  return (
-    a.tMs +
-    ((b.tMs - a.tMs) * (timeShare(share) - timeShare(a.share))) /
-      (timeShare(b.share) - timeShare(a.share))
-  );
-}
-
-/** Counts from where the bar rested just before, since a walk-out may have been higher. */
-function fromLastRest(path: Progress[]): Progress[] {
-  const underWayMs = passedMs(path, 0.3);
-  const lookBackMs = Math.max(MIN_LOOK_BACK_MS, 3 * Math.abs(passedMs(path, 0.5) - underWayMs));
-  const recent = path.filter(({ tMs }) => Math.abs(tMs - underWayMs) <= lookBackMs);
-  const rest = clamp(Math.min(...recent.map(({ share }) => share)), 0, 0.3);
-  return path.map(({ tMs, share }) => ({ tMs, share: (share - rest) / (1 - rest) }));
-}
-
-/** A start is too gentle to see, so it is worked back from two later moments. */
-function leftMs(samples: Sample[], from: Sample, to: Sample): number {
-  const path = fromLastRest(
-    samples.map((sample) => ({ tMs: sample.tMs, share: shareOfWay(sample, from, to) })),
-  );
-  const [earlyMs, laterMs] = [passedMs(path, EARLY_SHARE), passedMs(path, LATER_SHARE)];
-  const paceMs = (laterMs - earlyMs) / (timeShare(LATER_SHARE) - timeShare(EARLY_SHARE));
-  return earlyMs - paceMs * timeShare(EARLY_SHARE);
-}
-
-/** When the bar was moving, on a path from one extreme to the next. */
-export function phaseOf(path: Sample[]): TimeSpan | null {
-  const [first, last] = [path[0], path.at(-1)];
-  if (!first || !last || first.height === last.height) return null;
-  return {
-    fromMs: Math.max(first.tMs, leftMs(path, first, last)),
-    toMs: Math.min(last.tMs, leftMs(path.slice().reverse(), last, first)),
-  };
-}
-
-function seconds(span: TimeSpan | null): number | null {
-  return span && Math.max(0, Math.round(span.toMs - span.fromMs)) / 1000;
+function seconds(span?: Phase): number | null {
+  return span ? Math.max(0, Math.round(span.toMs - span.fromMs)) / 1000 : null;
 }
 
 export function barHeight(posture: Posture, { bar }: LiftRules): number {
   return -bothSides(posture, [bar], (side) => side[bar].y);
 }
 
-export function timeRep(rep: Rep, previous: Rep | undefined, rules: LiftRules): RepTiming {
+/** The joints' height in the picture. Each keeps one weight, since a changing one reads as movement. */
+function traceOf(samples: Sample[], { timedBy }: LiftRules): Trace {
+  const marks = timedBy.flatMap(({ joint, share }) =>
+    (["left", "right"] as const).map((side) => {
+      const weight = share * medianOf(samples, (sample) => sample[side][joint].visibility);
+      return { joint, side, weight };
+    }),
+  );
+  return samples.map((sample) => ({
+    tMs: sample.tMs,
+    height: -sum(marks.map(({ joint, side, weight }) => weight * sample[side][joint].y)),
+  }));
+}
+
+/** The height that finds reps is not in step with the bar, so its span is only a first guess. */
+function timePhase(path: Sample[], rules: LiftRules): Phase {
+  const rough = phaseOf(path);
+  if (!rough) return null;
+  const near = path.filter(({ tMs }) => tMs > rough.fromMs - REST_MS && tMs < rough.toMs + REST_MS);
+  return fitMovement(traceOf(near, rules), rough) ?? rough;
+}
+
+function wholeRise({ bottom, top }: Rep): TimeSpan {
+  return { fromMs: bottom.tMs, toMs: top.tMs };
+}
+
+/** The badge's conditions are checked within these bounds, so they go by the height that found the rep. */
+function boundsOf(rep: Rep, { startsAt }: LiftRules): Pick<RepTiming, "startMs" | "endMs"> {
+  const ascent = phaseOf(rep.rising) ?? wholeRise(rep);
+  const descent = phaseOf(rep.falling) ?? ascent;
+  const [first, last] = startsAt === "top" ? [descent, ascent] : [ascent, descent];
+  return { startMs: Math.round(first.fromMs), endMs: Math.round(last.toMs) };
+}
+
+/** Two movements that were fitted over the same moments turn in the middle of them. */
+function withoutOverlaps(phases: Phase[]): Phase[] {
+  return phases.map((phase, index) => {
+    if (!phase) return null;
+    const { fromMs, toMs } = phase;
+    return {
+      fromMs: Math.max(fromMs, (fromMs + (phases[index - 1]?.toMs ?? fromMs)) / 2),
+      toMs: Math.min(toMs, (toMs + (phases[index + 1]?.fromMs ?? toMs)) / 2),
+    };
+  });
+}
+
+/** The set's movements in the order of time, two for each rep. */
+export function timePhases(reps: Rep[], rules: LiftRules): Phase[] {
+  const paths = reps.flatMap(({ falling, rising }) =>
+    rules.startsAt === "top" ? [falling, rising] : [rising, falling],
+  );
+  return withoutOverlaps(paths.map((path) => timePhase(path, rules)));
+}
+
+export function timeRep(rep: Rep, repIndex: number, phases: Phase[], rules: LiftRules): RepTiming {
   const fromTop = rules.startsAt === "top";
-  const ascent = phaseOf(rep.rising) ?? { fromMs: rep.bottom.tMs, toMs: rep.top.tMs };
-  const descent = phaseOf(rep.falling);
-  const landing = fromTop ? descent : phaseOf(previous?.falling ?? []);
+  const ascentAt = 2 * repIndex + (fromTop ? 1 : 0);
+  const ascent = phases[ascentAt] ?? wholeRise(rep);
+  const landing = phases[ascentAt - 1];
+  const descent = fromTop ? landing : phases[ascentAt + 1];
   const ascentS = seconds(ascent);
   const travel = (barHeight(rep.top, rules) - barHeight(rep.bottom, rules)) / rep.bottom.stature;
   return {
-    startMs: Math.round(fromTop && descent ? descent.fromMs : ascent.fromMs),
-    endMs: Math.round(!fromTop && descent ? descent.toMs : ascent.toMs),
+    ...boundsOf(rep, rules),
     descentS: seconds(descent),
     pauseS: seconds(landing && { fromMs: landing.toMs, toMs: ascent.fromMs }),
     ascentS,

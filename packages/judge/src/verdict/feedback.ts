@@ -18,11 +18,12 @@ function cameraAdvice(reps: RepResult[], rules: LiftRules): Feedback[] {
   return [{ severity: "warn", text }];
 }
 
-function praise(reps: RepResult[], findings: Finding[]): Feedback[] {
+function praise(reps: RepResult[], findings: Finding[], rules: LiftRules): Feedback[] {
   const passed = CALL_NAMES.filter((name) => reps.every((rep) => rep[name] === "pass"));
+  const did = passed.map((name) => rules.praise[name]).join(" and ");
   const pauseS = median(reps.flatMap(({ timing }) => timing.pauseS ?? []));
   const texts = [
-    passed.length > 0 && `Good ${passed.join(" and ")}${reps.length > 1 ? " on every rep" : ""}.`,
+    passed.length > 0 && `You ${did}${reps.length > 1 ? " on every rep" : ""}.`,
     findings.length === 0 && "No fault of form shows from this camera angle.",
     pauseS >= MIN_PAUSE_S && `You paused for about ${pauseS.toFixed(1)} s at the bottom.`,
   ];
@@ -43,6 +44,6 @@ export function writeFeedback(
     ...unmet.map(({ detail }): Feedback => ({ severity: "warn", text: detail })),
     ...cameraAdvice(reps, rules),
     ...said.filter(({ severity }) => severity !== "fault"),
-    ...praise(reps, findings),
+    ...praise(reps, findings, rules),
   ].slice(0, MAX_ITEMS);
 }
