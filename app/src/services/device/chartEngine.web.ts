@@ -3,6 +3,6 @@ export async function loadChartEngine(): Promise<void> {
   const { LoadSkiaWeb } = await import("@shopify/react-native-skia/lib/module/web");
   // Metro's development server keeps the public folder at its root.
   await LoadSkiaWeb({
-    locateFile: (file) => `${__DEV__ ? "" : process.env.EXPO_BASE_URL}/${file}`,
+    locateFile: publicFileUrl,
   });
 }

@@ -2,12 +2,13 @@ import type { PixelImage } from "@sidejudge/pose";
 import { type Remote, transfer, wrap } from "comlink";
 
 import { paintFrame } from "../browserCanvas";
+import { publicFileUrl } from "../publicFile";
 import { locateModels } from "./modelAssets";
 import type { PoseWorker } from "./poseWorker.types";
 import { trackingHealth } from "./trackingHealth";
 import type { CameraFeedProps, TrackedFrame } from "./types";
 
-const RUNTIME_PATH = `${process.env.EXPO_BASE_URL}/litert/`;
+const RUNTIME_PATH = publicFileUrl("litert/");
 
 /** The judge needs no more than 15 frames a second, and the encoder needs the processor. */
 const MIN_FRAME_GAP_MS = 60;
