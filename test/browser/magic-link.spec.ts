@@ -13,7 +13,6 @@ import { newCredentials, signUpAthlete } from "../server/sign-up";
 
 /** The built command in the place of the in-memory server, so that mail really goes over SMTP. */
 const test = base.extend<{ mailbox: Mailbox }>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this
   mailbox: async ({}, provide) => {
     const mailbox = await startMailbox();
     await provide(mailbox);
