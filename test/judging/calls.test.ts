@@ -158,6 +158,23 @@ describe("what is not a rep", () => {
     expect(verdictOf(set, inSuccession(atThePhone, trackOf(set))).reps).toHaveLength(1);
   });
 
+  it("leaves out arms that fall from a racked bar and are raised again", () => {
+    const set = { discipline: "bench", reps: 1, stillAfterS: 7 } as const;
+    const rackedS = lifterTimeline(set).reps[0]!.endS + 1;
+    const arms: number[] = [JOINT.leftElbow, JOINT.rightElbow, JOINT.leftWrist, JOINT.rightWrist];
+    // Second by second, in trunk lengths: to the floor, to the chest, a little lower, then overhead.
+    const drops = [0, 2.1, 0.7, 1.1, -0.3, -0.3, -0.3, -0.3];
+    const track = changeLandmarks(trackOf(set), ({ y }, index, { tMs, landmarks }) => {
+      const afterS = tMs / 1000 - rackedS;
+      if (afterS < 0 || !arms.includes(index)) return {};
+      const [from = 0, to = 0] = drops.slice(Math.floor(afterS));
+      const trunk = Math.abs(landmarks[JOINT.leftShoulder]!.x - landmarks[JOINT.leftHip]!.x);
+      return { y: y + (9 / 16) * trunk * (from + (to - from) * (afterS % 1)) };
+    });
+    const { reps } = verdictOf(set, track);
+    expect(reps.map(({ timing }) => timing.endMs < 1000 * rackedS)).toEqual([true]);
+  });
+
   it("leaves out a warm-up with empty hands before the set", () => {
     const set = { discipline: "squat", reps: 2 } as const;
     const verdict = verdictOf(set, inSuccession(trackOf({ ...set, bar: false }), trackOf(set)));

@@ -43,6 +43,18 @@ export function openingTravel(ascent: Ascent, { startsAt }: LiftRules): number {
   return startsAt === "top" ? before.height - bottom.height : travelOf(ascent);
 }
 
+/**
+ * A lift that starts at the top comes down before it goes up. Hands that fell from the racked bar
+ * and are raised later start at the bottom of the rep before, and hardly come down at all.
+ */
+export function onlyRises(ascent: Ascent, previous: Ascent | undefined, rules: LiftRules): boolean {
+  if (!previous || !ascent.before || rules.startsAt !== "top") return false;
+  return (
+    shareOfWay(ascent.before, previous.bottom, previous.top) < WOBBLE_SHARE &&
+    openingTravel(ascent, rules) < WOBBLE_SHARE * travelOf(ascent)
+  );
+}
+
 function marginsAround(samples: Sample[], { index }: Sample, rule: CallRule): number[] {
   return [-200, -100, 0, 100, 200].map((offsetMs) =>
     valueNear(samples, index, offsetMs, rule.margin),

@@ -3,7 +3,7 @@ import type { PoseTrack } from "@sidejudge/core";
 import { readPostures } from "../body/postures";
 import type { CallRule, LiftRules } from "../lifts/rules";
 import { mostly } from "../numbers";
-import { findAscents, openingTravel, travelOf } from "./ascents";
+import { findAscents, onlyRises, openingTravel, travelOf } from "./ascents";
 import { makeCall } from "./calls";
 import { describeRep, type Rep, type Turn } from "./rep";
 import { readSamples, type Sample } from "./samples";
@@ -61,7 +61,8 @@ export function findReps(track: PoseTrack, rules: LiftRules): Rep[] {
   const samples = readSamples(readPostures(track, rules.lockout.joints), rules);
   const attempts = findAscents(samples, rules)
     .map((ascent) => describeRep(ascent, samples, rules))
-    .filter((rep) => isAttempt(rep, rules));
+    .filter((rep) => isAttempt(rep, rules))
+    .filter((rep, index, all) => !onlyRises(rep, all[index - 1], rules));
   const set = trimToSet(attempts, rules);
   return rules.endsEmptyHanded ? withoutStandingUp(set, rules) : set;
 }
