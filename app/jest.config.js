@@ -13,6 +13,8 @@ const UNTRANSPILED = [
 /** @type {import("jest").Config} */
 module.exports = {
   testTimeout: 120_000,
+  // One for each platform. On two cores the default is one in all.
+  maxWorkers: 2,
   projects: ["ios", "android"].map((platform) => ({
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/src/**/*.native.test.{ts,tsx}"],
