@@ -2,7 +2,7 @@ import { createHash, randomBytes } from "node:crypto";
 
 import { LIMITS, type Session } from "@sidejudge/core";
 
-import { insertMagicLink, takeMagicLink } from "./repository";
+import { findMagicLinkAddress, insertMagicLink, takeMagicLink } from "./repository";
 import { endSessions, issueTokens, openSession } from "./sessions";
 import type { Context } from "../../context";
 import type { UserRow } from "../../db/schema/users";
@@ -75,12 +75,13 @@ export async function verifyMagicLink(
   token: string,
   device: Viewer | null,
 ): Promise<Session> {
+  const tokenHash = hashOf(token);
+  const email = await findMagicLinkAddress(ctx.db, tokenHash, ctx.now());
+  if (!email) throw deadLink();
   const session = await ctx.db.transaction(async (tx) => {
-    const email = await takeMagicLink(tx, hashOf(token), ctx.now());
-    if (!email) throw deadLink();
     await insertUser(tx, { email, createdAt: ctx.now() });
     const user = await lockUser(tx, { email });
-    if (!user) throw deadLink();
+    if (!user || !(await takeMagicLink(tx, tokenHash))) throw deadLink();
     if (!user.emailConfirmedAt) await confirmAddress(ctx, tx, user, device);
     return openSession(ctx, tx, { userId: user.id, byMagicLink: true });
   });

@@ -73,17 +73,23 @@ export async function insertMagicLink(
   await db.insert(magicLinks).values(link);
 }
 
-/** Uses a link up, and gives the address that it was sent to. */
-export async function takeMagicLink(
-  tx: Transaction,
+/** The address that a link was sent to, while the link is good. */
+export async function findMagicLinkAddress(
+  db: Database,
   tokenHash: string,
   now: Date,
 ): Promise<string | undefined> {
-  const [link] = await tx
-    .delete(magicLinks)
-    .where(and(eq(magicLinks.tokenHash, tokenHash), gt(magicLinks.expiresAt, now)))
-    .returning();
+  const [link] = await db
+    .select()
+    .from(magicLinks)
+    .where(and(eq(magicLinks.tokenHash, tokenHash), gt(magicLinks.expiresAt, now)));
   return link?.email;
+}
+
+/** Uses a link up. False where it is gone already. */
+export async function takeMagicLink(tx: Transaction, tokenHash: string): Promise<boolean> {
+  const taken = await tx.delete(magicLinks).where(eq(magicLinks.tokenHash, tokenHash)).returning();
+  return taken.length > 0;
 }
 
 export async function deleteMagicLinksTo(tx: Transaction, email: string): Promise<void> {

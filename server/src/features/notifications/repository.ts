@@ -5,7 +5,7 @@ import { lifts } from "../../db/schema/lifts";
 import { notifications } from "../../db/schema/notifications";
 import { comments } from "../../db/schema/social";
 import { users } from "../../db/schema/users";
-import type { Database } from "../../db/types";
+import type { Database, Transaction } from "../../db/types";
 import { byTime, PAGE_FETCH, toPage } from "../../http/cursor";
 import { athleteVisibleTo } from "../athletes/access";
 import { ATHLETE_COLUMNS, type NamedAthlete } from "../athletes/presenter";
@@ -98,9 +98,9 @@ export function countUnreadAlerts(db: Database, userId: string): Promise<number>
 }
 
 /** Without ids, all of the user's. */
-export async function setRead(db: Database, userId: string, ids?: string[]): Promise<void> {
+export async function setRead(tx: Transaction, userId: string, ids?: string[]): Promise<void> {
   const chosen = ids && inArray(notifications.id, ids);
-  await db
+  await tx
     .update(notifications)
     .set({ read: true })
     .where(and(eq(notifications.userId, userId), not(notifications.read), chosen));

@@ -61,6 +61,6 @@ export async function markRead(
   userId: string,
   ids?: string[],
 ): Promise<{ unread: number }> {
-  await setRead(ctx.db, userId, ids);
+  await ctx.db.transaction((tx) => setRead(tx, userId, ids));
   return countUnread(ctx, userId);
 }
