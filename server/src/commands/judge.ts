@@ -5,6 +5,7 @@ import { Command, InvalidArgumentError } from "commander";
 
 import { describeVerdict } from "./verdict-text";
 import { createVideoJudge } from "../services/judging";
+import { requireFfmpeg } from "../services/video";
 
 type JudgeFlags = { discipline: Discipline; reps?: number; json?: boolean };
 
@@ -32,7 +33,10 @@ async function judgeClip(videoPath: string, flags: JudgeFlags, command: Command)
   const { verdict } = await videoJudge
     .judge({ videoPath, discipline, claimedReps })
     .finally(() => videoJudge.close())
-    .catch((error: Error) => command.error(error.message));
+    .catch(async (error: Error) => {
+      await requireFfmpeg();
+      return command.error(error.message);
+    });
   console.log(json ? JSON.stringify(verdict) : describeVerdict(verdict, discipline));
 }
 

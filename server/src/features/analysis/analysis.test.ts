@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from "node:timers/promises";
+
 import { API, type Lift } from "@sidejudge/core";
 import sharp from "sharp";
 import { afterEach, describe, expect, test, vi } from "vitest";
@@ -6,6 +8,7 @@ import { type Member, newLift, tinyVideo, uploadTake } from "../../../../test/se
 import { serverForFile } from "../../../../test/server/suite";
 import type { TakeFiles } from "../../../../test/server/takes";
 import { eventually } from "../../../../test/services/processes";
+import { standInFor } from "../../../../test/services/stand-in-program";
 
 const server = await serverForFile({ settings: { ANALYSIS_THREADS: "1" } });
 const { judge } = server.ctx.judge;
@@ -155,6 +158,50 @@ describe("when something goes wrong", () => {
 
     expect(await outcome()).toMatchObject({ status: "scored", failure: null });
     expect((await athlete.call(API.retryAnalysis, { params })).status).toBe("scored");
+  });
+
+  test.each([
+    ["surround sound", "-af aformat=cl=5.1(side) -c:a ac3 -c:v libvpx", true],
+    ["damaged sound", "-c:a ac3 -bsf:a noise=1 -pix_fmt yuv420p", false],
+    ["damaged sound and an old codec", "-c:a aac -bsf:a noise=1 -c:v mpeg4", false],
+  ])("a video with %s is judged once, and plays", async (_, options, hasSound) => {
+    const judging = vi.spyOn(server.ctx.judge, "judge");
+    const output = `-f lavfi -i sine=d=1 ${options} -f matroska`.split(" ");
+
+    const { status, videoUrl } = await analyse({ video: await tinyVideo(output) });
+
+    expect([status, judging.mock.calls.length]).toEqual(["scored", 1]);
+    const served = await download(videoUrl);
+    expect([served.includes("avc1"), served.includes("mp4a")]).toEqual([true, hasSound]);
+  });
+
+  test("a remux that keeps breaking stops the judge, and fails the lift with its take kept", async () => {
+    const { athlete, params, upload, outcome } = await beginLift();
+    const endless = vi.spyOn(server.ctx.judge, "judge").mockImplementation(async (request) => {
+      await sleep(60_000, null, { signal: request.signal });
+      return judge(request);
+    });
+    await standInFor("ffmpeg", "echo 'No space left on device' >&2; exit 1");
+    await upload();
+    expect(await outcome()).toMatchObject({ status: "failed", failure: { retryable: true } });
+    expect(endless).toHaveBeenCalledTimes(3);
+
+    endless.mockRestore();
+    vi.unstubAllEnvs();
+    await athlete.call(API.retryAnalysis, { params });
+
+    expect((await outcome()).status).toBe("scored");
+  });
+
+  test("a video that cannot be converted is soon left as it was recorded", async () => {
+    const take = { video: await tinyVideo(["-c:v", "libvpx", "-f", "webm"]) };
+    await standInFor("ffmpeg", `case "$*" in *libx264*) exit 1;; esac; exec "$REAL" "$@"`);
+
+    const { id, videoKey } = await analyse(take);
+
+    expect(videoKey).toMatch(/recording\.webm$/);
+    const failures = server.logs.filter((line) => line.includes(id) && line.includes('"err"'));
+    expect(failures).toHaveLength(3);
   });
 
   test("a storage outage is waited out, and the lifter is told once", async () => {

@@ -1,6 +1,7 @@
 import { type LiftFailure, shortFrame } from "@sidejudge/core";
 import { withConditions } from "@sidejudge/judge";
 
+import { MAX_ATTEMPTS } from "./attempts";
 import { storeLiftFiles } from "./lift-files";
 import { checkOriginality } from "./originality";
 import { MAKE_PLAYABLE } from "./playback";
@@ -13,15 +14,13 @@ import { enqueueJob } from "../../services/jobs/queue";
 import type { Judgement } from "../../services/judging";
 import { withScratchDir } from "../../services/scratch";
 import { liftKeys } from "../../services/storage/keys";
-import { BadMediaError } from "../../services/video";
+import { BadMediaError, FfmpegError } from "../../services/video";
 import { findLift } from "../lifts/repository";
 import { PURGE_LIFT_FILES } from "../media/purge";
 import { recordFailure, recordVerdict } from "../standing/outcomes";
 import { discardUpload } from "../uploads/chunks";
 import { findUpload } from "../uploads/repository";
 
-/** A judge that fails is given up on soon. An outage is waited out, for about ten minutes. */
-const MAX_ATTEMPTS = { judge: 3, outage: 40 };
 const PROGRESS_STEP = 0.04;
 
 const BROKE = { message: "The analysis broke off. Try again.", retryable: true };
@@ -52,16 +51,22 @@ async function examine(
   const { discipline, reps: claimedReps } = lift;
   const onProgress = progressReporter(ctx, lift);
   onProgress(0);
+  const request = { videoPath, landmarksPath, discipline, claimedReps, onProgress };
+  // A verdict is kept only with its files, so without them the judge may as well stop.
+  const inVain = new AbortController();
   // Both are waited for, so that neither is still at work when the take's folder is removed.
   const [judged, stored] = await Promise.allSettled([
-    ctx.judge.judge({ videoPath, landmarksPath, discipline, claimedReps, onProgress, signal }),
-    storeLiftFiles(ctx.storage, lift.id, take, signal),
+    ctx.judge.judge({ ...request, signal: AbortSignal.any([signal, inVain.signal]) }),
+    storeLiftFiles(ctx.storage, lift.id, take, signal).catch((error: unknown) => {
+      inVain.abort();
+      throw error;
+    }),
   ]);
+  if (stored.status === "rejected") throw stored.reason;
   if (judged.status === "rejected") {
     const cause: unknown = judged.reason;
     throw cause instanceof BadMediaError ? cause : new JudgeError("The judge failed.", { cause });
   }
-  if (stored.status === "rejected") throw stored.reason;
 
   const track = { ...judged.value.track, frames: judged.value.track.frames.map(shortFrame) };
   await ctx.storage.put(liftKeys(lift.id).trackKey, Buffer.from(JSON.stringify(track)));
@@ -90,7 +95,8 @@ function failureFor(error: unknown, { attempt, signal }: JobRun): LiftFailure | 
   if (signal.aborted) return null;
   if (error instanceof BadMediaError) return { message: error.message, retryable: false };
   if (error instanceof LostTakeError) return BROKE;
-  return error instanceof JudgeError && attempt >= MAX_ATTEMPTS.judge ? BROKE : null;
+  const workBroke = error instanceof JudgeError || error instanceof FfmpegError;
+  return workBroke && attempt >= MAX_ATTEMPTS.work ? BROKE : null;
 }
 
 export async function analyseLift(

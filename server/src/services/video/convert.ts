@@ -1,18 +1,31 @@
 import { runFfmpeg, videoInput } from "./ffmpeg";
-import { probeVideo, type VideoFacts } from "./probe";
+import { probeVideo } from "./probe";
 
 const PLAYBACK_SIDE = 1280;
 const THUMBNAIL_SIDE = 720;
 
 const STREAMING_MP4 = ["-movflags", "+faststart", "-f", "mp4"];
 
-/** The picture and the sound, without tags, chapters or data tracks: phones put the place there. */
-function pictureAndSound(file: string, { hasAudio }: VideoFacts): string[] {
-  return [
-    ...videoInput(file),
+/**
+ * Writes the picture and the sound, without tags, chapters or data tracks: phones put the place
+ * there. Sound that cannot be converted is left out, so that it never costs the lift.
+ */
+async function writePictureAndSound(
+  input: string,
+  outputArgs: string[],
+  { hasAudio, signal }: { hasAudio: boolean; signal?: AbortSignal },
+): Promise<void> {
+  const args = [
+    ...videoInput(input),
     ...["-map", "0:V:0", ...(hasAudio ? ["-map", "0:a:0"] : [])],
-    ...["-map_metadata", "-1", "-map_chapters", "-1"],
+    ...["-map_metadata", "-1", "-map_chapters", "-1", ...outputArgs],
   ];
+  try {
+    await runFfmpeg(args, { signal });
+  } catch (error) {
+    if (!hasAudio) throw error;
+    await writePictureAndSound(input, outputArgs, { hasAudio: false, signal });
+  }
 }
 
 function shrinkTo(side: number): string {
@@ -26,13 +39,13 @@ export async function stripMetadata(
   output: string,
   signal?: AbortSignal,
 ): Promise<{ contentType: "video/mp4" | "video/webm" }> {
-  const facts = await probeVideo(input, signal);
-  const fitsMp4 = facts.codec !== "vp8";
+  const { codec, audioCodec, hasAudio } = await probeVideo(input, signal);
+  const fitsMp4 = codec !== "vp8";
   const container = fitsMp4
-    ? ["-c:a", facts.audioCodec === "aac" ? "copy" : "aac", ...STREAMING_MP4]
-    : ["-c:a", "libopus", "-f", "webm"];
-  const args = [...pictureAndSound(input, facts), "-c:v", "copy", ...container, `file:${output}`];
-  await runFfmpeg(args, { signal });
+    ? ["-c:a", audioCodec === "aac" ? "copy" : "aac", ...STREAMING_MP4]
+    : ["-c:a", "libopus", "-ac", "2", "-f", "webm"];
+  const args = ["-c:v", "copy", ...container, `file:${output}`];
+  await writePictureAndSound(input, args, { hasAudio, signal });
   return { contentType: fitsMp4 ? "video/mp4" : "video/webm" };
 }
 
@@ -42,14 +55,14 @@ export async function transcodeForPlayback(
   output: string,
   signal?: AbortSignal,
 ): Promise<void> {
+  const { hasAudio } = await probeVideo(input, signal);
   const args = [
-    ...pictureAndSound(input, await probeVideo(input, signal)),
     // Frames keep their own times, so that the pose track still lines up.
     ...["-vf", shrinkTo(PLAYBACK_SIDE), "-fps_mode", "vfr", "-enc_time_base:v", "1:1000"],
     ...["-c:v", "libx264", "-preset", "veryfast", "-pix_fmt", "yuv420p", "-c:a", "aac"],
     ...[...STREAMING_MP4, `file:${output}`],
   ];
-  await runFfmpeg(args, { signal });
+  await writePictureAndSound(input, args, { hasAudio, signal });
 }
 
 /** Writes the last key frame at or before `atS` as a JPEG. */

@@ -24,10 +24,13 @@ const DECODERS = [...VIDEO_CODECS, ...AUDIO_CODECS, ...DROPPED_STREAMS, "libdav1
 
 const TIME_LIMIT_MS = 10 * 60_000;
 const KEPT_LOG_CHARS = 16_000;
+/** ffmpeg 5 exits with 0 when the disk fills during a file's last bytes, and leaves it unreadable. */
+const UNFINISHED_OUTPUT = /Error (writing trailer|closing file)/;
 
-const MISSING_FFMPEG =
-  "Sidejudge needs ffmpeg 5.1 or newer, with ffprobe, on the PATH. Install it with " +
-  "`sudo apt-get install ffmpeg` or `brew install ffmpeg`.";
+/** ffmpeg or ffprobe ran and failed, without blaming the file. */
+export class FfmpegError extends Error {
+  override name = "FfmpegError";
+}
 
 type RunOptions = { signal?: AbortSignal; onLine?: (line: string) => void };
 
@@ -68,16 +71,12 @@ export async function run(
     .setEncoding("utf8")
     .on("data", (text) => (log = (log + text).slice(-KEPT_LOG_CHARS)));
 
-  const [exitCode] = await once(child, "close")
-    .catch((error: NodeJS.ErrnoException) => {
-      throw error.code === "ENOENT" ? new Error(MISSING_FFMPEG) : error;
-    })
-    .finally(() => clearTimeout(timeLimit));
+  const [exitCode] = await once(child, "close").finally(() => clearTimeout(timeLimit));
   // A file's own name must not read as one of ffmpeg's complaints.
   for (const arg of args) if (arg.startsWith("file:")) log = log.replaceAll(arg, "file");
-  if (exitCode === 0) return { lines, log };
-  if (child.killed) throw new Error(`${program} took longer than ${TIME_LIMIT_MS / 1000} s.`);
-  throw refusalIn(log) ?? new Error(`${program} failed: ${log.trim()}`);
+  if (exitCode === 0 && !UNFINISHED_OUTPUT.test(log)) return { lines, log };
+  if (child.killed) throw new FfmpegError(`${program} took longer than ${TIME_LIMIT_MS / 1000} s.`);
+  throw refusalIn(log) ?? new FfmpegError(`${program} failed: ${log.trim()}`);
 }
 
 /** Runs ffmpeg. Name its inputs with `videoInput` or `pngInput`. */
@@ -92,9 +91,4 @@ export async function runFfmpeg(
       if (writtenUs) onProgressS?.(Number(writtenUs) / 1e6);
     },
   });
-}
-
-/** Fails, saying how to install them, unless both programs can be run. */
-export async function requireFfmpeg(): Promise<void> {
-  await Promise.all([run("ffmpeg", ["-version"]), run("ffprobe", ["-version"])]);
 }

@@ -8,6 +8,7 @@ import { afterEach, beforeAll, describe, expect, test, vi } from "vitest";
 import {
   BadMediaError,
   extractThumbnail,
+  FfmpegError,
   fingerprintVideo,
   openPictures,
   probeVideo,
@@ -19,7 +20,9 @@ import {
 import { REFUSALS } from "./bad-media";
 import { dropping, editVideo, storeTurned } from "../../../../test/services/edit-video";
 import { runProgram } from "../../../../test/services/processes";
+import { standInFor } from "../../../../test/services/stand-in-program";
 import { dirForFile } from "../../../../test/services/temporary-dir";
+import { OperatorError } from "../../operator-error";
 
 const dir = dirForFile();
 const source = path.join(dir, "source.mp4");
@@ -119,6 +122,11 @@ test("stripping removes the place and keeps the rotation and the sound", async (
   expect(await probeVideo(stripped)).toMatchObject({ width: 64, height: 48, hasAudio: true });
 });
 
+test("a copy whose end does not fit on the disk is a failure", async () => {
+  await standInFor("ffmpeg", `trap '' XFSZ; ulimit -f 1; exec "$REAL" "$@"`);
+  await expect(stripMetadata(source, newPath())).rejects.toThrow(FfmpegError);
+});
+
 test("a video that not every client plays is transcoded to one that they do", async () => {
   const [webm, playback] = [await edit("-c:v libvpx -s 63x47", "webm"), newPath()];
   await transcodeForPlayback(webm, playback);
@@ -150,4 +158,29 @@ test("the fingerprint survives a remux, and tells other pictures apart", async (
 test("says how to install ffmpeg where it is missing", async () => {
   vi.stubEnv("PATH", dir);
   await expect(requireFfmpeg()).rejects.toThrow("apt-get install ffmpeg");
+  await expect(requireFfmpeg()).rejects.toThrow(OperatorError);
+});
+
+describe.each(["ffmpeg", "ffprobe"])("the version of %s", (program) => {
+  const install = (version: string, library: string) =>
+    standInFor(program, `echo '${program} version ${version} Copyright'; echo '${library}'`);
+
+  test.each([
+    ["4.4.2-0ubuntu0.22.04.1", "libavformat    58. 76.100 / 58. 76.100"],
+    ["n5.0.3", "libavformat    59. 16.100 / 59. 16.100"],
+    ["N-92722-gf22fcd4483", "libavformat    58. 25.100 / 58. 25.100"],
+  ])("is refused, and named, where it is %s", async (version, library) => {
+    await install(version, library);
+    await expect(requireFfmpeg()).rejects.toThrow(`This ${program} is ${version}.`);
+  });
+
+  test.each([
+    ["5.1.9-0+deb12u1", "libavformat    59. 27.100 / 59. 27.100"],
+    ["n6.0", "libavformat    60.  3.100 / 60.  3.100"],
+    ["N-117413-g358fdf3083", "libavformat    61.  9.100 / 61.  9.100"],
+    ["printed in some other way", ""],
+  ])("is accepted where it is %s", async (version, library) => {
+    await install(version, library);
+    await expect(requireFfmpeg()).resolves.toBeUndefined();
+  });
 });
