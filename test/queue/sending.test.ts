@@ -18,6 +18,7 @@ import {
   takeIn,
   unharmed,
 } from "./scene";
+import { RELEASES } from "../releases";
 import { verdictWith } from "../server/scripted-judge";
 import { eventually } from "../services/processes";
 
@@ -116,6 +117,26 @@ describe("keeping a take", () => {
     await phone.queue.keep(recording);
 
     expectStored(phone, recording);
+  });
+
+  it.each(RELEASES)("opens a take of $version whole, and sends it", async (release) => {
+    const { athlete, phone } = await lifterWithPhone({ online: false });
+    const record = JSON.parse(release.read("take.json"));
+    const take = { ...record.take, userId: athlete.id };
+    phone.disk.records.set(take.lift.id, JSON.stringify({ ...record, take }));
+    phone.disk.contents
+      .set(take.localVideoPath, phone.film().video)
+      .set(`${take.localVideoPath}.jpg`, Buffer.from("a picture"))
+      .set(`${take.localVideoPath}.json`, Buffer.from("[]"));
+    await relaunch(phone);
+    expect(phone.takes).toMatchObject([take]);
+
+    phone.setOnline(true);
+    await drain(phone);
+
+    expect(phone.scored).toMatchObject([take.lift]);
+    const parts = requests(phone).flatMap((request) => chunkOf(request)?.part ?? []);
+    expect(parts.sort()).toEqual(["landmarks", "thumbnail", "video"]);
   });
 
   it("leaves alone a record that it cannot read, and sends the others", async () => {

@@ -17,6 +17,8 @@ import { MIGRATIONS_DIR } from "../../server/src/paths";
 import { writeWhole } from "../../server/src/services/storage/folder";
 import { createDatabase } from "../services/postgres";
 
+export const ON_POSTGRES = process.env.TEST_DATABASE === "postgres";
+
 /** Creating and migrating a database takes seconds, so it is done once and kept as a file. */
 async function migratedImage(): Promise<Blob> {
   const recipe = [readMigrationFiles({ migrationsFolder: MIGRATIONS_DIR }), manifest.dependencies];
@@ -41,12 +43,17 @@ export function createPostgresDatabase(): Promise<string> {
   return createDatabase(url);
 }
 
-/** An empty database with the schema: in memory, or on PostgreSQL in the project of that name. */
+/** A database with no schema: in memory, or on PostgreSQL in the project of that name. */
+export async function openBareDatabase(log: Logger): Promise<Connection> {
+  return ON_POSTGRES
+    ? openPostgres(await createPostgresDatabase(), 16, log)
+    : connectTo(await startPglite({}));
+}
+
+/** The same with today's schema. */
 export async function openTestDatabase(log: Logger): Promise<Connection> {
-  if (process.env.TEST_DATABASE !== "postgres") {
-    return connectTo(await startPglite({ loadDataDir: await migratedImage() }));
-  }
-  const connection = await openPostgres(await createPostgresDatabase(), 16, log);
+  if (!ON_POSTGRES) return connectTo(await startPglite({ loadDataDir: await migratedImage() }));
+  const connection = await openBareDatabase(log);
   await migrateDatabase(connection.pool);
   return connection;
 }

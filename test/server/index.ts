@@ -1,6 +1,7 @@
 import { randomBytes } from "node:crypto";
 
 import type { Lift, UserChanges } from "@sidejudge/core";
+import type { Logger } from "pino";
 
 import { type Client, createClient } from "./client";
 import { openTestDatabase } from "./database";
@@ -11,6 +12,7 @@ import { createScriptedJudge } from "./scripted-judge";
 import { startApiServer } from "../../server/src/api-server";
 import { readConfig } from "../../server/src/config";
 import { type Context, createContext } from "../../server/src/context";
+import type { Connection } from "../../server/src/db/connection";
 import { JOBS } from "../../server/src/jobs";
 import { startWorker } from "../../server/src/services/jobs/worker";
 import type { VideoJudge } from "../../server/src/services/judging";
@@ -44,18 +46,33 @@ export type TestServer = {
   close(): Promise<void>;
 };
 
-type Options = { judge?: VideoJudge; settings?: Record<string, string> };
+/** All that a server keeps. */
+export type ServerData = { connection: Connection; storage: MemoryStorage; secret: string };
 
-/** The real API, socket and worker on a loopback port, with an empty database and store. */
-export async function startTestServer({ judge, settings }: Options = {}): Promise<TestServer> {
-  const storage = createMemoryStorage();
+async function openEmptyData(log: Logger): Promise<ServerData> {
+  return {
+    connection: await openTestDatabase(log),
+    storage: createMemoryStorage(),
+    secret: randomBytes(32).toString("hex"),
+  };
+}
+
+type Options = {
+  judge?: VideoJudge;
+  settings?: Record<string, string>;
+  openData?: (log: Logger) => Promise<ServerData>;
+};
+
+/** The real API, socket and worker on a loopback port, by default with an empty database and store. */
+export async function startTestServer(options: Options = {}): Promise<TestServer> {
+  const { judge, settings, openData = openEmptyData } = options;
   const mailbox: Mail[] = [];
   const logs: string[] = [];
   let aheadMs = 0;
 
   const log = createLogger("info", { write: (line) => logs.push(line) });
-  const connection = await openTestDatabase(log);
-  const ctx = await createContext(connection, randomBytes(32).toString("hex"), {
+  const { connection, storage, secret } = await openData(log);
+  const ctx = await createContext(connection, secret, {
     config: readConfig({ PORT: "0", ...settings }),
     storage,
     mailer: { send: async (mail) => void mailbox.push(mail) },
