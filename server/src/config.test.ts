@@ -10,6 +10,7 @@ test("stray spaces and letter case are forgiven, and a blank setting is not set"
   const config = readConfig({ PORT: " 8080\r", LOG_LEVEL: "WARN", DATABASE_URL: " ", HOST: "" });
 
   expect(config).toEqual({ ...readConfig({}), PORT: 8080, LOG_LEVEL: "warn" });
+  expect(readConfig({ PUBLIC_URL: "HTTPS://Example.com/" }).PUBLIC_URL).toBe("https://example.com");
 });
 
 test.each([

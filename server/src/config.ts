@@ -24,6 +24,7 @@ const settingsSchema = z
     PORT: wholeNumber(0, 65535).default(3000),
     PUBLIC_URL: address(/^https?$/, "https://lifts.example.com")
       .pipe(z.string().regex(/^[^/]+\/\/[^/?#]+\/?$/, "must be an address without a path."))
+      .transform((url) => new URL(url).origin)
       .optional(),
     TRUSTED_PROXIES: wholeNumber(0, 10).default(0),
     DATA_DIR: z

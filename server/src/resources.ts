@@ -32,7 +32,9 @@ export async function openDatabase(config: Config, log: Logger): Promise<Connect
   const connection = config.DATABASE_URL
     ? await openPostgres(config.DATABASE_URL, config.DATABASE_POOL_SIZE, log)
     : await openEmbedded(await readyDataDir(config), log);
-  await migrateDatabase(connection.pool);
+  await migrateDatabase(connection.pool).catch((error: Error) => {
+    throw OperatorError.from(error.cause ?? error, "Cannot bring the database up to date");
+  });
   return connection;
 }
 

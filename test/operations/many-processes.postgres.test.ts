@@ -131,7 +131,7 @@ test("a command that cannot do its job says why, without a stack trace", async (
 
   expect(refusals).toEqual([
     { code: 1, output: expect.stringMatching(/^A separate worker needs DATABASE_URL.*$/) },
-    { code: 1, output: expect.stringMatching(/^Cannot connect to the database.*does not exist$/) },
+    { code: 1, output: expect.stringMatching(/^Cannot use the database.*does not exist$/) },
     { code: 1, output: "No account has the address nobody@example.com." },
   ]);
 });

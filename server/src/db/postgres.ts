@@ -24,10 +24,12 @@ export async function openPostgres(url: string, size: number, log: Logger): Prom
   );
 
   try {
-    await pool.query("select 1");
+    const { rows } = await pool.query<{ server_encoding: string }>("show server_encoding");
+    const encoding = rows[0]?.server_encoding;
+    if (encoding !== "UTF8") throw new Error(`its encoding is ${encoding}, and must be UTF8.`);
   } catch (error) {
     await pool.end();
-    throw OperatorError.from(error, "Cannot connect to the database at DATABASE_URL");
+    throw OperatorError.from(error, "Cannot use the database at DATABASE_URL");
   }
   return connectionOver(pool, () => pool.end());
 }
