@@ -1,3 +1,4 @@
+import { isUtf8 } from "node:buffer";
 import { promisify } from "node:util";
 
 import type { Endpoint } from "@sidejudge/core";
@@ -12,6 +13,7 @@ const FORM_OVERHEAD_BYTES = 16 * 1024;
 
 type FormRules = NonNullable<Endpoint["form"]>;
 type Form = { fields: Record<string, string>; file: Buffer | null };
+type Parser = (options: { limit: number; type: () => true; inflate: false }) => RequestHandler;
 
 function tooLarge(what: string, maxBytes: number): HttpError {
   const size = maxBytes < 2 ** 20 ? `${maxBytes / 2 ** 10} KB` : `${maxBytes / 2 ** 20} MB`;
@@ -21,7 +23,7 @@ function tooLarge(what: string, maxBytes: number): HttpError {
 /** Reads a body only once its route has admitted the caller, and never past `limit` bytes. */
 async function readBody(
   request: Request,
-  parser: (options: { limit: number; type: () => true; inflate: false }) => RequestHandler,
+  parser: Parser,
   { limit, refusal }: { limit: number; refusal: () => HttpError },
 ): Promise<unknown> {
   if (Number(request.headers["content-length"]) > limit) throw refusal();
@@ -29,16 +31,24 @@ async function readBody(
   try {
     await read(request, request.res as Response);
   } catch (error) {
-    const { type } = error as { type?: string };
-    if (type === "entity.parse.failed") throw invalid("The request's body is not a JSON object.");
+    const { type, message } = error as Error & { type?: string };
+    if (type === "entity.parse.failed") {
+      throw invalid(`The request's body is not a JSON object: ${message}.`);
+    }
     throw type === "entity.too.large" ? refusal() : error;
   }
   return request.body;
 }
 
+/** The parser would silently replace each letter that it cannot read. */
+function refuseOtherEncoding(_in: unknown, _out: unknown, bytes: Buffer, declared: string): void {
+  if (declared === "utf-8" && !isUtf8(bytes)) throw invalid("The request's body must be UTF-8.");
+}
+
 export async function readJson(request: Request): Promise<unknown> {
   const refusal = (): HttpError => tooLarge("request", JSON_BYTES);
-  return (await readBody(request, json, { limit: JSON_BYTES, refusal })) ?? {};
+  const parser: Parser = (options) => json({ ...options, verify: refuseOtherEncoding });
+  return (await readBody(request, parser, { limit: JSON_BYTES, refusal })) ?? {};
 }
 
 /** A file usually comes as one piece, which needs no copy. */

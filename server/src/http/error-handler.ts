@@ -13,9 +13,9 @@ function refusalFor(error: unknown): HttpError | null {
     return new HttpError(429, "rate_limited", error.message, { headers });
   }
   // Express and its middleware mark the errors that a request caused.
-  const { status = 400, expose } = error as { status?: number; expose?: boolean };
+  const { status = 400, expose, message } = error as Error & { status?: number; expose?: boolean };
   if (!expose && !(error instanceof URIError)) return null;
-  return new HttpError(status, "bad_request", "The request could not be read.");
+  return new HttpError(status, "bad_request", `The request could not be read: ${message}.`);
 }
 
 const OUR_FAULT = new HttpError(

@@ -5,13 +5,24 @@ import { z } from "zod";
 import { readForm, readJson } from "./body";
 import { invalid } from "./errors";
 
+const UNITS_OF_SIZE: Record<string, string> = { string: " characters", array: " items" };
+
 /** For fields with no message of their own, since zod's does not name the field. */
 function describeIssue(issue: z.core.$ZodRawIssue): string {
   const field = issue.path?.join(".") || "The request's body";
-  if (issue.input === undefined) return `${field} is needed.`;
-  if (issue.code === "invalid_type") return `${field} must be of type ${issue.expected}.`;
-  if (issue.code === "invalid_value") return `${field} must be one of: ${issue.values.join(", ")}.`;
-  return `${field} is not valid.`;
+  if (issue.input === undefined || issue.input === "") return `${field} is needed.`;
+  switch (issue.code) {
+    case "invalid_type":
+      return `${field} must be of type ${issue.expected}.`;
+    case "too_big":
+      return `${field} can be at most ${issue.maximum}${UNITS_OF_SIZE[issue.origin] ?? ""}.`;
+    case "too_small":
+      return `${field} must be at least ${issue.minimum}${UNITS_OF_SIZE[issue.origin] ?? ""}.`;
+    case "unrecognized_keys":
+      return `${field} has no "${issue.keys[0]}".`;
+    default:
+      return `${field} is not valid.`;
+  }
 }
 
 function letters(name: string): string {
@@ -42,7 +53,13 @@ function parse(schema: z.ZodType | undefined, input: object): unknown {
 }
 
 /** A parameter with no value, as in `?sex&verifiedOnly`, counts as not given. */
-function withoutBlanks(query: object): object {
+function readQuery({ query }: Request, known: string[]): object {
+  for (const name of known) {
+    const value = query[name] ?? "";
+    if (typeof value !== "string") throw invalid({ [name]: `Give ${name} only once.` });
+    // This is what the query parser makes of bytes in another encoding.
+    if (value.includes("\ufffd")) throw invalid({ [name]: `${name} must be UTF-8.` });
+  }
   return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ""));
 }
 
@@ -50,7 +67,7 @@ function withoutBlanks(query: object): object {
 export async function readInput(endpoint: Endpoint, request: Request): Promise<object> {
   const input = {
     params: parse(endpoint.params, request.params),
-    query: parse(endpoint.query, withoutBlanks(request.query)),
+    query: parse(endpoint.query, readQuery(request, Object.keys(endpoint.query?.shape ?? {}))),
     body: endpoint.body && parse(endpoint.body, (await readJson(request)) as object),
   };
   if (!endpoint.form) return input;

@@ -6,6 +6,8 @@ import {
   countryField,
   displayNameField,
   emailField,
+  idField,
+  newPasswordField,
   townField,
 } from "./fields";
 import { boardFilterSchema } from "./leaderboard";
@@ -18,10 +20,14 @@ test("lengths count code points", () => {
   expect(commentField.parse("💪".repeat(500))).toBe("💪".repeat(500));
   expect(refusal(commentField, "x".repeat(501))).toBe("A comment can be at most 500 characters.");
   expect(refusal(displayNameField, "💪💪")).toBe("Display name needs at least 3 characters.");
+  expect(refusal(newPasswordField, "💪".repeat(7))).toBe("Password needs at least 8 characters.");
 });
 
 test("case and stray spaces change nothing", () => {
   expect(emailField.parse(" Lifter@Example.COM ")).toBe("lifter@example.com");
+  expect(emailField.parse("ｌｉｆｔｅｒ＠example.com")).toBe("lifter@example.com");
+  expect(idField.parse("D08C6E7E-2296-4136-A45E-5AE821ED0AE0\n")).toMatch(/^d08c.*0ae0$/);
+  expect(boardFilterSchema.parse({ verifiedOnly: "False " }).verifiedOnly).toBe(false);
   expect(countryField.parse(" de")).toBe("DE");
   expect(displayNameField.parse("  Low   Bar ")).toBe("Low Bar");
   expect(blankable(townField).parse("   ")).toBeNull();

@@ -7,18 +7,23 @@ import { codePointLength, matchKey, tidyLine, tidyProse } from "../text";
 /** Control characters, halves of surrogate pairs, and overrides of the text's direction. */
 const UNPRINTABLE = /(?![\n\t])[\p{Cc}\p{Cs}\u202a-\u202e]/u;
 
+function neededString(label: string): z.ZodString {
+  return z.string({
+    error: ({ input }) => `${label} ${(input ?? null) === null ? "is needed" : "must be text"}.`,
+  });
+}
+
 function text(label: string, { min, max }: Range, tidy: (raw: string) => string): z.ZodString {
-  const missing = `${label} is needed.`;
-  return z
-    .string({ error: missing })
+  return neededString(label)
     .overwrite(tidy)
     .refine((value) => codePointLength(value) <= max, {
       error: `${label} can be at most ${max} characters.`,
       abort: true,
     })
-    .refine((value) => matchKey(value) !== "", { error: missing, abort: true })
+    .refine((value) => matchKey(value) !== "", { error: `${label} is needed.`, abort: true })
     .refine((value) => codePointLength(value) >= min, `${label} needs at least ${min} characters.`)
-    .refine((value) => !UNPRINTABLE.test(value), `${label} has a character that cannot be shown.`);
+    .refine((value) => !UNPRINTABLE.test(value), `${label} has a character that cannot be shown.`)
+    .meta({ minLength: min, maxLength: max });
 }
 
 function bounded(label: string, { min, max }: Range, suffix = ""): z.ZodNumber {
@@ -32,11 +37,10 @@ function bounded(label: string, { min, max }: Range, suffix = ""): z.ZodNumber {
 
 /** A field that may be left empty: blank text and null both read as null. */
 export function blankable<T>(field: z.ZodType<T, string>): z.ZodType<T | null, string | null> {
-  return z
-    .string()
-    .nullable()
-    .transform((value) => (value?.trim() ? value : null))
-    .pipe(field.nullable());
+  return z.preprocess(
+    (value: string | null) => (typeof value === "string" && !value.trim() ? null : value),
+    field.nullable(),
+  );
 }
 
 /** One of a few lower-case words, in any case and with stray spaces. */
@@ -53,28 +57,28 @@ export function choice<T extends string>(
     .meta({ enum: [...options] });
 }
 
-export const idField = z.uuid("That is not a valid id.").toLowerCase();
+export const idField = z.string().trim().toLowerCase().check(z.uuid("That is not a valid id."));
 export const instantField = z.iso.datetime({
   offset: true,
   error: "Give a date and time with its UTC offset, such as 2027-01-04T23:30:00-08:00.",
 });
 
-export const emailField = z
-  .string({ error: "Email is needed." })
+export const emailField = neededString("Email")
+  .normalize("NFKC")
   .trim()
   .toLowerCase()
   .min(1, "Email is needed.")
   .max(254, "That email address is too long.")
-  .pipe(z.email("Enter an email address, such as name@example.com."));
+  .pipe(z.email("Enter an email address, such as name@example.com."))
+  .meta({ format: "email" });
 
 /** A password being checked. Only a new one has to be long enough. */
-export const passwordField = z
-  .string({ error: "Password is needed." })
+export const passwordField = neededString("Password")
   .normalize("NFKC")
   .min(1, { error: "Password is needed.", abort: true })
   .max(LIMITS.password.max, `Password can be at most ${LIMITS.password.max} characters.`);
-export const newPasswordField = passwordField.refine(
-  (value) => codePointLength(value) >= LIMITS.password.min,
+export const newPasswordField = passwordField.min(
+  LIMITS.password.min,
   `Password needs at least ${LIMITS.password.min} characters.`,
 );
 
@@ -83,7 +87,8 @@ export const countryField = z
   .trim()
   .toUpperCase()
   .min(1, { error: "Choose a country.", abort: true })
-  .refine(isCountryCode, "Country must be a two-letter ISO code, such as DE.");
+  .refine(isCountryCode, "Country must be a two-letter ISO code, such as DE.")
+  .meta({ description: "An ISO 3166 alpha-2 code" });
 
 export const displayNameField = text("Display name", LIMITS.displayName, tidyLine);
 export const townField = text("Town", LIMITS.town, tidyLine);

@@ -28,7 +28,8 @@ export type BoardRow = z.infer<typeof boardRowSchema>;
 const classField = z
   .string()
   .overwrite((name) => name.replace(/^(120|84) $/, "$1+"))
-  .pipe(choice("Weight class", WEIGHT_CLASSES));
+  .pipe(choice("Weight class", WEIGHT_CLASSES))
+  .meta({ enum: [...WEIGHT_CLASSES] });
 
 export const boardFilterSchema = placeQuery.extend({
   discipline: choice("Discipline", BOARDS).default("squat"),
@@ -36,7 +37,10 @@ export const boardFilterSchema = placeQuery.extend({
   class: blankable(classField).optional(),
   gym: blankable(idField).optional(),
   verifiedOnly: z
-    .union([z.boolean(), z.stringbool()], "verifiedOnly must be true or false.")
+    .union(
+      [z.boolean(), z.string().trim().pipe(z.stringbool())],
+      "verifiedOnly must be true or false.",
+    )
     .default(true),
 });
 export type BoardFilter = z.infer<typeof boardFilterSchema>;

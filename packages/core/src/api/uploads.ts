@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { LIMITS } from "../limits";
 import { type Endpoint, idParams } from "./endpoint";
+import { choice } from "./fields";
 
 export const UPLOAD_PARTS = ["video", "thumbnail", "landmarks"] as const;
 export type UploadPart = (typeof UPLOAD_PARTS)[number];
@@ -34,7 +35,7 @@ export const uploadSizesSchema = z.object({
 export type UploadSizes = z.infer<typeof uploadSizesSchema>;
 
 export const chunkLabelSchema = z.object({
-  part: z.enum(UPLOAD_PARTS),
+  part: choice("Part", UPLOAD_PARTS),
   index: z.coerce.number<string | number>().int().min(0),
   sha256: z.hash("sha256", { error: "Give the chunk's SHA-256 in hexadecimal." }).toLowerCase(),
 });

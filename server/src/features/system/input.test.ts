@@ -39,9 +39,22 @@ test.each([
   [API.updateMe, { autoSaveToLibrary: "no" }, "autoSaveToLibrary must be of type boolean."],
   [API.updateMe, { bodyweightKg: "83" }, "Bodyweight must be a number, not text."],
   [API.updateMe, [], "The request's body must be of type object."],
+  [API.updateMe, { town: 50667 }, "Town must be text."],
+  [API.updateMe, { alerts: { Follow: false } }, 'alerts has no "Follow".'],
+  [API.markRead, { ids: Array(201).fill(athlete.id) }, "ids can be at most 200 items."],
   [API.refreshSession, {}, "refreshToken is needed."],
 ])("a refusal names the field and the cause (%#)", async (endpoint, body, message) => {
   expect(await athlete.send(endpoint, { body })).toMatchObject({ status: 422, error: { message } });
+});
+
+test.each([
+  ["GET", "/search?q=Köln&q=Ulm", undefined, "Give q only once."],
+  ["GET", "/search?q=K%F6ln", undefined, "q must be UTF-8."],
+  ["PATCH", "/me", Buffer.from('{"town": "Köln"}', "latin1"), "The request's body must be UTF-8."],
+])("%s %s is refused, and not misread", async (method, path, body, message) => {
+  const response = await fetch(server.url + path, { method, body, headers: signedIn });
+
+  expect([response.status, await response.json()]).toMatchObject([422, { error: { message } }]);
 });
 
 test("a client that offers HTTP/2 is answered in HTTP/1.1", async () => {

@@ -24,7 +24,8 @@ const REFUSAL = {
 function requestBody({ body, form }: Endpoint): NonNullable<RouteConfig["request"]>["body"] {
   if (body) return { required: true, content: { "application/json": { schema: body } } };
   if (!form) return undefined;
-  const file = z.object({ [form.file]: z.string().meta({ format: "binary" }).optional() });
+  const bytes = z.string().meta({ format: "binary", maxLength: form.maxBytes });
+  const file = z.object({ [form.file]: bytes.optional() });
   return { required: true, content: { "multipart/form-data": { schema: form.fields.and(file) } } };
 }
 

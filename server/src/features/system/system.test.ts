@@ -20,8 +20,25 @@ test("every endpoint has one route and one entry in the OpenAPI document", async
     Object.values(API).map(nameOf).sort(),
   );
   expect(operations.map(({ operationId }) => operationId).sort()).toEqual(Object.keys(API).sort());
-  const { schema } = paths["/lifts"].post.requestBody.content["application/json"];
-  expect(schema.properties.weightKg).toMatchObject({ type: "number", minimum: 1, maximum: 600 });
+});
+
+test("the OpenAPI document gives the fields' limits and choices", async () => {
+  const { paths } = JSON.parse((await signedOut.send(API.getOpenApi)).text);
+  const bodyOf = (path: string) =>
+    paths[path].post.requestBody.content["application/json"].schema.properties;
+  const filters = paths["/leaderboard"].get.parameters.map(({ name, schema }) => [name, schema]);
+
+  expect(bodyOf("/lifts")).toMatchObject({
+    id: { format: "uuid" },
+    weightKg: { type: "number", minimum: 1, maximum: 600 },
+    town: { type: ["string", "null"], maxLength: 80 },
+  });
+  expect(bodyOf("/lifts/{id}/comments").body).toMatchObject({ minLength: 1, maxLength: 500 });
+  expect(bodyOf("/auth/signup").password).toMatchObject({ minLength: 8, maxLength: 200 });
+  expect(Object.fromEntries(filters)).toMatchObject({
+    sex: { enum: ["male", "female"] },
+    class: { enum: expect.arrayContaining(["83", "84+"]) },
+  });
 });
 
 test("the health check follows the database", async () => {
@@ -33,15 +50,16 @@ test("the health check follows the database", async () => {
 });
 
 test.each([
-  ["broken JSON", "/auth/login", "{", 422, "The request's body is not a JSON object."],
+  ["broken JSON", "/auth/login", '{"weightKg": 82,5}', 422, /not a JSON object: .* position 16/],
   ["no body", "/auth/login", "", 422, "Email is needed. Password is needed."],
   ["too large a body", "/auth/login", " ".repeat(70_000), 413, "The request can be at most 64 KB."],
-  ["a broken escape", "/lifts/%zz/retry", "", 400, "The request could not be read."],
+  ["a broken escape", "/lifts/%zz/retry", "", 400, /could not be read: .*%zz/],
   ["an unknown path", "/nothing", "", 404, "That address was not found."],
 ])("%s is refused in the API's own words", async (_, path, body, status, message) => {
   const response = await fetch(server.url + path, { method: "POST", body });
 
-  expect([response.status, await response.json()]).toMatchObject([status, { error: { message } }]);
+  const error = { message: expect.stringMatching(message) };
+  expect([response.status, await response.json()]).toMatchObject([status, { error }]);
 });
 
 test("the root leads to the web app, under a policy that allows only our own scripts", async () => {
