@@ -7,8 +7,7 @@ import { conflict } from "../../http/errors";
 import type { Viewer } from "../../http/route";
 import { enqueueJob, jobKind } from "../../services/jobs/queue";
 import { requireOwnLift } from "../lifts/access";
-import { countAnalysing, moveStatus } from "../lifts/repository";
-import { lockLift } from "../standing/repository";
+import { countAnalysing, lockLift, moveStatus } from "../lifts/repository";
 import { findUpload, touchUpload } from "../uploads/repository";
 
 export const ANALYSE_LIFT = jobKind({

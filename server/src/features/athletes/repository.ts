@@ -1,12 +1,12 @@
 import type { Page } from "@sidejudge/core";
-import { and, desc, eq } from "drizzle-orm";
+import { and, desc, eq, inArray } from "drizzle-orm";
 
 import { athleteVisibleTo, followedBy, profileVisibleTo } from "./access";
 import { ATHLETE_COLUMNS, type NamedAthlete } from "./presenter";
 import { lifts } from "../../db/schema/lifts";
 import { follows } from "../../db/schema/social";
 import { type GymRow, gyms, users } from "../../db/schema/users";
-import type { Database } from "../../db/types";
+import type { Database, Transaction } from "../../db/types";
 import { byTime, mapPage, PAGE_FETCH, toPage } from "../../http/cursor";
 import type { Viewer } from "../../http/route";
 import { liftVisibleTo } from "../lifts/access";
@@ -19,6 +19,16 @@ type ProfileRow = {
   followed: boolean;
   liftCount: number;
 };
+
+/** Makes changes to these athletes take turns. Rows that refer to them can still be added. */
+export async function lockAthletes(tx: Transaction, ids: string[]): Promise<void> {
+  await tx
+    .select({ id: users.id })
+    .from(users)
+    .where(inArray(users.id, ids))
+    .orderBy(users.id)
+    .for("no key update");
+}
 
 export async function findProfile(
   db: Database,

@@ -2,6 +2,7 @@ import type { AthleteSummary, Page } from "@sidejudge/core";
 
 import { requireVisibleAthlete } from "./access";
 import { presentAthlete } from "./presenter";
+import { lockAthletes } from "./repository";
 import {
   athleteExists,
   countFollowees,
@@ -17,7 +18,6 @@ import { mapPage } from "../../http/cursor";
 import { invalid, notFound } from "../../http/errors";
 import type { Viewer } from "../../http/route";
 import { notify } from "../notifications/service";
-import { lockAthletes } from "../standing/repository";
 
 /** The followed feed reads from every followee, so their number needs a ceiling. */
 const MOST_FOLLOWEES = 5000;

@@ -12,6 +12,11 @@ export async function findLift(db: Database, liftId: string): Promise<LiftRow | 
   return lift;
 }
 
+export async function lockLift(tx: Transaction, liftId: string): Promise<LiftRow | undefined> {
+  const [lift] = await tx.select().from(lifts).where(eq(lifts.id, liftId)).for("no key update");
+  return lift;
+}
+
 export async function insertLiftOnce(db: Database, lift: typeof lifts.$inferInsert): Promise<void> {
   await db.insert(lifts).values(lift).onConflictDoNothing({ target: lifts.id });
 }

@@ -12,8 +12,8 @@ import type { Viewer } from "../../http/route";
 import { cleanPicture, READABLE_PICTURES } from "../../services/images";
 import { enqueueJob } from "../../services/jobs/queue";
 import { requireOwnLift } from "../lifts/access";
+import { lockLift } from "../lifts/repository";
 import { PURGE_FILE } from "../media/purge";
-import { lockLift } from "../standing/repository";
 
 const CARD_SIZE = { width: SHARE_CARD.width, height: SHARE_CARD.height, fit: "fill" } as const;
 

@@ -3,28 +3,12 @@ import { and, eq, inArray, sql } from "drizzle-orm";
 
 import type { RankedLift } from "./entries";
 import { type BoardCount, boardCounts, boardEntries, type BoardEntry } from "../../db/schema/board";
-import { type LiftRow, lifts } from "../../db/schema/lifts";
-import { users } from "../../db/schema/users";
+import { lifts } from "../../db/schema/lifts";
 import type { Transaction } from "../../db/types";
 import { accountStands } from "../athletes/access";
 import { SHOWN_TO_ALL } from "../lifts/access";
 
 export type ScoredLift = RankedLift & RecordCandidate & { isPR: boolean; isPublic: boolean };
-
-/** Makes changes to these athletes take turns. Rows that refer to them can still be added. */
-export async function lockAthletes(tx: Transaction, ids: string[]): Promise<void> {
-  await tx
-    .select({ id: users.id })
-    .from(users)
-    .where(inArray(users.id, ids))
-    .orderBy(users.id)
-    .for("no key update");
-}
-
-export async function lockLift(tx: Transaction, liftId: string): Promise<LiftRow | undefined> {
-  const [lift] = await tx.select().from(lifts).where(eq(lifts.id, liftId)).for("no key update");
-  return lift;
-}
 
 /** A deleted account has none. */
 export function findScoredLifts(tx: Transaction, userId: string): Promise<ScoredLift[]> {

@@ -9,8 +9,6 @@ import {
   addToCounts,
   findEntries,
   findScoredLifts,
-  lockAthletes,
-  lockLift,
   markRecords,
   replaceEntries,
   type ScoredLift,
@@ -20,7 +18,8 @@ import type { Context } from "../../context";
 import type { BoardEntry } from "../../db/schema/board";
 import type { LiftRow } from "../../db/schema/lifts";
 import type { Transaction } from "../../db/types";
-import { editLift, findLift, type LiftEdit } from "../lifts/repository";
+import { lockAthletes } from "../athletes/repository";
+import { editLift, findLift, type LiftEdit, lockLift } from "../lifts/repository";
 
 async function refreshRecords(tx: Transaction, scored: ScoredLift[]): Promise<void> {
   const holders = new Set(recordHolders(scored));

@@ -20,8 +20,7 @@ import type { Viewer } from "../../http/route";
 import { chunkKey, liftKeys } from "../../services/storage/keys";
 import { startAnalysis } from "../analysis/start";
 import { requireOwnLift } from "../lifts/access";
-import { moveStatus } from "../lifts/repository";
-import { lockLift } from "../standing/repository";
+import { lockLift, moveStatus } from "../lifts/repository";
 
 export const UNFINISHED_UPLOADS_PER_USER = 50;
 
