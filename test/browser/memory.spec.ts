@@ -1,12 +1,33 @@
+import type { CDPSession } from "@playwright/test";
+
 import { lifterVideo } from "../lifter";
 import { button } from "./controls";
-import { openCamera } from "./recording";
+import { openCamera, PATIENTLY } from "./recording";
 import { expect, openAs, test } from "./support";
 
 /** A camera screen that stays in memory holds over 200. */
 const STRAY_NODES = 100;
 
-test("a take leaves no camera screen behind in memory", async ({
+/** How many takes' landmarks the page holds, wherever it holds them. */
+async function tracksInMemory(devtools: CDPSession): Promise<number> {
+  const objectGroup = "tracks";
+  const array = await devtools.send("Runtime.evaluate", { expression: "Array.prototype" });
+  const { objects } = await devtools.send("Runtime.queryObjects", {
+    prototypeObjectId: array.result.objectId!,
+    objectGroup,
+  });
+  const { result } = await devtools.send("Runtime.callFunctionOn", {
+    objectId: objects.objectId,
+    functionDeclaration: `function () {
+      const firsts = this.map((list) => list[0]);
+      return new Set(firsts.filter((first) => first && Object.hasOwn(first, "landmarks"))).size;
+    }`,
+  });
+  await devtools.send("Runtime.releaseObjectGroup", { objectGroup });
+  return result.value;
+}
+
+test("a take leaves neither its camera screen nor its landmarks behind in memory", async ({
   page,
   context,
   server,
@@ -37,4 +58,11 @@ test("a take leaves no camera screen behind in memory", async ({
     await filmToPreview();
   }
   await expect.poll(nodesInMemory).toBeLessThan(afterFirst + STRAY_NODES);
+  await expect.poll(() => tracksInMemory(devtools)).toBe(1);
+
+  const judgedTrack = page.waitForResponse(/\/track$/, PATIENTLY);
+  await button(page, "Submit").click();
+  await (await judgedTrack).finished();
+  await button(page, "Back").click();
+  await expect.poll(() => tracksInMemory(devtools)).toBe(0);
 });

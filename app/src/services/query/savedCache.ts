@@ -1,32 +1,14 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import type { InfiniteData, Query, QueryClient } from "@tanstack/react-query";
+import type { QueryClient } from "@tanstack/react-query";
 import { persistQueryClient } from "@tanstack/react-query-persist-client";
 
-import { isGone } from "@/services/api/errors";
 import { useSession } from "@/services/session/store";
 
-import { firstPageOf } from "./usePagedQuery";
+import { isAmongLatest, isWanted } from "./keptQueries";
+import { firstPageOf, isPaged } from "./usePagedQuery";
 
 const KEPT_MS = 14 * 24 * 60 * 60 * 1000;
-
-/** Android reads at most 2 MB from one AsyncStorage key, so only the latest queries are kept. */
-const KEPT_QUERIES = 30;
-
-function isWanted({ meta, state }: Query): boolean {
-  return meta?.persist === true && state.data !== undefined && !isGone(state.error);
-}
-
-function isAmongLatest(client: QueryClient, { state }: Query): boolean {
-  const newer = client.getQueryCache().findAll({
-    predicate: (other) => isWanted(other) && other.state.dataUpdatedAt > state.dataUpdatedAt,
-  });
-  return newer.length < KEPT_QUERIES;
-}
-
-function isPaged(data: unknown): data is InfiniteData<unknown> {
-  return typeof data === "object" && data !== null && "pageParams" in data;
-}
 
 /**
  * Restores an account's queries marked `meta: {persist: true}`, and saves them as they change.

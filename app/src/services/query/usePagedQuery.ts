@@ -52,6 +52,10 @@ export function usePagedQuery<P extends Page<unknown>>({
   };
 }
 
+export function isPaged(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === "object" && data !== null && "pageParams" in data;
+}
+
 export function firstPageOf<P>({ pages, pageParams }: InfiniteData<P>): InfiniteData<P> {
   return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
 }

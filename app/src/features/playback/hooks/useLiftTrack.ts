@@ -3,9 +3,6 @@ import { useQuery } from "@tanstack/react-query";
 
 import { fetchTrack } from "../repositories/trackRepository";
 
-/** A track is large, so it leaves memory soon after its screen. */
-const KEPT_MS = 60_000;
-
 /** The landmarks that the server judged. The video plays without them. */
 export function useLiftTrack({ id, status }: Lift): PoseTrack | null {
   const { data = null } = useQuery({
@@ -13,7 +10,8 @@ export function useLiftTrack({ id, status }: Lift): PoseTrack | null {
     queryFn: ({ signal }) => fetchTrack(id, signal),
     enabled: status === "scored",
     staleTime: "static",
-    gcTime: KEPT_MS,
+    // A track is large, so it leaves memory with its screen.
+    gcTime: 0,
   });
   return data;
 }
