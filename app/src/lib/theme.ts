@@ -6,4 +6,4 @@ export type Tone = keyof typeof COLORS;
 
 export const FONTS = tokens.fonts;
 
-export const FADE_MS = 200;
+export const MOTION = tokens.motion;

@@ -1,6 +1,7 @@
 import { type RefObject, useRef } from "react";
 import type { ScrollView, View } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
+
+import { useReducedMotion } from "@/components/ui/motion";
 
 /** A ref for a view within `contentRef`, and a function that scrolls that view to the top. */
 export function useScrollTarget(

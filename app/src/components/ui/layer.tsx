@@ -1,10 +1,9 @@
 import { type ReactElement, type ReactNode, type Ref, useId, useLayoutEffect } from "react";
 import { View, type ViewProps } from "react-native";
-import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { create } from "zustand";
 
 import { useLayerFocus } from "./keyboard";
-import { useEntrance } from "./use-entrance";
+import { FadeIn } from "./motion";
 
 /** The lowest first. */
 const useOpenLayers = create<{ ids: string[] }>(() => ({ ids: [] }));
@@ -36,8 +35,6 @@ export function Layer({ ref, children }: LayerProps): ReactElement {
   }, [id]);
 
   useLayerFocus();
-  const entrance = useEntrance();
-  const fade = useAnimatedStyle(() => ({ opacity: entrance.get() }));
   return (
     <View
       ref={ref}
@@ -45,9 +42,9 @@ export function Layer({ ref, children }: LayerProps): ReactElement {
       importantForAccessibility={useTalkBackReach(id)}
       className="absolute inset-0 web:fixed"
     >
-      <Animated.View style={[{ flex: 1 }, fade]}>
+      <FadeIn>
         <View className="flex-1 bg-black/60">{children}</View>
-      </Animated.View>
+      </FadeIn>
     </View>
   );
 }

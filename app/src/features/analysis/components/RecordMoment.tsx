@@ -3,7 +3,7 @@ import { type ReactElement, useEffect } from "react";
 import { View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
-import { Pop } from "@/components/ui/pop";
+import { Pop } from "@/components/ui/motion";
 import { Text } from "@/components/ui/text";
 import { countOf } from "@/lib/format";
 import { successHaptic } from "@/services/device/haptics";
