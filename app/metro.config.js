@@ -11,6 +11,15 @@ const config = getDefaultConfig(__dirname);
 // The pose model's weights.
 config.resolver.assetExts.push("tflite", "data");
 
+// A browser compiles what it runs, so there a module waits until it is first used. One that must
+// run at the start is imported bare, in App.tsx.
+config.transformer.getTransformOptions = async (_entryFiles, { platform }) => ({
+  transform: { experimentalImportSupport: true, inlineRequires: platform === "web" },
+});
+
+// In brackets, a module is compiled while the script downloads, and not parsed again when it runs.
+config.transformer.minifierConfig.output.wrap_func_args = true;
+
 // A development bundle starts from dev/app, which adds the stand-ins. A release never sees them.
 if (process.env.NODE_ENV === "development") {
   config.watchFolders.push(path.dirname(DEVELOPMENT_APP));

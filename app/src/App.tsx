@@ -1,5 +1,8 @@
 import "./global.css";
 import "./page.css";
+// These watch the sign-in and the network, whichever screens are opened.
+import "@/features/record/repositories/recordPreferences";
+import "@/services/device/connectivity";
 
 import { useFonts } from "expo-font";
 import { preventAutoHideAsync } from "expo-splash-screen";

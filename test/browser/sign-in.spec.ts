@@ -118,6 +118,11 @@ test("signing out reaches every tab, and leaves nothing for the next account", a
   await signUpAthlete(server.url, next);
   await openAs(page, lifter, "notifications");
   await expect(button(page, /scored 82/)).toBeVisible();
+  // A set from an earlier visit. Neither tab opens Record.
+  await page.evaluate(
+    (state) => localStorage.setItem("sidejudge.record", JSON.stringify({ state, version: 0 })),
+    { lastSet: { userId: lifter.id } },
+  );
 
   const otherTab = await context.newPage();
   await otherTab.goto("/app/settings");

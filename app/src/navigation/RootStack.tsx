@@ -37,29 +37,34 @@ const SCREEN_OPTIONS = {
 
 const NO_SWIPE_BACK = { gestureEnabled: false };
 
+/** `getComponent` lets Metro's inline requires put off a screen's code until it is opened. */
 const SCREENS: Record<Stage, ReactElement> = {
-  signedOut: <Stack.Screen name="Welcome" component={WelcomeScreen} />,
-  newPassword: <Stack.Screen name="NewPassword" component={NewPasswordScreen} />,
-  onboarding: <Stack.Screen name="Onboarding" component={AboutYouScreen} />,
-  permissions: <Stack.Screen name="Permissions" component={PermissionsScreen} />,
+  signedOut: <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />,
+  newPassword: <Stack.Screen name="NewPassword" getComponent={() => NewPasswordScreen} />,
+  onboarding: <Stack.Screen name="Onboarding" getComponent={() => AboutYouScreen} />,
+  permissions: <Stack.Screen name="Permissions" getComponent={() => PermissionsScreen} />,
   athlete: (
     <>
-      <Stack.Screen name="Tabs" component={Tabs} />
-      <Stack.Screen name="Camera" component={CameraScreen} options={NO_SWIPE_BACK} />
-      <Stack.Screen name="TakePreview" component={TakePreviewScreen} options={NO_SWIPE_BACK} />
-      <Stack.Screen name="AnalysisResult" component={AnalysisResultScreen} />
-      <Stack.Screen name="SharePr" component={SharePrScreen} />
-      <Stack.Screen name="LiftDetail" component={LiftDetailScreen} />
-      <Stack.Screen name="Athlete" component={AthleteScreen} />
-      <Stack.Screen name="Connections" component={ConnectionsScreen} />
-      <Stack.Screen name="Search" component={SearchScreen} />
-      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
-      <Stack.Screen name="Records" component={RecordsScreen} />
-      <Stack.Screen name="Progress" component={ProgressScreen} />
-      <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Screen name="Password" component={PasswordScreen} />
-      <Stack.Screen name="Blocked" component={BlockedScreen} />
-      <Stack.Screen name="Moderation" component={ModerationScreen} />
+      <Stack.Screen name="Tabs" getComponent={() => Tabs} />
+      <Stack.Screen name="Camera" getComponent={() => CameraScreen} options={NO_SWIPE_BACK} />
+      <Stack.Screen
+        name="TakePreview"
+        getComponent={() => TakePreviewScreen}
+        options={NO_SWIPE_BACK}
+      />
+      <Stack.Screen name="AnalysisResult" getComponent={() => AnalysisResultScreen} />
+      <Stack.Screen name="SharePr" getComponent={() => SharePrScreen} />
+      <Stack.Screen name="LiftDetail" getComponent={() => LiftDetailScreen} />
+      <Stack.Screen name="Athlete" getComponent={() => AthleteScreen} />
+      <Stack.Screen name="Connections" getComponent={() => ConnectionsScreen} />
+      <Stack.Screen name="Search" getComponent={() => SearchScreen} />
+      <Stack.Screen name="EditProfile" getComponent={() => EditProfileScreen} />
+      <Stack.Screen name="Records" getComponent={() => RecordsScreen} />
+      <Stack.Screen name="Progress" getComponent={() => ProgressScreen} />
+      <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Stack.Screen name="Password" getComponent={() => PasswordScreen} />
+      <Stack.Screen name="Blocked" getComponent={() => BlockedScreen} />
+      <Stack.Screen name="Moderation" getComponent={() => ModerationScreen} />
     </>
   ),
 };
@@ -72,7 +77,7 @@ export function RootStack({ stage, accountId }: RootStackProps): ReactElement {
       {/* A change of key closes every screen that the last account had open. */}
       <Stack.Group navigationKey={accountId ?? "nobody"} {...COVERED_SCREENS}>
         {SCREENS[stage]}
-        <Stack.Screen name="MagicLink" component={MagicLinkScreen} />
+        <Stack.Screen name="MagicLink" getComponent={() => MagicLinkScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

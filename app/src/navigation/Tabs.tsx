@@ -19,11 +19,11 @@ export function Tabs(): ReactElement {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >
-      <Tab.Screen name="Feed" component={FeedScreen} />
-      <Tab.Screen name="Leaderboard" component={LeaderboardScreen} />
-      <Tab.Screen name="Record" component={RecordScreen} />
-      <Tab.Screen name="Notifications" component={NotificationsScreen} />
-      <Tab.Screen name="Profile" component={ProfileScreen} />
+      <Tab.Screen name="Feed" getComponent={() => FeedScreen} />
+      <Tab.Screen name="Leaderboard" getComponent={() => LeaderboardScreen} />
+      <Tab.Screen name="Record" getComponent={() => RecordScreen} />
+      <Tab.Screen name="Notifications" getComponent={() => NotificationsScreen} />
+      <Tab.Screen name="Profile" getComponent={() => ProfileScreen} />
     </Tab.Navigator>
   );
 }
