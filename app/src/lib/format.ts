@@ -1,5 +1,5 @@
 import { countryName } from "@sidejudge/core";
-import { DateTime, Duration } from "luxon";
+import { DateTime } from "luxon";
 
 /** The app's words are English, so its months are too. */
 const LOCALE = "en-US";
@@ -14,19 +14,26 @@ export function formatDay(instant: string): string {
 }
 
 /** How long ago, in a few letters. After a week, the date. */
-export function formatAgo(instant: string, now: DateTime = DateTime.now()): string {
+export function formatAgo(
+  instant: string,
+  // Without a locale luxon asks the system for one, which takes long the first time.
+  now: DateTime = DateTime.local({ locale: LOCALE }),
+): string {
   const then = DateTime.fromISO(instant, { zone: now.zone, locale: LOCALE });
-  const elapsed = now.diff(then);
-  if (elapsed.as("minutes") < 1) return "Just now";
-  if (elapsed.as("hours") < 1) return `${Math.floor(elapsed.as("minutes"))} min ago`;
-  if (elapsed.as("days") < 1) return `${Math.floor(elapsed.as("hours"))} h ago`;
-  if (elapsed.as("weeks") < 1) return `${Math.floor(elapsed.as("days"))} d ago`;
-  return then.toFormat(then.hasSame(now, "year") ? "d LLL" : "d LLL yyyy");
+  const minutes = Math.floor((now.toMillis() - then.toMillis()) / 60_000);
+  const hours = Math.floor(minutes / 60);
+  const days = Math.floor(hours / 24);
+  if (minutes < 1) return "Just now";
+  if (hours < 1) return `${minutes} min ago`;
+  if (days < 1) return `${hours} h ago`;
+  if (days < 7) return `${days} d ago`;
+  return then.toFormat(then.year === now.year ? "d LLL" : "d LLL yyyy");
 }
 
 /** Minutes and seconds, as 1:05. */
 export function formatClock(seconds: number): string {
-  return Duration.fromObject({ seconds: Math.floor(seconds) }).toFormat("m:ss");
+  const whole = Math.floor(seconds);
+  return `${Math.floor(whole / 60)}:${String(whole % 60).padStart(2, "0")}`;
 }
 
 export function formatDots(dots: number): string {

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { Text } from "@/components/ui/text";
 import { initialsOf } from "@/lib/format";
@@ -16,7 +16,7 @@ export function Avatar({ athlete, size = 44 }: AvatarProps): ReactElement {
   return (
     <View
       aria-hidden
-      className="items-center justify-center overflow-hidden rounded-full border border-firm bg-raised"
+      className="items-center justify-center rounded-full border border-firm bg-raised"
       style={{ width: size, height: size }}
     >
       <Text
@@ -27,9 +27,7 @@ export function Avatar({ athlete, size = 44 }: AvatarProps): ReactElement {
       >
         {initialsOf(athlete.displayName)}
       </Text>
-      {athlete.avatarUrl ? (
-        <ServerImage path={athlete.avatarUrl} style={StyleSheet.absoluteFill} />
-      ) : null}
+      {athlete.avatarUrl ? <ServerImage path={athlete.avatarUrl} borderRadius={size / 2} /> : null}
     </View>
   );
 }

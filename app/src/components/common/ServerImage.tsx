@@ -1,14 +1,13 @@
-import { Image, type ImageProps } from "expo-image";
+import { Image } from "expo-image";
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import { serverUrl } from "@/services/api";
 
-type ServerImageProps = Omit<ImageProps, "source"> & {
-  /** A signed path, as the API gives it. */
-  path: string;
-};
+import type { ServerImageProps } from "./ServerImage.types";
 
-export function ServerImage({ path, ...props }: ServerImageProps): ReactElement {
+/** Covers its parent. */
+export function ServerImage({ path, borderRadius }: ServerImageProps): ReactElement {
   // The signature changes from one answer to the next, and the picture does not.
   const [cacheKey] = path.split("?");
   return (
@@ -18,7 +17,7 @@ export function ServerImage({ path, ...props }: ServerImageProps): ReactElement 
       recyclingKey={cacheKey}
       cachePolicy="memory-disk"
       contentFit="cover"
-      {...props}
+      style={[StyleSheet.absoluteFill, { borderRadius }]}
     />
   );
 }

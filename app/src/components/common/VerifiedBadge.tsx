@@ -1,12 +1,16 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { cn } from "@/lib/cn";
 
+type VerifiedBadgeProps = { compact?: boolean };
+
 /** Solid lime, so that it also reads over a thumbnail. Compact, it is the tick alone. */
-export function VerifiedBadge({ compact = false }: { compact?: boolean }): ReactElement {
+export const VerifiedBadge = memo(function VerifiedBadge({
+  compact = false,
+}: VerifiedBadgeProps): ReactElement {
   return (
     <View
       accessible
@@ -25,4 +29,4 @@ export function VerifiedBadge({ compact = false }: { compact?: boolean }): React
       )}
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import Feather from "@expo/vector-icons/Feather";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 
 import { COLORS, type Tone } from "@/lib/theme";
 
@@ -8,6 +8,10 @@ export type IconName = keyof typeof Feather.glyphMap;
 type IconProps = { name: IconName; size?: number; tone?: Tone };
 
 /** Decorative: the control or text beside it carries the meaning. */
-export function Icon({ name, size = 20, tone = "muted" }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  tone = "muted",
+}: IconProps): ReactElement {
   return <Feather aria-hidden name={name} size={size} color={COLORS[tone]} />;
-}
+});

@@ -1,9 +1,9 @@
 import { cva, type VariantProps } from "class-variance-authority";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
 import { cn } from "@/lib/cn";
-import { COLORS, type Tone } from "@/lib/theme";
+import type { Tone } from "@/lib/theme";
 
 const typeScale = cva("", {
   variants: {
@@ -26,14 +26,19 @@ type TextProps = NativeTextProps & VariantProps<typeof typeScale> & { tone?: Ton
 /** Large type already reads well, and at full scale it would push everything else off screen. */
 const LARGE_TYPE_SCALE = 1.4;
 
-export function Text({ variant, tone, className, style, ...props }: TextProps): ReactElement {
+/** Memoised, since a list reuses a row for the next item, and many of its words stay. */
+export const Text = memo(function Text({
+  variant,
+  tone,
+  className,
+  ...props
+}: TextProps): ReactElement {
   const large = variant === "headline" || variant === "title" || variant === "number";
   return (
     <NativeText
-      className={cn(typeScale({ variant }), className)}
-      style={tone ? [{ color: COLORS[tone] }, style] : style}
+      className={cn(typeScale({ variant }), className, tone && `text-${tone}`)}
       maxFontSizeMultiplier={large ? LARGE_TYPE_SCALE : undefined}
       {...props}
     />
   );
-}
+});

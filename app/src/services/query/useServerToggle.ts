@@ -1,6 +1,6 @@
 import {
   type Mutation,
-  useMutation,
+  MutationObserver,
   useMutationState,
   useQueryClient,
 } from "@tanstack/react-query";
@@ -30,22 +30,29 @@ export type ServerToggle = { on: boolean; toggle: () => void };
  * over the saved value. The cache holds only what the server accepted, so a failure undoes itself.
  */
 export function useServerToggle({ id, saved, save, onSaved }: ServerToggleOptions): ServerToggle {
-  const mutations = useQueryClient().getMutationCache();
+  const client = useQueryClient();
   const wishes = useMutationState({ filters: UNANSWERED, select: wishOf });
-  const { mutate } = useMutation({
-    mutationKey: [...UNANSWERED.mutationKey, id],
-    scope: { id },
-    mutationFn: ({ on }: Wish) => save(on),
-    onSuccess: (_answer, { on }) => onSaved(on),
-  });
 
   function shownGiven(unanswered: Wish[]): boolean {
     return unanswered.findLast((wish) => wish.id === id)?.on ?? saved;
   }
 
-  return {
-    on: shownGiven(wishes),
+  // Not `useMutation`: its key would change each time that a list reuses the row, and render it twice.
+  function toggle(): void {
     // Read afresh, since a second tap can come before the first has been drawn.
-    toggle: () => mutate({ id, on: !shownGiven(mutations.findAll(UNANSWERED).map(wishOf)) }),
-  };
+    const unanswered = client.getMutationCache().findAll(UNANSWERED).map(wishOf);
+    const saving = new MutationObserver(client, {
+      mutationKey: UNANSWERED.mutationKey,
+      scope: { id },
+      mutationFn: ({ on }: Wish) => save(on),
+      onSuccess: (_answer, { on }) => onSaved(on),
+    });
+    // The cache reports a failure, and can let the mutation go after the reset.
+    void saving
+      .mutate({ id, on: !shownGiven(unanswered) })
+      .catch(() => null)
+      .then(() => saving.reset());
+  }
+
+  return { on: shownGiven(wishes), toggle };
 }

@@ -1,6 +1,6 @@
 import type { LiftSummary } from "@sidejudge/core";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { ServerImage } from "@/components/common/ServerImage";
 import { Icon } from "@/components/ui/icon";
@@ -22,7 +22,7 @@ export function LiftThumbnail({ lift, className, children }: LiftThumbnailProps)
       )}
     >
       <Icon name="video" tone="label" />
-      {lift.thumbUrl ? <ServerImage path={lift.thumbUrl} style={StyleSheet.absoluteFill} /> : null}
+      {lift.thumbUrl ? <ServerImage path={lift.thumbUrl} /> : null}
       {children}
     </View>
   );

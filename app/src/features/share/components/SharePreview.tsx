@@ -27,14 +27,15 @@ export function SharePreview({ lift, cardUri, videoUri }: SharePreviewProps): Re
     >
       {videoUri ? <FinishedVideo uri={videoUri} /> : null}
       {!videoUri && lift.thumbUrl ? (
-        <ServerImage
-          path={lift.thumbUrl}
+        <View
           style={{
             flex: 1,
             marginTop: (SHARE_CARD.y + SHARE_CARD.height / 2) * scale,
             opacity: 0.5,
           }}
-        />
+        >
+          <ServerImage path={lift.thumbUrl} />
+        </View>
       ) : null}
       {!videoUri && cardUri ? (
         <Image
