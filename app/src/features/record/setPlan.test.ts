@@ -4,7 +4,8 @@ import { describe, expect, test } from "vitest";
 import { planSchema, type PlanSeed, type PlanText, planText } from "./setPlan";
 
 function submit(seed: PlanSeed, unit: Unit, typed: Partial<PlanText> = {}) {
-  return planSchema(seed, unit).safeParse({ ...planText(seed, unit), ...typed });
+  const text = { ...planText(seed, unit), ...typed };
+  return planSchema(seed, unit, text.plateUnit).safeParse(text);
 }
 
 const FIRST_SET = { bodyweightKg: 83 };
@@ -31,6 +32,25 @@ describe("the set-up", () => {
   test("keeps a lifter at a class limit in the class when the bodyweight shows in pounds", () => {
     const plan = submit({ bodyweightKg: 66 }, "lb", { weight: "315" }).data!;
     expect(weightClassOf("male", plan.bodyweightKg)).toBe("66");
+  });
+
+  test("takes kilogram plates from a lifter who weighs in pounds, and starts the next set so", () => {
+    const plan = submit(FIRST_SET, "lb", {
+      weight: "200",
+      plateUnit: "kg",
+      bodyweight: "200",
+    }).data!;
+    expect(plan).toMatchObject({ weightKg: 200, bodyweightKg: 200 * 0.45359237 });
+    expect(planText(plan, "lb")).toMatchObject({
+      weight: "200",
+      plateUnit: "kg",
+      bodyweight: "200",
+    });
+  });
+
+  test("follows a change of the lifter's unit, where no other was chosen for the plates", () => {
+    const plan = submit(FIRST_SET, "kg", { weight: "100" }).data!;
+    expect(planText(plan, "lb")).toMatchObject({ weight: "220.46", plateUnit: "lb" });
   });
 
   test("takes a bodyweight that was changed", () => {

@@ -3,21 +3,22 @@ import { useForm, type UseFormReturn } from "react-hook-form";
 
 import { useAthleteAccount } from "@/features/account/hooks/useAccount";
 
-import { planSchema, type PlanText, planText, type SetPlan } from "../setPlan";
+import { planSchema, type PlanText, planText, type TypedPlan } from "../setPlan";
 import { useSetPlan } from "./useSetPlan";
 
-export type PlanControl = UseFormReturn<PlanText, unknown, SetPlan>["control"];
+export type PlanControl = UseFormReturn<PlanText, unknown, TypedPlan>["control"];
 
 export function usePlanForm(onPlanned: () => void): {
   control: PlanControl;
   submit: () => Promise<void>;
 } {
   const { unit, bodyweightKg } = useAthleteAccount();
-  const [lastPlan, savePlan] = useSetPlan();
-  const seed = lastPlan ?? { bodyweightKg };
-  const { control, handleSubmit } = useForm({
+  const [lastPlan, savePlan, plateUnit] = useSetPlan();
+  const seed = { bodyweightKg, ...lastPlan, plateUnit };
+  const { control, handleSubmit } = useForm<PlanText, unknown, TypedPlan>({
     values: planText(seed, unit),
-    resolver: zodResolver(planSchema(seed, unit)),
+    resolver: (typed, ...rest) =>
+      zodResolver(planSchema(seed, unit, typed.plateUnit))(typed, ...rest),
   });
   const submit = handleSubmit((plan) => {
     savePlan(plan);

@@ -1,18 +1,25 @@
+import type { Unit } from "@sidejudge/core";
+
 import { useAthleteAccount } from "@/features/account/hooks/useAccount";
 
-import type { SetPlan } from "../setPlan";
+import type { SetPlan, TypedPlan } from "../setPlan";
 import { useRecordPreference } from "./useRecordPreference";
 
 /** The set that the camera films, which is also where the next one starts from. */
-export function useSetPlan(): [SetPlan | null, (plan: SetPlan) => void] {
+export function useSetPlan(): [
+  plan: SetPlan | null,
+  save: (plan: TypedPlan) => void,
+  plateUnit?: Unit,
+] {
   const { id: userId, bodyweightKg: profileBodyweightKg } = useAthleteAccount();
   const [last, setLast] = useRecordPreference("lastSet");
 
-  function save({ discipline, weightKg, reps, bodyweightKg }: SetPlan): void {
-    setLast({ userId, plan: { discipline, weightKg, reps, bodyweightKg }, profileBodyweightKg });
+  function save({ plateUnit, ...plan }: TypedPlan): void {
+    setLast({ userId, plan, profileBodyweightKg, plateUnit });
   }
 
   if (last?.userId !== userId) return [null, save];
   const weighedSince = last.profileBodyweightKg !== profileBodyweightKg;
-  return [weighedSince ? { ...last.plan, bodyweightKg: profileBodyweightKg } : last.plan, save];
+  const plan = weighedSince ? { ...last.plan, bodyweightKg: profileBodyweightKg } : last.plan;
+  return [plan, save, last.plateUnit];
 }

@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import type { Unit } from "@sidejudge/core";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { createStore } from "zustand/vanilla";
 
@@ -11,7 +12,7 @@ export type RecordPreferences = {
   handsFree: boolean;
   facing: Facing;
   /** With the profile's bodyweight at the time, to tell which of the two is newer. */
-  lastSet: { userId: string; plan: SetPlan; profileBodyweightKg: number } | null;
+  lastSet: { userId: string; plan: SetPlan; profileBodyweightKg: number; plateUnit?: Unit } | null;
 };
 
 /** What this device remembers from one set to the next. */
