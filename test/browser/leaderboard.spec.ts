@@ -1,6 +1,6 @@
 import { API } from "@sidejudge/core";
 
-import { ownRank, pickCountry, ranking, scrollDownTo } from "./community";
+import { openTab, ownRank, pickCountry, ranking, scrollDownTo } from "./community";
 import { button, choose } from "./controls";
 import { expect, expectAccessible, openAs, test } from "./support";
 
@@ -24,6 +24,15 @@ test("acceptance check 7: a lift that scored 65 is ranked only with verified onl
 
   await expect.poll(() => ranking(page)).toEqual(["1 Sixty Five", "2 Eighty Two"]);
   await expect(ownRank(page)).toHaveAccessibleName(/220 kg.*no badge/);
+
+  await test.step("the browser's Back leaves no sheet over the screen before", async () => {
+    await openTab(page, "Feed");
+    await button(page, "Town").click();
+    await expect(page.getByRole("dialog")).toBeVisible();
+    await page.goBack();
+    await expect(page.getByRole("dialog")).toBeHidden();
+    await expect(ownRank(page)).toBeVisible();
+  });
 });
 
 test("acceptance check 8: country DE and bench show German benches, with the own row pinned", async ({

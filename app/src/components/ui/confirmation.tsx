@@ -4,6 +4,7 @@ import { ScrollView } from "react-native";
 
 import { Button } from "./button";
 import { Layer } from "./layer";
+import { useCloseOnLeave } from "./use-close-on-leave";
 
 type ConfirmationProps = {
   open: boolean;
@@ -29,6 +30,7 @@ export function Confirmation({
   destructive = false,
   busy = false,
 }: ConfirmationProps): ReactElement | null {
+  useCloseOnLeave(open, onClose);
   if (!open) return null;
   return (
     <AlertDialog.Root open onOpenChange={onClose} className="absolute">

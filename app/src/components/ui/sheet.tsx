@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "./icon-button";
 import { Layer } from "./layer";
+import { useCloseOnLeave } from "./use-close-on-leave";
 
 const TALLEST_SHARE = 0.85;
 
@@ -32,6 +33,7 @@ export function Sheet({
 }: SheetProps): ReactElement | null {
   const insets = useSafeAreaInsets();
   const tallest = useWindowDimensions().height * TALLEST_SHARE;
+  useCloseOnLeave(open, onClose);
   if (!open) return null;
 
   return (
@@ -41,25 +43,25 @@ export function Sheet({
           <Dialog.Overlay tabIndex={-1} className="absolute inset-0" />
           <KeyboardAvoidingView
             behavior="padding"
-            className="w-full max-w-page flex-1 justify-end self-center"
+            className="w-full max-w-page flex-1 justify-end self-center md:justify-center"
             style={{ marginTop: insets.top }}
             pointerEvents="box-none"
           >
             <Dialog.Content
               // By default it claims every touch, and a phone scrolls nothing inside a view that has.
               onStartShouldSetResponder={undefined}
-              className="shrink rounded-t-[20px] border border-b-0 border-line bg-card"
+              className="shrink rounded-t-[20px] border border-b-0 border-line bg-card md:rounded-b-[20px] md:border-b"
               style={{
                 maxHeight: tallest,
                 height: scroll ? undefined : tallest,
                 paddingBottom: insets.bottom,
               }}
             >
-              <View className="min-h-[60px] flex-row items-center pl-4 pr-2">
+              <View className="min-h-[60px] flex-row items-center py-2 pl-4 pr-2">
                 <Dialog.Title
                   role="heading"
                   aria-level={2}
-                  className="flex-1 font-title text-[17px] text-ink"
+                  className="min-w-0 flex-1 py-1.5 font-title text-[17px] text-ink"
                 >
                   {title}
                 </Dialog.Title>
