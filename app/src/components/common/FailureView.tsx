@@ -2,15 +2,25 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import type { IconName } from "@/components/ui/icon";
-import { isGone, messageOf } from "@/services/api/errors";
+import { useGoBack } from "@/navigation/useGoBack";
+import { ApiError, isGone, messageOf } from "@/services/api/errors";
 import { useOnline } from "@/services/device/connectivity";
 
 import { EmptyView } from "./EmptyView";
 
 type Explanation = { icon: IconName; title: string; message: string };
 
+function leadsNowhere(error: unknown): boolean {
+  return isGone(error) || (error instanceof ApiError && "id" in error.fields);
+}
+
 function explain(error: unknown, online: boolean): Explanation {
-  if (isGone(error)) return { icon: "eye-off", title: "Not available", message: messageOf(error) };
+  if (leadsNowhere(error)) {
+    const hint = isGone(error)
+      ? "It may be deleted, or not shared with you."
+      : "A part of the link may be missing.";
+    return { icon: "eye-off", title: "Not available", message: `${messageOf(error)} ${hint}` };
+  }
   if (online) return { icon: "alert-circle", title: "That didn't load", message: messageOf(error) };
   return {
     icon: "wifi-off",
@@ -23,11 +33,16 @@ type FailureViewProps = { error: unknown; onRetry: () => unknown };
 
 export function FailureView({ error, onRetry }: FailureViewProps): ReactElement {
   const online = useOnline();
+  const goBack = useGoBack();
   return (
     <View role="alert">
       <EmptyView
         {...explain(error, online)}
-        action={isGone(error) ? undefined : { label: "Retry", onPress: onRetry }}
+        action={
+          leadsNowhere(error)
+            ? { label: "Go back", onPress: goBack }
+            : { label: "Retry", onPress: onRetry }
+        }
       />
     </View>
   );

@@ -9,7 +9,8 @@ export function restrictionOf(
   lift: Pick<LiftSummary, "hidden" | "visibility" | "status">,
 ): Restriction | null {
   if (lift.hidden) return { label: "Hidden", icon: "eye-off", tone: "red" };
-  if (lift.status === "failed") return { label: "Failed", icon: "alert-triangle", tone: "red" };
+  if (lift.status === "failed")
+    return { label: "Analysis failed", icon: "alert-triangle", tone: "red" };
   if (lift.status !== "scored") return { label: "Not scored yet", icon: "clock", tone: "muted" };
   switch (lift.visibility) {
     case "private":

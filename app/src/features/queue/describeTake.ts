@@ -1,9 +1,10 @@
 import { formatProgress } from "@/lib/format";
 
+import { wasRefused } from "./machine/transitions";
 import type { Take } from "./types";
 
 export type TakeDescription = {
-  /** The status, in a word. */
+  /** The status, in a word or two. */
   status: string;
   tone: "muted" | "lime" | "amber" | "red";
   /** What happens next, in a few words. */
@@ -17,11 +18,11 @@ type Circumstances = { online: boolean; uploaded: number; analysed: number | nul
 const WAITS_FOR_SIGNAL = "Sends when online";
 
 function nextTry(retryAtMs: number | null, { online, nowMs }: Circumstances): string {
-  if (retryAtMs === null) return "Waiting for you";
+  if (retryAtMs === null) return "Retry when ready";
   if (!online) return WAITS_FOR_SIGNAL;
   const waitS = Math.ceil((retryAtMs - nowMs) / 1000);
   if (waitS <= 0) return "Retrying";
-  return `Retrying in ${waitS < 60 ? `${waitS} sec` : `${Math.ceil(waitS / 60)} min`}`;
+  return `Retry in ${waitS < 60 ? `${waitS} sec` : `${Math.ceil(waitS / 60)} min`}`;
 }
 
 export function describeAnalysis(online: boolean, analysed: number | null): TakeDescription {
@@ -48,8 +49,11 @@ export function describeTake(take: Take, circumstances: Circumstances): TakeDesc
     case "analysing":
       return describeAnalysis(online, analysed);
     case "failed": {
+      if (wasRefused(take))
+        return { status: "Upload refused", tone: "red", next: "Not scored", progress: null };
       const next = nextTry(take.retryAtMs, circumstances);
-      return { status: "Failed", tone: "red", next, progress: null };
+      // To a lifter, "Failed" alone says that the lift was missed.
+      return { status: "Upload failed", tone: "red", next, progress: null };
     }
   }
 }

@@ -12,14 +12,18 @@ import { liftTitle } from "@/features/lifts/wording";
 import { useTakeActions } from "@/features/queue/hooks/useTakeActions";
 import { useTakeDescription } from "@/features/queue/hooks/useTakeDescription";
 import { useTakeUri } from "@/features/queue/hooks/useTakeMedia";
+import { wasRefused } from "@/features/queue/machine/transitions";
 import type { Take, TakeStatus } from "@/features/queue/types";
 import { NextSetButton } from "@/features/record/components/NextSetButton";
+import { useSetPlan } from "@/features/record/hooks/useSetPlan";
 import { ShareButton } from "@/features/share/components/ShareButton";
 
 import { StatusCard } from "./StatusCard";
 import { TakeReview } from "./TakeReview";
 
 const KEPT = "The lift is safe on this device.";
+
+const REFUSED = "The lift stays on this device until you discard it.";
 
 const EXPLANATIONS: Partial<Record<TakeStatus, string>> = {
   local: `${KEPT} It uploads by itself once there is a connection.`,
@@ -40,6 +44,7 @@ function FailureActions({ take }: { take: Take }): ReactElement {
         className="grow"
       />
       <Button
+        variant={wasRefused(take) ? "outline" : "primary"}
         label="Retry"
         className="grow"
         onPress={() => retry(take.lift.id).catch(toastError)}
@@ -53,8 +58,9 @@ function TakeStatusCard({ take }: { take: Take }): ReactElement {
   if (take.status !== "failed") {
     return <StatusCard {...description} explanation={EXPLANATIONS[take.status] ?? KEPT} />;
   }
+  const advice = wasRefused(take) ? REFUSED : KEPT;
   return (
-    <StatusCard {...description} explanation={`${take.lastError} ${KEPT}`}>
+    <StatusCard {...description} explanation={`${take.lastError} ${advice}`}>
       <FailureActions take={take} />
     </StatusCard>
   );
@@ -64,6 +70,7 @@ function TakeStatusCard({ take }: { take: Take }): ReactElement {
 export function PendingResult({ take }: { take: Take }): ReactElement {
   const navigation = useNavigation();
   const { discard } = useTakeActions();
+  const [plan] = useSetPlan();
   const [confirming, setConfirming] = useState(false);
 
   function discardAndLeave(): void {
@@ -83,7 +90,7 @@ export function PendingResult({ take }: { take: Take }): ReactElement {
           onPress={() => setConfirming(true)}
         />
       }
-      footer={<NextSetButton />}
+      footer={plan && <NextSetButton />}
       scroll={false}
     >
       <TakeReview take={take} header={<TakeStatusCard take={take} />} />

@@ -23,7 +23,7 @@ export function UnscoredStatus({ lift }: { lift: Lift }): ReactElement {
     const { message, retryable } = lift.failure;
     return (
       <StatusCard
-        status="Failed"
+        status="Analysis failed"
         tone="red"
         next="Not scored"
         progress={null}

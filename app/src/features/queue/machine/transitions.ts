@@ -65,6 +65,11 @@ export function advance(take: Take, event: TakeEvent): Take {
   }
 }
 
+/** Whether the take waits because the server turned it down, and not because the retries ran out. */
+export function wasRefused({ status, retryAtMs, attempts }: Take): boolean {
+  return status === "failed" && retryAtMs === null && retryDelayS(Math.max(attempts, 1)) !== null;
+}
+
 /** Whether the queue has business with the server for this take, without being asked. */
 export function needsServer(take: Take): boolean {
   switch (take.status) {

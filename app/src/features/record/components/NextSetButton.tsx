@@ -17,8 +17,7 @@ export function NextSetButton(): ReactElement | null {
     <Button
       variant="outline"
       icon="video"
-      label="Next set"
-      aria-label={`Next set: ${liftTitle(plan, unit)}`}
+      label={`Next set: ${liftTitle(plan, unit)}`}
       onPress={() => navigation.dispatch(StackActions.replace("Camera"))}
     />
   );
