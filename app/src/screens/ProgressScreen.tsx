@@ -1,9 +1,11 @@
-import { type Discipline, DISCIPLINE_NAMES } from "@sidejudge/core";
-import { type ReactElement, useState } from "react";
+import { DISCIPLINE_NAMES, DISCIPLINES } from "@sidejudge/core";
+import type { ReactElement } from "react";
+import { z } from "zod";
 
 import { EmptyView } from "@/components/common/EmptyView";
 import { QueryView } from "@/components/common/QueryView";
 import { Screen } from "@/components/common/Screen";
+import { SkeletonGroup } from "@/components/common/SkeletonGroup";
 import { Segments } from "@/components/ui/segments";
 import { Skeleton } from "@/components/ui/skeleton";
 import { bestsByReps } from "@/features/progress/bests";
@@ -13,10 +15,14 @@ import { TrendCard } from "@/features/progress/components/TrendCard";
 import { useProgress } from "@/features/progress/hooks/useProgress";
 import { DISCIPLINE_CHOICES } from "@/lib/choices";
 import { useRecordAction } from "@/navigation/useRecordAction";
+import { useRouteFilter } from "@/navigation/useRouteFilter";
+
+const choiceSchema = z.object({ discipline: z.enum(DISCIPLINES).default("squat") });
 
 export function ProgressScreen(): ReactElement {
   const recordAction = useRecordAction();
-  const [discipline, setDiscipline] = useState<Discipline>("squat");
+  const { filter, onChange } = useRouteFilter(choiceSchema);
+  const { discipline } = filter;
   const progress = useProgress(discipline);
   return (
     <Screen title="Progress">
@@ -24,12 +30,16 @@ export function ProgressScreen(): ReactElement {
         label="Lift"
         options={DISCIPLINE_CHOICES}
         value={discipline}
-        onChange={setDiscipline}
+        onChange={(chosen) => onChange({ discipline: chosen })}
       />
       <QueryView
         key={discipline}
         query={progress}
-        skeleton={<Skeleton className="h-[420px] rounded-card" />}
+        skeleton={
+          <SkeletonGroup>
+            <Skeleton className="h-[420px] rounded-card" />
+          </SkeletonGroup>
+        }
       >
         {({ points, frequentFault }) =>
           points.length > 0 ? (

@@ -2,6 +2,7 @@ import { DISCIPLINE_NAMES, DISCIPLINES } from "@sidejudge/core";
 import type { ReactElement } from "react";
 
 import { QueryView } from "@/components/common/QueryView";
+import { RowSkeletons } from "@/components/common/RowSkeletons";
 import { Screen } from "@/components/common/Screen";
 import { Section } from "@/components/common/Section";
 import { Text } from "@/components/ui/text";
@@ -15,7 +16,7 @@ export function RecordsScreen(): ReactElement {
       <Text tone="muted">
         Your heaviest scored lift for each number of reps. Only you see this list.
       </Text>
-      <QueryView query={useRecords()}>
+      <QueryView query={useRecords()} skeleton={<RowSkeletons className="-mx-4" />}>
         {(pages) =>
           DISCIPLINES.map((discipline) => {
             const name = DISCIPLINE_NAMES[discipline];

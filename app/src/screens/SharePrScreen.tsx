@@ -3,9 +3,17 @@ import type { ReactElement } from "react";
 import { EmptyView } from "@/components/common/EmptyView";
 import { QueryView } from "@/components/common/QueryView";
 import { Screen } from "@/components/common/Screen";
+import { SkeletonGroup } from "@/components/common/SkeletonGroup";
+import { Skeleton } from "@/components/ui/skeleton";
 import { useLift } from "@/features/lifts/hooks/useLift";
 import { ShareComposer } from "@/features/share/components/ShareComposer";
 import type { ScreenProps } from "@/navigation/routes";
+
+const SKELETON = (
+  <SkeletonGroup className="items-center">
+    <Skeleton className="h-96 w-[216px] rounded-card" />
+  </SkeletonGroup>
+);
 
 export function SharePrScreen({ route, navigation }: ScreenProps<"SharePr">): ReactElement {
   const query = useLift(route.params.liftId);
@@ -15,7 +23,7 @@ export function SharePrScreen({ route, navigation }: ScreenProps<"SharePr">): Re
     return <ShareComposer key={`${lift.id} ${lift.weightKg} ${lift.reps}`} lift={lift} />;
   return (
     <Screen title="Share PR">
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={SKELETON}>
         {() => (
           <EmptyView
             icon="award"

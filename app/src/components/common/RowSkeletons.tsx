@@ -3,10 +3,14 @@ import { View } from "react-native";
 
 import { Skeleton } from "@/components/ui/skeleton";
 
-export function RowSkeletons({ count = 6 }: { count?: number }): ReactElement {
+import { SkeletonGroup } from "./SkeletonGroup";
+
+const ROWS = 6;
+
+export function RowSkeletons({ className }: { className?: string }): ReactElement {
   return (
-    <View role="progressbar" aria-label="Loading">
-      {Array.from({ length: count }, (_, row) => (
+    <SkeletonGroup className={className}>
+      {Array.from({ length: ROWS }, (_, row) => (
         <View key={row} className="h-[68px] flex-row items-center gap-3 px-4">
           <Skeleton className="size-11 rounded-full" />
           <View className="flex-1 gap-2">
@@ -15,6 +19,6 @@ export function RowSkeletons({ count = 6 }: { count?: number }): ReactElement {
           </View>
         </View>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }

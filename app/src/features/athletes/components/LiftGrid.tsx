@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import { SavedListBanner } from "@/components/common/SavedListBanner";
+import { SkeletonGroup } from "@/components/common/SkeletonGroup";
 import { TabList } from "@/components/common/TabList";
 import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
@@ -16,11 +17,11 @@ const COLUMNS = 3;
 const GRID_INSET = { paddingHorizontal: 13 };
 
 const SKELETON = (
-  <View role="progressbar" aria-label="Loading lifts" className="flex-row gap-1.5 p-[3px]">
+  <SkeletonGroup className="flex-row gap-1.5 p-[3px]">
     {Array.from({ length: COLUMNS }, (_, column) => (
       <Skeleton key={column} className="h-44 flex-1" />
     ))}
-  </View>
+  </SkeletonGroup>
 );
 
 type LiftGridProps = {

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { SkeletonGroup } from "@/components/common/SkeletonGroup";
 import { Card } from "@/components/ui/card";
 import { Skeleton } from "@/components/ui/skeleton";
 
@@ -25,9 +26,9 @@ function CardSkeleton(): ReactElement {
 
 export function FeedSkeleton(): ReactElement {
   return (
-    <View role="progressbar" aria-label="Loading" className="gap-3 px-4">
+    <SkeletonGroup className="gap-3 px-4">
       <CardSkeleton />
       <CardSkeleton />
-    </View>
+    </SkeletonGroup>
   );
 }
