@@ -3,6 +3,7 @@ import { Pressable, View } from "react-native";
 
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { cn } from "@/lib/cn";
 
 import type { TabParams } from "./routes";
 
@@ -13,6 +14,9 @@ const ICONS: Record<keyof TabParams, IconName> = {
   Notifications: "bell",
   Profile: "user",
 };
+
+/** These need more than a fifth of a small phone. */
+const LONG_NAMES: (keyof TabParams)[] = ["Leaderboard", "Notifications"];
 
 const MOST_SHOWN = 99;
 
@@ -33,7 +37,10 @@ export function TabButton({ name, active, unread = 0, onPress }: TabButtonProps)
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={name}
       onPress={onPress}
-      className="flex-1 items-center justify-center gap-1 active:opacity-60"
+      className={cn(
+        "flex-1 items-center justify-center gap-1 active:opacity-60",
+        LONG_NAMES.includes(name) && "min-w-[88px]",
+      )}
     >
       <View>
         <Icon name={ICONS[name]} size={22} tone={tone} />
@@ -50,7 +57,7 @@ export function TabButton({ name, active, unread = 0, onPress }: TabButtonProps)
           </View>
         )}
       </View>
-      {/* The longest name reaches a little into its neighbours' spare room, so it cannot scale. */}
+      {/* The five names only just fit, so they cannot scale. */}
       <Text
         variant="label"
         tone={tone}

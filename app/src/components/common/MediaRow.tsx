@@ -39,7 +39,7 @@ export function MediaRow({
           {title}
         </Text>
         {detail ? (
-          <Text variant="detail" numberOfLines={1}>
+          <Text variant="detail" numberOfLines={2}>
             {detail}
           </Text>
         ) : null}

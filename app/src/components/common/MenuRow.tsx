@@ -37,20 +37,22 @@ export function MenuRow({
     <>
       {icon && <Icon name={icon} size={19} tone={destructive ? "red" : "muted"} />}
       <View className="flex-1 py-1.5">
-        <Text variant="row" tone={destructive ? "red" : "ink"}>
-          {label}
-        </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text variant="row" tone={destructive ? "red" : "ink"} className="max-w-full">
+            {label}
+          </Text>
+          {value ? (
+            <Text variant="detail" className="text-[12px]">
+              {value}
+            </Text>
+          ) : null}
+        </View>
         {detail ? (
           <Text tone="muted" className="text-[13px]">
             {detail}
           </Text>
         ) : null}
       </View>
-      {value ? (
-        <Text variant="detail" numberOfLines={1} className="max-w-[45%] text-[12px]">
-          {value}
-        </Text>
-      ) : null}
       {trailing}
     </>
   );

@@ -27,7 +27,7 @@ export function StatTiles({ tiles }: { tiles: readonly StatTile[] }): ReactEleme
           accessible
           accent={accent}
           onPress={onPress}
-          className="min-h-[76px] grow justify-between gap-2 p-3 pr-1"
+          className="min-h-[76px] grow justify-between gap-2 p-3 pr-0"
           style={{ flexBasis: LEAST_WIDTH * fontScale }}
         >
           <Text variant="label" tone={accent ? "lime" : "label"} className="tracking-[0.66px]">

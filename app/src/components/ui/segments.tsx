@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
 import { cn } from "@/lib/cn";
+import { useLargeType } from "@/lib/useLargeType";
 
 import type { ChoiceProps } from "./choice";
 import { pressOnSpace } from "./keyboard";
@@ -14,8 +15,8 @@ export function Segments<T>({
   onChange,
   className,
 }: ChoiceProps<T>): ReactElement {
-  // Many segments only fit a small phone when each is as wide as its word.
-  const width = options.length > 3 ? "grow" : "flex-1";
+  // Many segments, or large ones, only fit a small phone when each is as wide as its word.
+  const width = useLargeType() || options.length > 3 ? "grow" : "flex-1";
   const unanswered = !options.some((option) => option.value === value);
   return (
     <View

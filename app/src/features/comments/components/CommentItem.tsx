@@ -26,17 +26,21 @@ export const CommentItem = memo(function CommentItem({
           className="min-h-11 flex-1 flex-row items-center gap-2.5 active:opacity-60"
         >
           <Avatar athlete={author} size={34} />
-          <Text variant="row" numberOfLines={1} className="shrink text-[14px]">
-            {author.displayName}
-          </Text>
-          <Text variant="detail" tone="label" className="shrink-0">
-            {formatAgo(createdAt)}
-          </Text>
+          <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5">
+            <Text variant="row" numberOfLines={1} className="max-w-full text-[14px]">
+              {author.displayName}
+            </Text>
+            <Text variant="detail" tone="label">
+              {formatAgo(createdAt)}
+            </Text>
+          </View>
         </Pressable>
         <CommentMenu comment={comment} />
       </View>
       <View className="-mt-1 gap-1.5 pl-11">
-        {hidden && <Tag label="Hidden" tone="red" icon="eye-off" className="self-start" />}
+        {hidden && (
+          <Tag label="Hidden from others" tone="red" icon="eye-off" className="self-start" />
+        )}
         <Text selectable tone={hidden ? "muted" : "body"}>
           {body}
         </Text>

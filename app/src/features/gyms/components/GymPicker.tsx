@@ -2,12 +2,12 @@ import { type Gym, tidyLine } from "@sidejudge/core";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
-import { EmptyView } from "@/components/common/EmptyView";
 import { PagedList } from "@/components/common/PagedList";
 import { PickerField } from "@/components/common/PickerField";
 import { SearchBox } from "@/components/common/SearchBox";
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
+import { Text } from "@/components/ui/text";
 
 import { GymRow } from "./GymRow";
 import { NewGymForm } from "./NewGymForm";
@@ -69,10 +69,10 @@ function GymFinder({ place, onChange }: Omit<GymPickerProps, "value">): ReactEle
         keyOf={(gym) => gym.id}
         renderItem={(gym) => <GymRow gym={gym} onPress={() => onChange(gym)} />}
         empty={
-          <EmptyView
-            icon="map-pin"
-            message={name ? "No gym has that name yet." : "No gym has been added here yet."}
-          />
+          // One line, which fits above the keyboard.
+          <Text tone="muted" className="p-4 text-center">
+            {name ? "No gym has that name yet." : "No gym has been added here yet."}
+          </Text>
         }
       />
       {place && (

@@ -8,6 +8,7 @@ import { Text } from "@/components/ui/text";
 import { useAccount } from "@/features/account/hooks/useAccount";
 import { cn } from "@/lib/cn";
 import { formatDots, joinDetails } from "@/lib/format";
+import { useLargeType } from "@/lib/useLargeType";
 
 import { classLabel } from "../boardChoice";
 
@@ -54,6 +55,7 @@ type RankRowProps = { row: BoardRow; onOpen: (row: BoardRow) => void };
 
 export const RankRow = memo(function RankRow({ row, onOpen }: RankRowProps): ReactElement {
   const { id, unit } = useAccount();
+  const largeType = useLargeType();
   const tone = row.athlete.id === id ? "lime" : "ink";
   const division = `${row.sex.charAt(0)}${row.weightClass}`;
   return (
@@ -64,7 +66,7 @@ export const RankRow = memo(function RankRow({ row, onOpen }: RankRowProps): Rea
       className="min-h-[68px] flex-row items-center gap-2.5 border-b border-divider px-4 py-2.5 active:bg-raised"
     >
       <Rank rank={row.rank} />
-      <Avatar athlete={row.athlete} size={38} />
+      {!largeType && <Avatar athlete={row.athlete} size={38} />}
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-1.5">
           <Text variant="row" tone={tone} numberOfLines={2} className="min-w-0 shrink">

@@ -5,20 +5,23 @@ import type { ReactElement } from "react";
 import { Avatar } from "@/components/common/Avatar";
 import { MediaRow } from "@/components/common/MediaRow";
 import { Text } from "@/components/ui/text";
-import { formatAgo, formatPlace } from "@/lib/format";
+import { formatAgo, formatPlace, joinDetails } from "@/lib/format";
+import { useLargeType } from "@/lib/useLargeType";
 
 /** Who lifted, where, and when it was posted. It opens the athlete. */
 export function Byline({ lift }: { lift: LiftSummary }): ReactElement {
   const navigation = useNavigation();
+  const largeType = useLargeType();
+  const posted = lift.postedAt && formatAgo(lift.postedAt);
   return (
     <MediaRow
       leading={<Avatar athlete={lift.athlete} size={40} />}
       title={lift.athlete.displayName}
-      detail={formatPlace(lift)}
+      detail={joinDetails(largeType && posted, formatPlace(lift))}
       trailing={
-        lift.postedAt ? (
+        posted && !largeType ? (
           <Text variant="detail" tone="label">
-            {formatAgo(lift.postedAt)}
+            {posted}
           </Text>
         ) : null
       }

@@ -9,6 +9,7 @@ import { Text } from "@/components/ui/text";
 import { useUnit } from "@/features/account/hooks/useUnit";
 import { cn } from "@/lib/cn";
 import { formatAgo, joinDetails } from "@/lib/format";
+import { useLargeType } from "@/lib/useLargeType";
 
 import { useOpenNotice } from "../hooks/useOpenNotice";
 import { describeNotice, NOTICE_KINDS } from "../wording";
@@ -16,6 +17,7 @@ import { describeNotice, NOTICE_KINDS } from "../wording";
 export const NoticeRow = memo(function NoticeRow({ notice }: { notice: Notice }): ReactElement {
   const open = useOpenNotice();
   const sentence = describeNotice(notice, useUnit());
+  const lines = useLargeType() ? 6 : 3;
   const { actor, read } = notice;
   const name = actor && sentence.startsWith(actor.displayName) ? actor.displayName : "";
   const { icon } = NOTICE_KINDS[notice.type];
@@ -31,7 +33,7 @@ export const NoticeRow = memo(function NoticeRow({ notice }: { notice: Notice })
     >
       {actor ? <Avatar athlete={actor} /> : <IconDisc icon={icon} tone="ink" />}
       <View className="flex-1 gap-1">
-        <Text numberOfLines={3}>
+        <Text numberOfLines={lines}>
           <Text tone="ink" className="font-strong">
             {name}
           </Text>

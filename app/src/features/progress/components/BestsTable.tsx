@@ -48,12 +48,10 @@ function BestRow({ reps, lift }: RepBest): ReactElement {
       className={cn(ROW, "active:bg-raised")}
     >
       {repCount}
-      <Text variant="number" className="grow">
-        {formatLoad(lift.weightKg, unit)}
-      </Text>
-      <Text variant="detail" className="shrink text-right">
-        {formatDay(lift.recordedAt)}
-      </Text>
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 py-1.5">
+        <Text variant="number">{formatLoad(lift.weightKg, unit)}</Text>
+        <Text variant="detail">{formatDay(lift.recordedAt)}</Text>
+      </View>
       <Icon name="chevron-right" size={17} tone="label" />
     </Pressable>
   );
