@@ -179,9 +179,17 @@ test("the owner's new caption and visibility show in the feed on going back", as
 
   await openCard(page, "Squat");
   await manage(page, "Edit caption and visibility");
+  await page.getByLabel("Caption").fill("Not for now");
   await choose(page, "Private");
   await button(page, "Save").click();
   await expect(page.getByRole("dialog")).toBeHidden();
+
+  await test.step("a lift that was made private can be posted again", async () => {
+    await button(page, "Post to Feed").click();
+    await expect(page.getByRole("radio", { name: "Public" })).toBeChecked();
+    await expect(page.getByLabel("Caption")).toHaveValue("Not for now");
+  });
+
   await page.goBack();
   await expect(page.getByText("No one has posted a public lift yet")).toBeVisible();
 });

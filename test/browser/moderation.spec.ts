@@ -23,7 +23,8 @@ test("a third report hides a lift until a moderator restores it", async ({ page,
   await reportAsStranger(server, "lift", id);
   await reportAsStranger(server, "lift", id);
 
-  await openAs(page, reporter, `lifts/${id}`);
+  // Someone else's result opens as the lift itself.
+  await openAs(page, reporter, `lifts/${id}/result`);
   await button(page, "Report lift").click();
   await button(page, "Send report").click();
   await expect(page.getByRole("alert")).toHaveText("A reason is needed.");
@@ -90,7 +91,7 @@ test("the moderator menu revokes a badge, and the owner's open screens follow", 
   await openAs(page, moderator, `lifts/${heavier.id}`);
   await button(page, "Moderate lift").click();
   await confirmRuling(page, "Revoke badge");
-  await expect(page.getByRole("main").getByText("Badge revoked")).toBeVisible();
+  await expect(page.getByText("and revoked its badge")).toBeVisible();
 
   const socket = page.waitForEvent("websocket");
   await openAs(page, lifter, "leaderboard");
@@ -101,7 +102,7 @@ test("the moderator menu revokes a badge, and the owner's open screens follow", 
     body: { targetType: "lift", targetId: lighter.id, action: "revoke" },
   });
 
-  await expect(page.getByRole("main").getByText("Badge revoked")).toBeVisible();
+  await expect(page.getByRole("group", { name: "Verdict" })).toContainText("Badge revoked");
   await expect(page.getByRole("img", { name: "Verified" })).toHaveCount(0);
   await button(page, "Back").click();
   await expect(page.getByText("No one is ranked yet")).toBeVisible();

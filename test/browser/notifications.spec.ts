@@ -32,7 +32,7 @@ test("all five types arrive live, count on the tab, and open their subject", asy
     [/scored 82/, `lifts/${id}/result`],
     [/started following you/, `athletes/${fan.id}`],
     [/reacted 🔥/, `lifts/${id}`],
-    [/commented on your 200 kg squat/, `lifts/${id}`],
+    [/commented on your 200 kg squat/, `lifts/${id}?section=comments`],
     [/revoked the badge/, `lifts/${id}`],
   ];
   for (const [name, address] of subjects) {

@@ -1,3 +1,5 @@
+import { API } from "@sidejudge/core";
+
 import { type LifterScript, lifterVideo } from "../lifter";
 import { ownRank } from "./community";
 import { button, choose, field, heading } from "./controls";
@@ -73,7 +75,8 @@ test("acceptance check 4: a 200 kg squat at 83 kg is 135.02 DOTS, from the camer
 }) => {
   watchdog.allow(/ERR_INTERNET_DISCONNECTED/);
   const endS = await stageClip(camera, await lifterVideo(SLOW_SQUAT));
-  await openAs(page, await server.athlete({ sex: "male", bodyweightKg: 83 }));
+  const lifter = await server.athlete({ sex: "male", bodyweightKg: 83 });
+  await openAs(page, lifter);
   await openCamera(page, { weight: "200" });
 
   await test.step("the provisional verdict needs no network", async () => {
@@ -92,8 +95,10 @@ test("acceptance check 4: a 200 kg squat at 83 kg is 135.02 DOTS, from the camer
 
   await submitTake(page);
   await expect(page.getByText("135.02")).toBeVisible();
+  await expect(page.getByText("This lift is not ranked yet")).toBeVisible();
   await postAndOpenBoard(page);
   await expect(ownRank(page)).toHaveAccessibleName(/Rank 1.*200 kg.*135\.02.*verified/i);
+  expect(await lifter.call(API.countUnread), "the verdict was watched").toEqual({ unread: 0 });
 });
 
 test("acceptance check 6: a lift that scored 82 is on the verified board, in its weight class", async ({
@@ -132,6 +137,9 @@ test("without the pose model a set is still filmed, stopped at 90 s, retaken and
   await button(page, "Open camera").click();
   await expect(page.getByRole("alert")).toHaveText("Weight must be between 1 and 600 kg.");
   await expectAccessible(page);
+  await choose(page, "lb");
+  await expect(page.getByText("That is 272.5 kg.")).toBeVisible();
+  await choose(page, "kg");
 
   await openCamera(page, { weight: " 102,5 " });
   await expect(page.getByText("Live tracking didn't start")).toBeVisible();

@@ -6,7 +6,8 @@ import sharp from "sharp";
 
 import { lifterTrack, lifterVideo } from "../lifter";
 import { type Member, newLift, type TestServer, tinyVideo, uploadTake } from "../server";
-import { button } from "./controls";
+import { ownRank } from "./community";
+import { button, choose } from "./controls";
 import { PATIENTLY } from "./recording";
 import { expect, expectAccessible, openAs, test } from "./support";
 import { inspectVideo } from "../services/inspect-video";
@@ -67,6 +68,9 @@ test("the result follows the analysis, shows each call's evidence, corrects the 
   expect(await positionS(page)).toBeCloseTo(tMs / 1000 + 1 / 30, 2);
   await button(page, "Speed 1×").click();
   await expect(videoOn(page)).toHaveJSProperty("playbackRate", 0.5);
+  // The tap lands on what lies over the video.
+  await videoOn(page).click({ force: true });
+  await expect(videoOn(page)).toHaveJSProperty("paused", false);
 
   await button(page, "Post to Feed").click();
   await page.getByRole("radio", { name: "Followers" }).click();
@@ -78,6 +82,12 @@ test("the result follows the analysis, shows each call's evidence, corrects the 
     caption: "Opener",
     visibility: "followers",
   });
+
+  await button(page, "Edit post").click();
+  await choose(page, "Public");
+  await button(page, "Save").click();
+  await button(page, /^Rank 1 in the squat/).click();
+  await expect(ownRank(page)).toHaveAccessibleName(/^Rank 1,/);
 });
 
 test("a video whose address has expired plays from a new one", async ({

@@ -1,10 +1,11 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { Discipline } from "@sidejudge/core";
 
 export type TabParams = {
   Feed: undefined;
-  Leaderboard: { gymId?: string } | undefined;
+  Leaderboard: { gymId?: string; discipline?: Discipline } | undefined;
   Record: undefined;
   Notifications: undefined;
   Profile: undefined;

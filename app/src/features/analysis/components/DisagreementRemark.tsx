@@ -12,10 +12,10 @@ export function DisagreementRemark({ lift }: { lift: Lift }): ReactElement | nul
   if (found.length === 0) return null;
   return (
     <Remark
-      icon="git-pull-request"
+      icon="eye"
       tone="amber"
       title="The server saw it differently"
-      text={`${found.join(" ")} It looks closer than this device can while filming, so its verdict stands.`}
+      text={`${found.join(" ")} Its verdict replaces the provisional one, since it studies the video in more detail.`}
     />
   );
 }

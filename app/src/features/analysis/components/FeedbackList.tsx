@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { Icon, type IconName } from "@/components/ui/icon";
+import { useAccount } from "@/features/account/hooks/useAccount";
 import type { Tone } from "@/lib/theme";
 
 import { FindingRow, Findings } from "./Findings";
@@ -13,10 +14,13 @@ const MARKS: Record<Severity, { label: string; name: IconName; tone: Tone }> = {
   info: { label: "Note", name: "info", tone: "muted" },
 };
 
-export function FeedbackList({ feedback }: { feedback: Feedback[] }): ReactElement | null {
+type FeedbackListProps = { feedback: Feedback[]; lifterId: string };
+
+export function FeedbackList({ feedback, lifterId }: FeedbackListProps): ReactElement | null {
+  const own = useAccount().id === lifterId;
   if (feedback.length === 0) return null;
   return (
-    <Findings title="Coaching">
+    <Findings title={own ? "Coaching" : "Coaching for the lifter"}>
       {feedback.map(({ severity, text }) => {
         const { label, ...icon } = MARKS[severity];
         const mark = (

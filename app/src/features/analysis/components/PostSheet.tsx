@@ -12,6 +12,7 @@ import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { toast } from "@/components/ui/toast";
 import { useUpdateLift } from "@/features/lifts/hooks/useUpdateLift";
+import { awaitsPost } from "@/features/lifts/posting";
 
 const AUDIENCES: Record<Visibility, { label: string; effect: string; done: string }> = {
   public: {
@@ -41,27 +42,25 @@ type PostSheetProps = {
   lift: Lift;
   open: boolean;
   onClose: () => void;
-  /** Starts from who sees the lift now, where a first post would start from Public. */
+  /** Starts from who sees the lift now, where posting would start from Public. */
   editing?: boolean;
 };
 
 /** Sets a lift's caption and who sees it. Left mounted, it keeps what was typed when closed. */
 export function PostSheet({ lift, open, onClose, editing = false }: PostSheetProps): ReactElement {
   const { mutate, isPending } = useUpdateLift(lift.id);
+  const posting = !editing && awaitsPost(lift);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(postSchema),
-    defaultValues: {
-      caption: lift.caption ?? "",
-      visibility: editing || lift.postedAt ? lift.visibility : "public",
-    },
+    values: { caption: lift.caption ?? "", visibility: posting ? "public" : lift.visibility },
   });
   const { value: visibility, onChange } = useController({ control, name: "visibility" }).field;
-  const unposted = !editing && lift.visibility === "private";
 
   const save = handleSubmit((changes) =>
     mutate(changes, {
       onSuccess() {
-        toast.success(AUDIENCES[changes.visibility].done);
+        const sameAudience = lift.hidden || (!posting && changes.visibility === lift.visibility);
+        toast.success(sameAudience ? "Saved" : AUDIENCES[changes.visibility].done);
         onClose();
       },
     }),
@@ -71,11 +70,11 @@ export function PostSheet({ lift, open, onClose, editing = false }: PostSheetPro
     <Sheet
       open={open}
       onClose={onClose}
-      title={unposted ? "Post to Feed" : "Edit post"}
+      title={posting ? "Post to Feed" : "Edit post"}
       footer={
         <Button
           size="large"
-          label={unposted && visibility !== "private" ? "Post" : "Save"}
+          label={posting && visibility !== "private" ? "Post" : "Save"}
           busy={isPending}
           onPress={save}
         />

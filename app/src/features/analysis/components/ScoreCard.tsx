@@ -1,9 +1,8 @@
-import { type Lift, type Verdict, wearsBadge } from "@sidejudge/core";
+import type { Lift, Verdict } from "@sidejudge/core";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { RefereeLights } from "@/components/common/RefereeLights";
-import { VerifiedBadge } from "@/components/common/VerifiedBadge";
 import { Card } from "@/components/ui/card";
 import { Tag } from "@/components/ui/tag";
 import { Text } from "@/components/ui/text";
@@ -11,6 +10,7 @@ import { countOf } from "@/lib/format";
 
 import { badgeObstacles } from "../badgeObstacles";
 import { verdictLights } from "../verdictLights";
+import { BadgeStatus } from "./BadgeStatus";
 import { ScoreRing } from "./ScoreRing";
 
 type ScoreCardProps = {
@@ -19,15 +19,7 @@ type ScoreCardProps = {
   lift: Lift | null;
 };
 
-function BadgeStatus({ lift }: Pick<ScoreCardProps, "lift">): ReactElement {
-  if (!lift) return <Tag label="Provisional" tone="amber" icon="clock" />;
-  if (wearsBadge(lift)) return <VerifiedBadge />;
-  return lift.verifiedRevoked ? (
-    <Tag label="Badge revoked" tone="red" />
-  ) : (
-    <Tag label="Not verified" />
-  );
-}
+const REVOKED = "A moderator reviewed this lift and revoked its badge.";
 
 function tally({ reps }: Verdict): string {
   if (reps.length === 0) return "No rep found";
@@ -36,14 +28,14 @@ function tally({ reps }: Verdict): string {
 }
 
 export function ScoreCard({ verdict, lift }: ScoreCardProps): ReactElement {
-  const obstacles = badgeObstacles(verdict);
+  const obstacles = lift?.verifiedRevoked ? [REVOKED] : badgeObstacles(verdict);
   return (
     <Card className="gap-4">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Text role="heading" aria-level={2} variant="label">
           Form score
         </Text>
-        <BadgeStatus lift={lift} />
+        {lift ? <BadgeStatus lift={lift} /> : <Tag label="Provisional" tone="amber" icon="clock" />}
       </View>
       <View className="flex-row flex-wrap items-center justify-center gap-x-3 gap-y-4">
         <ScoreRing score={verdict.score} provisional={!lift} />

@@ -6,6 +6,9 @@ import { View } from "react-native";
 import { Screen } from "@/components/common/Screen";
 import { Button } from "@/components/ui/button";
 import { useUnit } from "@/features/account/hooks/useUnit";
+import { BoardStanding } from "@/features/leaderboard/components/BoardStanding";
+import { HiddenRemark } from "@/features/lifts/components/HiddenRemark";
+import { awaitsPost } from "@/features/lifts/posting";
 import { liftTitle } from "@/features/lifts/wording";
 import { LiftPlayer } from "@/features/playback/components/LiftPlayer";
 import { useEvidence } from "@/features/playback/hooks/useEvidence";
@@ -21,7 +24,7 @@ import { VerdictReport } from "./VerdictReport";
 
 function ResultActions({ lift }: { lift: Lift }): ReactElement {
   const [posting, setPosting] = useState(false);
-  const unposted = lift.visibility === "private";
+  const unposted = awaitsPost(lift);
   return (
     <>
       <NextSetButton />
@@ -53,6 +56,7 @@ export function ScoredResult({ lift }: { lift: Lift }): ReactElement {
       scrollRef={scrollRef}
     >
       <View ref={contentRef} collapsable={false} className="gap-2">
+        {lift.hidden && <HiddenRemark own />}
         {lift.isPR && <RecordMoment lift={lift} />}
         <VerdictReport
           lift={lift}
@@ -63,6 +67,7 @@ export function ScoredResult({ lift }: { lift: Lift }): ReactElement {
               <LiftFigures lift={lift} />
               <RepCorrection lift={lift} />
               <DisagreementRemark lift={lift} />
+              <BoardStanding lift={lift} />
             </>
           }
           beforeReps={

@@ -43,7 +43,7 @@ export function TakeReview({ take, header }: TakeReviewProps): ReactElement {
               focus={focus}
               onFocus={onFocus}
             />
-            <FeedbackList feedback={provisional.feedback} />
+            <FeedbackList feedback={provisional.feedback} lifterId={take.userId} />
           </>
         )}
         <LiftFigures lift={take.lift} />

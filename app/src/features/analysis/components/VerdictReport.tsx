@@ -31,7 +31,7 @@ export function VerdictReport({
         <ScoreCard verdict={verdict} lift={lift} />
         {afterScore}
       </View>
-      <FeedbackList feedback={verdict.feedback} />
+      <FeedbackList feedback={verdict.feedback} lifterId={lift.userId} />
       {beforeReps}
       <RepList reps={verdict.reps} lifterId={lift.userId} {...focusProps} />
       <DeductionList deductions={verdict.deductions} />

@@ -18,7 +18,7 @@ export function TotalSheet({ total, onOpenLift, onClose }: TotalSheetProps): Rea
   const unit = useUnit();
   return (
     <Sheet open title={`Total by ${total.athlete.displayName}`} onClose={onClose}>
-      <LiftFigures lift={total} />
+      <LiftFigures lift={total} weightLabel="Total" />
       <View>
         {total.lifts.map(({ id, discipline, weightKg, reps }) => (
           <MenuRow

@@ -7,9 +7,9 @@ import { Screen } from "@/components/common/Screen";
 import { Text } from "@/components/ui/text";
 import { useAccount } from "@/features/account/hooks/useAccount";
 import { LiftFigures } from "@/features/analysis/components/LiftFigures";
-import { Remark } from "@/features/analysis/components/Remark";
 import { RepCorrection } from "@/features/analysis/components/RepCorrection";
 import { UnscoredStatus } from "@/features/analysis/components/UnscoredStatus";
+import { VerdictLine } from "@/features/analysis/components/VerdictLine";
 import { VerdictReport } from "@/features/analysis/components/VerdictReport";
 import { CommentComposer } from "@/features/comments/components/CommentComposer";
 import { CommentThread } from "@/features/comments/components/CommentThread";
@@ -23,6 +23,7 @@ import { useScrollTarget } from "@/lib/useScrollTarget";
 
 import { liftTitle } from "../wording";
 import { Byline } from "./Byline";
+import { HiddenRemark } from "./HiddenRemark";
 import { LiftTags } from "./LiftTags";
 import { OwnerActions } from "./OwnerActions";
 import { OwnerMenu } from "./OwnerMenu";
@@ -41,22 +42,12 @@ function LiftMenus({ lift }: { lift: Lift }): ReactElement {
   );
 }
 
-function HiddenRemark({ own }: { own: boolean }): ReactElement {
-  return (
-    <Remark
-      icon="eye-off"
-      tone="red"
-      title="This lift is hidden"
-      text={`Reports or a moderator took it off the feed and the leaderboard. Only ${own ? "you" : "its owner"} and moderators see it.`}
-    />
-  );
-}
-
-type LiftPageProps = { lift: Lift; startAtComments: boolean };
+type LiftPageProps = { lift: Lift; startAtComments?: boolean };
 
 export function LiftPage({ lift, startAtComments }: LiftPageProps): ReactElement {
   const { id, unit } = useAccount();
   const own = lift.userId === id;
+  const scored = lift.status === "scored";
   const { focus, onFocus, scrollRef, contentRef, playerRef } = useEvidence();
   const [commentsRef, showComments] = useScrollTarget(scrollRef, contentRef);
 
@@ -64,7 +55,7 @@ export function LiftPage({ lift, startAtComments }: LiftPageProps): ReactElement
     <Screen
       title={liftTitle(lift, unit)}
       action={<LiftMenus lift={lift} />}
-      footer={<CommentComposer liftId={lift.id} onSent={showComments} />}
+      footer={scored && <CommentComposer liftId={lift.id} onSent={showComments} />}
       scrollRef={scrollRef}
     >
       <View ref={contentRef} collapsable={false} className="gap-6">
@@ -74,14 +65,11 @@ export function LiftPage({ lift, startAtComments }: LiftPageProps): ReactElement
             <Byline lift={lift} />
           </View>
           {lift.hidden && <HiddenRemark own={own} />}
+          {scored && <VerdictLine lift={lift} />}
           <View ref={playerRef} collapsable={false}>
-            {lift.status === "scored" ? (
-              <LiftPlayer lift={lift} focus={focus} />
-            ) : (
-              <UnscoredStatus lift={lift} />
-            )}
+            {scored ? <LiftPlayer lift={lift} focus={focus} /> : <UnscoredStatus lift={lift} />}
           </View>
-          <ReactionBar lift={lift} onComments={showComments} />
+          {scored && <ReactionBar lift={lift} onComments={showComments} />}
           {lift.caption ? (
             <Text selectable className="text-[15px]">
               {lift.caption}
@@ -98,7 +86,9 @@ export function LiftPage({ lift, startAtComments }: LiftPageProps): ReactElement
           afterScore={own && <RepCorrection lift={lift} />}
         />
         <View ref={commentsRef} collapsable={false}>
-          <CommentThread lift={lift} onLoaded={startAtComments ? showComments : undefined} />
+          {scored && (
+            <CommentThread lift={lift} onLoaded={startAtComments ? showComments : undefined} />
+          )}
         </View>
       </View>
     </Screen>

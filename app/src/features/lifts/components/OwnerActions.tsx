@@ -6,10 +6,12 @@ import { Button } from "@/components/ui/button";
 import { PostSheet } from "@/features/analysis/components/PostSheet";
 import { SharePrButton } from "@/features/share/components/SharePrButton";
 
+import { awaitsPost } from "../posting";
+
 /** The owner's next steps with a scored lift: to post it, and to share it if it is a PR. */
 export function OwnerActions({ lift }: { lift: Lift }): ReactElement {
   const [posting, setPosting] = useState(false);
-  const unposted = lift.status === "scored" && lift.postedAt === null;
+  const unposted = awaitsPost(lift);
   return (
     <>
       {(unposted || lift.isPR) && (

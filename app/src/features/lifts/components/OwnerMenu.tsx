@@ -45,7 +45,7 @@ export function OwnerMenu({ lift }: { lift: Lift }): ReactElement {
       </Sheet>
       <PostSheet
         editing
-        key={`${lift.visibility}:${lift.caption}`}
+
         lift={lift}
         open={step === "edit"}
         onClose={close}

@@ -7,6 +7,8 @@ export function useOpenNotice(): (notice: Notice) => void {
   return ({ type, refId }) => {
     if (type === "follow") navigation.navigate("Athlete", { userId: refId });
     else if (type === "analysis") navigation.navigate("AnalysisResult", { liftId: refId });
+    else if (type === "comment")
+      navigation.navigate("LiftDetail", { liftId: refId, section: "comments" });
     else navigation.navigate("LiftDetail", { liftId: refId });
   };
 }

@@ -16,7 +16,7 @@ type PlayerControlsProps = {
 };
 
 export function PlayerControls({
-  playback: { player, transport, playing },
+  playback: { transport, playing, toggle },
   overlayShown,
   onToggleOverlay,
 }: PlayerControlsProps): ReactElement {
@@ -41,7 +41,7 @@ export function PlayerControls({
         variant="outline"
         icon={playing ? "pause" : "play"}
         label={playing ? "Pause" : "Play"}
-        onPress={() => (playing ? player.pause() : player.play())}
+        onPress={toggle}
       />
       <IconButton icon="chevron-right" label="Next frame" onPress={() => transport.step(1)} />
       <View className="flex-1" />

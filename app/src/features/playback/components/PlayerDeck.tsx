@@ -8,6 +8,7 @@ import { JudgedOverlay } from "./JudgedOverlay";
 import { PlayerCaption } from "./PlayerCaption";
 import { PlayerControls } from "./PlayerControls";
 import { Scrubber } from "./Scrubber";
+import { TapToPlay } from "./TapToPlay";
 
 /** Leaves room for the controls and a rep below an upright video. */
 const TALLEST_SHARE = 0.5;
@@ -72,6 +73,7 @@ export function PlayerDeck({ uri, set, focus, startMs, onError }: PlayerDeckProp
         {track && overlayShown && (
           <JudgedOverlay set={{ ...set, track }} playhead={transport.playhead} focus={focus} />
         )}
+        <TapToPlay playback={playback} startMs={startMs} />
       </Stage>
       {reps.length > 0 && <PlayerCaption set={set} playhead={transport.playhead} focus={focus} />}
       <Scrubber

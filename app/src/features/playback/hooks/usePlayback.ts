@@ -10,6 +10,7 @@ export type Playback = {
   player: VideoPlayer;
   transport: Transport;
   playing: boolean;
+  toggle: () => void;
   durationMs: number | null;
 };
 
@@ -34,5 +35,6 @@ export function usePlayback(uri: string, { startMs, onError }: PlaybackOptions):
     if (!focused) player.pause();
   }, [focused, player]);
 
-  return { player, transport, playing: isPlaying, durationMs };
+  const toggle = (): void => (isPlaying ? player.pause() : player.play());
+  return { player, transport, playing: isPlaying, toggle, durationMs };
 }

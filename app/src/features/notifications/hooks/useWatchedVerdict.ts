@@ -1,0 +1,16 @@
+import { useNavigation } from "@react-navigation/native";
+import { AppState } from "react-native";
+
+import { useSocketEvent } from "@/services/socket/hooks";
+
+import { useMarkRead } from "./useNotices";
+
+/** A verdict that arrives before the lifter's eyes is not news, so it does not count on the tab. */
+export function useWatchedVerdict(liftId: string): void {
+  const navigation = useNavigation();
+  const markRead = useMarkRead();
+  useSocketEvent("notification.new", ({ notification: { id, type, refId } }) => {
+    const watching = navigation.isFocused() && AppState.currentState !== "background";
+    if (watching && type === "analysis" && refId === liftId) markRead([id]);
+  });
+}
