@@ -4,18 +4,24 @@ import { View } from "react-native";
 import { PasswordField } from "@/components/common/PasswordField";
 import { SaveButton } from "@/components/common/SaveButton";
 import { Button } from "@/components/ui/button";
+import { Text } from "@/components/ui/text";
+import { useAccount } from "@/features/account/hooks/useAccount";
 import { usePasswordForm } from "@/features/account/hooks/usePasswordForm";
 import { EntryPage } from "@/features/auth/components/EntryPage";
 import { finishOfferedStep } from "@/features/auth/hooks/useStage";
 
 export function NewPasswordScreen(): ReactElement {
+  const { email, onboarded } = useAccount();
   const form = usePasswordForm(finishOfferedStep);
   return (
     <EntryPage
       eyebrow="You're signed in"
       title="Choose a password"
-      pitch="This account has no password now. One that was set before the address was confirmed no longer works."
+      pitch={`With one, you can sign in as ${email} without waiting for a link.`}
     >
+      {onboarded && (
+        <Text tone="muted">A password from before your first sign-in link no longer works.</Text>
+      )}
       <PasswordField
         control={form.control}
         name="password"

@@ -26,7 +26,10 @@ export function useMagicLink(token: string | undefined, onAccepted: () => void):
         onAccepted();
       }),
     meta: { silent: true },
-    onSuccess: ({ email }) => void toast.success(`Signed in as ${email}`),
+    onSuccess({ email, hasPassword }) {
+      // The screen that asks for a password names the account itself.
+      if (hasPassword) toast.success(`Signed in as ${email}`);
+    },
   });
 
   function open(): void {

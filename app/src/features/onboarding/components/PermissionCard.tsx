@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { IconDisc } from "@/components/common/IconDisc";
 import { Button } from "@/components/ui/button";
@@ -28,7 +28,10 @@ const EXPLANATIONS: Record<PermissionKind, Explanation> = {
     icon: "image",
     title: "Photo library",
     why: "Saves a copy of each lift that you submit. Sidejudge does not read your photos.",
-    without: "Your lifts are still logged, without that copy.",
+    without: Platform.select({
+      web: "A browser has no photo library, so the copy goes to your downloads.",
+      default: "Your lifts are still logged, without that copy.",
+    }),
   },
 };
 

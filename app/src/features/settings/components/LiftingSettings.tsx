@@ -12,7 +12,7 @@ import { measuresOf } from "../measures";
 import { MeasureRow } from "./MeasureRow";
 
 const AUTO_SAVE_DETAIL = Platform.select({
-  web: "In the phone app. A browser has no photo library.",
+  web: "In a browser, downloads each lift that you submit.",
   default: "Keeps a copy of each lift that you submit.",
 });
 
