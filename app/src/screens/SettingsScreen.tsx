@@ -1,6 +1,7 @@
 import Constants from "expo-constants";
 import type { ReactElement } from "react";
 
+import { PublisherLinks } from "@/components/common/PublisherLinks";
 import { Screen } from "@/components/common/Screen";
 import { Text } from "@/components/ui/text";
 import { AccountSettings } from "@/features/settings/components/AccountSettings";
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactElement {
       <CommunitySettings />
       <DataSettings />
       <AccountSettings />
+      <PublisherLinks />
       <Text variant="detail" tone="label" className="text-center">
         {joinDetails("Sidejudge", Constants.expoConfig?.version)}
       </Text>

@@ -1,6 +1,7 @@
 import { LIMITS } from "@sidejudge/core";
 import type { ReactElement } from "react";
 
+import { PublisherLinks } from "@/components/common/PublisherLinks";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { EntryPage } from "@/features/auth/components/EntryPage";
@@ -36,6 +37,7 @@ export function WelcomeScreen(): ReactElement {
       pitch="Film a set. Get depth and lockout called, a form score with coaching, and your place on the DOTS leaderboard."
     >
       <SignInFields form={form} />
+      <PublisherLinks />
     </EntryPage>
   );
 }
