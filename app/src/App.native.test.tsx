@@ -1,7 +1,6 @@
 import "../../test/native/networking";
 
 import { API, type Session } from "@sidejudge/core";
-import { notifyManager } from "@tanstack/react-query";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 
 import { replaceSession, sessionKeeper } from "@/services/session/store";
@@ -14,8 +13,6 @@ import { setConnected } from "../../test/native/netinfo";
 import { testServer } from "../../test/native/relay";
 import { type NativeServer, startNativeServer } from "../../test/native/server";
 import { followLink, launchWithLink, setAppState } from "../../test/native/system";
-
-notifyManager.setNotifyFunction((notify) => act(notify));
 
 let server: NativeServer;
 
@@ -93,12 +90,12 @@ test("the local PushService gives a banner in the app, and behind it an alert th
   render(<DevelopmentApp />);
   await screen.findByText("Follow athletes or switch to Discover.");
 
-  await act(() => follow(first));
+  await follow(first);
   await screen.findByText(`${first.user.displayName} started following you.`);
   expect(alerts).toEqual([]);
 
   setAppState("background");
-  await act(() => follow(second));
+  await follow(second);
   await waitFor(() => expect(alerts).toHaveLength(1));
   act(() => tapAlert(alerts[0]));
   expect(await screen.findByRole("button", { name: /^Follow\b/ })).toBeOnTheScreen();

@@ -66,3 +66,6 @@ Object.assign(globalThis, {
     return new WebSocket(onTestServer(url)).on("error", () => {});
   },
 });
+
+// A real server answers and sends events when it likes, so no test can put those inside `act`.
+beforeEach(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));

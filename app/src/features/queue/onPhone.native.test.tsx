@@ -98,6 +98,9 @@ test("acceptance check 5: in airplane mode a lift is local and in Photos, and up
   expect(await screen.findByRole("status", { name: "Local" })).toBeOnTheScreen();
   await waitFor(() => expect(photoLibrary.videos).toEqual([server.video]));
   expect(testServer.requests).toEqual([]);
+  expect(await AsyncStorage.getAllKeys()).toContainEqual(
+    expect.stringMatching(/^sidejudge\.take\.[\w-]{36}$/),
+  );
 
   act(() => setConnected(true));
   expect(await scoreShown()).toBeOnTheScreen();
