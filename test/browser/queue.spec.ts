@@ -3,7 +3,7 @@ import { readFile } from "node:fs/promises";
 import { API } from "@sidejudge/core";
 
 import { lifterVideo } from "../lifter";
-import { button } from "./controls";
+import { button, confirmWith } from "./controls";
 import { openCamera, PATIENTLY, stageClip } from "./recording";
 import { expect, expectAccessible, openAs, test } from "./support";
 import { inspectVideo } from "../services/inspect-video";
@@ -82,4 +82,9 @@ test("a take that the browser cannot store is offered as a download, and leaving
   await freeSpace.evaluate((free) => free());
   await button(page, "Try again").click();
   await expect(button(page, "Submit")).toBeVisible();
+
+  await button(page, "Delete take").click();
+  await confirmWith(page, "Delete");
+  await expect(button(page, "Open camera")).toBeVisible();
+  await expect(page.getByRole("region", { name: "Upload queue" })).toBeHidden();
 });

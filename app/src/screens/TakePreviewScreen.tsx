@@ -6,18 +6,21 @@ import { useUnit } from "@/features/account/hooks/useUnit";
 import { TakeReview } from "@/features/analysis/components/TakeReview";
 import { liftTitle } from "@/features/lifts/wording";
 import { useTake, useTakesLoaded } from "@/features/queue/hooks/useTakes";
-import { TakeChoices } from "@/features/record/components/TakeChoices";
+import { DeleteTakeButton, TakeChoices } from "@/features/record/components/TakeChoices";
 import { useTakeDecision } from "@/features/record/hooks/useTakeDecision";
 import type { ScreenProps } from "@/navigation/routes";
+import { useGoBack } from "@/navigation/useGoBack";
 
 export function TakePreviewScreen({ route, navigation }: ScreenProps<"TakePreview">): ReactElement {
   const { liftId } = route.params;
   const unit = useUnit();
   const take = useTake(liftId);
+  const goBack = useGoBack();
   const loaded = useTakesLoaded();
   const { decide, decision } = useTakeDecision(liftId, (made) => {
     if (made === "submit") navigation.replace("AnalysisResult", { liftId });
-    else navigation.replace("Camera");
+    else if (made === "retake") navigation.replace("Camera");
+    else goBack();
   });
 
   if (take && (take.status === "draft" || decision)) {
@@ -25,6 +28,7 @@ export function TakePreviewScreen({ route, navigation }: ScreenProps<"TakePrevie
       <Screen
         title={liftTitle(take.lift, unit)}
         scroll={false}
+        action={<DeleteTakeButton decision={decision} onDecide={decide} />}
         footer={<TakeChoices decision={decision} onDecide={decide} />}
       >
         <TakeReview take={take} />

@@ -28,8 +28,12 @@ describe("verdictLights", () => {
     expect(verdictLights(checked(false)).video).toBe("fail");
   });
 
-  it("passes nothing where there was no rep", () => {
-    expect(verdictLights({ ...clean, reps: [] })).toMatchObject({ depth: null, lockout: null });
+  it("lights nothing where there was no rep", () => {
+    expect(verdictLights({ ...checked(false), reps: [] })).toEqual({
+      depth: null,
+      lockout: null,
+      video: null,
+    });
   });
 });
 

@@ -8,7 +8,9 @@ function worst(calls: Call[]): Call | null {
 }
 
 /** The video's light stays off until the server has made the checks that only it can. */
-function videoLight({ conditions }: Verdict): Call | null {
+function videoLight({ reps, conditions }: Verdict): Call | null {
+  // Without a rep the checks have nothing to go on, which is no fault of the video.
+  if (reps.length === 0) return null;
   const checked = conditions.filter(({ id }) => ABOUT_THE_VIDEO.includes(id));
   if (checked.some(({ met }) => !met)) return "fail";
   return checked.some(({ id }) => id !== "visible") ? "pass" : null;

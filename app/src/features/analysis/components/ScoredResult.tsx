@@ -17,6 +17,7 @@ import { SharePrButton } from "@/features/share/components/SharePrButton";
 
 import { DisagreementRemark } from "./DisagreementRemark";
 import { LiftFigures } from "./LiftFigures";
+import { NoRepRemark } from "./NoRepRemark";
 import { PostSheet } from "./PostSheet";
 import { RecordMoment } from "./RecordMoment";
 import { RepCorrection } from "./RepCorrection";
@@ -57,7 +58,11 @@ export function ScoredResult({ lift }: { lift: Lift }): ReactElement {
     >
       <View ref={contentRef} collapsable={false} className="gap-2">
         {lift.hidden && <HiddenRemark own />}
-        {lift.isPR && <RecordMoment lift={lift} />}
+        {lift.verdict?.reps.length === 0 ? (
+          <NoRepRemark lift={lift} />
+        ) : (
+          lift.isPR && <RecordMoment lift={lift} />
+        )}
         <VerdictReport
           lift={lift}
           focus={focus}

@@ -1,12 +1,13 @@
 import { useKeepAwake } from "expo-keep-awake";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Screen } from "@/components/common/Screen";
 import { IconButton } from "@/components/ui/icon-button";
 import { Tag } from "@/components/ui/tag";
 import { useUnit } from "@/features/account/hooks/useUnit";
 import { liftTitle } from "@/features/lifts/wording";
+import { cn } from "@/lib/cn";
 import { CameraFeed } from "@/services/device/camera/CameraFeed";
 
 import { CameraDeck } from "./CameraDeck";
@@ -17,6 +18,9 @@ import { RepCount } from "./RepCount";
 import { SetbackView } from "./SetbackView";
 import { Viewfinder } from "./Viewfinder";
 import { type Filming, type FilmingOptions, useFilming } from "../hooks/useFilming";
+
+/** A browser turns with the phone, and then the controls would leave no height for the picture. */
+const LOW_WINDOW = 500;
 
 function Stage({ filming, plannedReps }: { filming: Filming; plannedReps: number }): ReactElement {
   const { feed, picture, readout, recorder, sight } = filming;
@@ -53,6 +57,8 @@ export function LiveCamera(options: FilmingOptions): ReactElement {
   const unit = useUnit();
   const filming = useFilming(options);
   const { recorder, setback } = filming;
+  const { width, height } = useWindowDimensions();
+  const sideways = width > height && height < LOW_WINDOW;
   return (
     <Screen
       title={liftTitle(options.plan, unit)}
@@ -73,10 +79,12 @@ export function LiveCamera(options: FilmingOptions): ReactElement {
       {setback ? (
         <SetbackView {...setback} />
       ) : (
-        <>
+        <View className={cn("flex-1", sideways && "flex-row")}>
           <Stage filming={filming} plannedReps={options.plan.reps} />
-          <CameraDeck filming={filming} />
-        </>
+          <View className={cn(sideways && "w-[300px] justify-center")}>
+            <CameraDeck filming={filming} />
+          </View>
+        </View>
       )}
     </Screen>
   );

@@ -14,7 +14,8 @@ export function useSetPlan(): [
   const { id: userId, bodyweightKg: profileBodyweightKg } = useAthleteAccount();
   const [last, setLast] = useRecordPreference("lastSet");
 
-  function save({ plateUnit, ...plan }: TypedPlan): void {
+  function save({ discipline, weightKg, reps, bodyweightKg, plateUnit }: TypedPlan): void {
+    const plan = { discipline, weightKg, reps, bodyweightKg };
     setLast({ userId, plan, profileBodyweightKg, plateUnit });
   }
 

@@ -5,7 +5,7 @@ import { useTake } from "@/features/queue/hooks/useTakes";
 
 import { useSetPlan } from "./useSetPlan";
 
-export type Decision = "submit" | "discard";
+export type Decision = "submit" | "retake" | "delete";
 
 /** `decision` is the one under way or carried out; a failed one can be made again. */
 export function useTakeDecision(
@@ -14,13 +14,13 @@ export function useTakeDecision(
 ): { decide: (decision: Decision) => void; decision: Decision | null } {
   const takes = useTakeActions();
   const take = useTake(liftId);
-  const [, savePlan] = useSetPlan();
+  const [, savePlan, plateUnit] = useSetPlan();
   const { mutate, variables, isError } = useMutation({
     networkMode: "always",
     mutationFn(decision: Decision) {
       // A retake is of this take's set, even if others were set up since.
-      if (decision === "discard" && take) savePlan(take.lift);
-      return takes[decision](liftId);
+      if (decision === "retake" && take) savePlan({ ...take.lift, plateUnit });
+      return decision === "submit" ? takes.submit(liftId) : takes.discard(liftId);
     },
   });
   return {
