@@ -3,6 +3,7 @@ import { API } from "@sidejudge/core";
 import { openTab } from "./community";
 import { button, choose, confirmWith, field, heading, typeCredentials } from "./controls";
 import { expect, expectAccessible, openAs, test } from "./support";
+import { createClient } from "../server/client";
 import { newCredentials, signUpAthlete } from "../server/sign-up";
 
 test("acceptance check 1: after sign-up and onboarding, the feed is empty and offers Discover", async ({
@@ -78,7 +79,7 @@ test("a failed sign-in says why and keeps what was typed, and a lift's link wait
 }) => {
   watchdog.allow(/401|ERR_INTERNET_DISCONNECTED/);
   const credentials = newCredentials();
-  await signUpAthlete(server.url, credentials);
+  const elsewhere = await signUpAthlete(server.url, credentials);
   const lift = await server.scoredLift(await server.athlete(), { caption: "Opener" });
 
   await page.goto(`/app/lifts/${lift.id}`);
@@ -95,6 +96,12 @@ test("a failed sign-in says why and keeps what was typed, and a lift's link wait
   await expect(page.getByText("Opener")).toBeVisible();
   await button(page, "Back").click();
   await expect(heading(page, "Feed")).toBeVisible();
+
+  await test.step("a sign-in that is ended from another device says so", async () => {
+    const body = { currentPassword: credentials.password, password: newCredentials().password };
+    await createClient(server.url, () => elsewhere.accessToken).call(API.setPassword, { body });
+    await expect(page.getByText("You were signed out")).toBeVisible();
+  });
 });
 
 test("a request that gets no answer in 15 s offers Retry", async ({ page, server }) => {
@@ -129,6 +136,7 @@ test("signing out reaches every tab, and leaves nothing for the next account", a
   await button(otherTab, /^Sign out/).click();
   await confirmWith(otherTab, "Sign out");
   await expect(heading(otherTab, "Sidejudge")).toBeVisible();
+  await expect(otherTab.getByText("You were signed out")).toBeHidden();
 
   await typeCredentials(page, next);
   await expect(heading(page, "Feed")).toBeVisible();

@@ -7,9 +7,11 @@ import { Text } from "@/components/ui/text";
 import { EntryPage } from "@/features/auth/components/EntryPage";
 import { SignInFields } from "@/features/auth/components/SignInFields";
 import { useSignInForm } from "@/features/auth/hooks/useSignInForm";
+import { useSession } from "@/services/session/store";
 
 export function WelcomeScreen(): ReactElement {
   const form = useSignInForm();
+  const expelled = useSession((session) => session.expelled);
 
   if (form.linkSentTo) {
     return (
@@ -36,6 +38,11 @@ export function WelcomeScreen(): ReactElement {
       title="Sidejudge"
       pitch="Film a set. Get depth and lockout called, a form score with coaching, and your place on the DOTS leaderboard."
     >
+      {expelled && (
+        <Text role="status" tone="amber">
+          You were signed out. Lifts on this device are kept, and upload when you sign in again.
+        </Text>
+      )}
       <SignInFields form={form} />
       <PublisherLinks />
     </EntryPage>

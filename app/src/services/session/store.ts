@@ -12,29 +12,35 @@ type SessionState = {
   accountId: string | null;
   /** Outlasts a sign-out, for the screens that are still closing. */
   lastUser: User | null;
+  /** Whether the server ended the last sign-in, and not the user. */
+  expelled: boolean;
 };
 
 export const useSession = create<SessionState>(() => ({
   restored: false,
   accountId: null,
   lastUser: null,
+  expelled: false,
 }));
 
-function show(session: Session | null): void {
+function show(session: Session | null, expelled = false): void {
   useSession.setState(({ lastUser }) => ({
+    expelled,
     restored: true,
     accountId: session?.user.id ?? null,
     lastUser: session ? replaceEqualDeep(lastUser, session.user) : lastUser,
   }));
 }
 
+function store(session: Session | null, expelled?: boolean): Promise<void> {
+  return sessionVault.write(session).finally(() => show(session, expelled));
+}
+
 const locks = createLocks();
 
 export const sessionKeeper = {
   read: sessionVault.read,
-  async write(session): Promise<void> {
-    await sessionVault.write(session).finally(() => show(session));
-  },
+  write: (session): Promise<void> => store(session, session === null),
   exclusively: <T>(task: () => Promise<T>): Promise<T> => locks.request("sidejudge.session", task),
 } satisfies SessionKeeper;
 
@@ -49,7 +55,7 @@ sessionVault.watch(() => void restoreSession());
 export function replaceSession(session: Session | null): Promise<Session | null> {
   return sessionKeeper.exclusively(async () => {
     const previous = await sessionKeeper.read();
-    await sessionKeeper.write(session);
+    await store(session);
     return previous;
   });
 }
@@ -58,7 +64,7 @@ export function replaceSession(session: Session | null): Promise<Session | null>
 export function rememberUser(user: User): Promise<User> {
   return sessionKeeper.exclusively(async () => {
     const stored = await sessionKeeper.read();
-    if (stored?.user.id === user.id) await sessionKeeper.write({ ...stored, user });
+    if (stored?.user.id === user.id) await store({ ...stored, user });
     return user;
   });
 }
