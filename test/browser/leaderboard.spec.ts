@@ -77,6 +77,16 @@ test("the own row shows its true rank before its page is read", async ({ page, s
 
   await openAs(page, viewer, "leaderboard");
   await expect(ownRank(page)).toHaveAccessibleName(/^Rank 23, Far Down/);
+
+  await test.step("in a wide window, a wheel beside the list scrolls it", async () => {
+    const phone = page.viewportSize()!;
+    await page.setViewportSize({ ...phone, width: 1280 });
+    await page.mouse.move(100, 420);
+    await page.mouse.wheel(0, 300);
+    await expect(button(page, /^Rank 1,/)).not.toBeInViewport();
+    await page.setViewportSize(phone);
+  });
+
   await scrollDownTo(page, button(page, /^Rank 24, Last Place/));
   await expect(ownRank(page)).toBeInViewport();
 });

@@ -23,6 +23,9 @@ test("Search opens an athlete's profile, and a gym's leaderboard", async ({ page
   await button(page, "Back").click();
   await expectAccessible(page);
 
+  await expect(page).toHaveURL(/search\?q=/);
+  await page.reload();
+
   await button(page, /^Eisenwerk/).click();
   await expect(button(page, /^Rank 1, Björn Eisenmann/)).toBeVisible();
 });

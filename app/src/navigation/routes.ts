@@ -25,7 +25,7 @@ export type StackParams = {
   LiftDetail: { liftId: string; section?: "comments" };
   Athlete: { userId: string };
   Connections: { userId: string; list: "followers" | "following" };
-  Search: undefined;
+  Search: { q?: string } | undefined;
   EditProfile: undefined;
   Records: undefined;
   Progress: undefined;

@@ -17,7 +17,7 @@ function leadsNowhere(error: unknown): boolean {
 function explain(error: unknown, online: boolean): Explanation {
   if (leadsNowhere(error)) {
     const hint = isGone(error)
-      ? "It may be deleted, or not shared with you."
+      ? "This page is gone, or is not shared with you."
       : "A part of the link may be missing.";
     return { icon: "eye-off", title: "Not available", message: `${messageOf(error)} ${hint}` };
   }

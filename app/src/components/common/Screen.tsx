@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
+import { SCROLL_FROM_MARGINS } from "@/components/ui/wheel";
 import { cn } from "@/lib/cn";
 import { useGoBack } from "@/navigation/useGoBack";
 
@@ -37,6 +38,7 @@ export function Screen({
   return (
     <View
       role="main"
+      {...SCROLL_FROM_MARGINS}
       className="flex-1 bg-page"
       style={{
         paddingTop: insets.top,
