@@ -1,5 +1,5 @@
 import { DISCIPLINES, JOINT } from "@sidejudge/core";
-import { speedLoss } from "@sidejudge/judge";
+import { barPoint, judgeLift, speedLoss } from "@sidejudge/judge";
 import { describe, expect, it } from "vitest";
 
 import {
@@ -37,7 +37,7 @@ it("times a deadlift whose knees are misread behind the plate", () => {
   expect(Math.max(...errorsS)).toBeLessThanOrEqual(MAX_PHASE_ERROR_S);
 });
 
-it("times a grind with a sticking point within a tenth of its length", () => {
+it("times a grind with a sticking point from landmarks alone", () => {
   const reps = [{ descentS: 1, pauseS: 1, ascentS: 1 }];
   const script = { discipline: "squat", fps: 30, stillBeforeS: 1, reps } as const;
   const track = trackOf(script);
@@ -47,7 +47,65 @@ it("times a grind with a sticking point within a tenth of its length", () => {
     tMs: frame.tMs + 500 * (1 + Math.tanh((frame.tMs - 3450) / 150)),
   }));
   const [rep] = verdictOf(script, { ...track, frames }).reps;
-  expect(Math.abs((rep?.timing.ascentS ?? 0) - 2)).toBeLessThanOrEqual(0.2);
+  expect(Math.abs((rep?.timing.ascentS ?? 0) - 2)).toBeLessThanOrEqual(MAX_PHASE_ERROR_S);
+});
+
+it("times a bench press by one hand where the model loses the other near the chest", () => {
+  const script = { discipline: "bench", view: "diagonal", reps: TIMED_REPS } as const;
+  const track = trackOf(script);
+  const chest = Math.max(...track.frames.map(({ landmarks }) => landmarks[JOINT.leftWrist]!.y));
+  const lostHand = changeLandmarks(track, ({ y }, index) =>
+    index === JOINT.leftWrist && y > chest - 0.03 ? { y: chest + 0.09 } : {},
+  );
+  const errorsS = phaseErrorsS("bench", verdictOf(script, lostHand).reps, TIMED_REPS);
+  expect(Math.max(...errorsS)).toBeLessThanOrEqual(MAX_PHASE_ERROR_S);
+});
+
+describe("with the bar's height in every frame", () => {
+  const tempo = { descentS: 1, pauseS: 0.6, ascentS: 1 };
+  const script = { discipline: "squat", reps: [tempo], stillAfterS: 3 } as const;
+  const traceOf = (seen: typeof tempo) =>
+    trackOf({ ...script, reps: [seen], fps: 30 }).frames.map((frame) => ({
+      tMs: frame.tMs,
+      height: -barPoint("squat", frame)!.y,
+    }));
+  function expectTempo(barTrace: ReturnType<typeof traceOf>, truth: typeof tempo) {
+    const { reps } = judgeLift(trackOf({ ...script, fps: 5 }), { discipline: "squat", barTrace });
+    expect(Math.max(...phaseErrorsS("squat", reps, [truth]))).toBeLessThanOrEqual(
+      MAX_PHASE_ERROR_S,
+    );
+  }
+
+  it("finds no pause where only the landmarks stood still", () => {
+    const bounced = { descentS: 1.2, pauseS: 0, ascentS: 1.4 };
+    expectTempo(traceOf(bounced), bounced);
+  });
+
+  it("does not count lifting the bar into the rack as part of the ascent", () => {
+    const racked = traceOf(tempo).map(({ tMs, height }) => ({
+      tMs,
+      height: height + 0.04 * Math.tanh((tMs - 4400) / 150),
+    }));
+    expectTempo(racked, tempo);
+  });
+
+  it("is not put off by a recorder that repeats every frame", () => {
+    const held = traceOf(tempo).map(({ tMs }, index, all) => ({
+      tMs,
+      height: all[index - (index % 2)]!.height,
+    }));
+    expectTempo(held, tempo);
+  });
+
+  it.each([
+    ["nothing", () => 0],
+    ["noise", noise],
+  ])("goes by the landmarks where the picture shows %s", (_, heightAt) => {
+    expectTempo(
+      traceOf(tempo).map(({ tMs }) => ({ tMs, height: heightAt(tMs) })),
+      tempo,
+    );
+  });
 });
 
 it("does not count the walk-out as part of the first descent", () => {

@@ -13,8 +13,9 @@ import type { LiftRules } from "./lifts/rules";
 import { quantile, sum } from "./numbers";
 import { makeCall } from "./reps/calls";
 import { findReps } from "./reps/find-reps";
+import type { Trace } from "./reps/phase";
 import type { Rep } from "./reps/rep";
-import { timePhases, timeRep } from "./reps/timing";
+import { timeSet } from "./reps/timing";
 import {
   barCondition,
   callCondition,
@@ -27,12 +28,14 @@ import { findFaults, FULL_SCORE } from "./verdict/findings";
 import { otherLift } from "./verdict/other-lift";
 
 /** Stored with each verdict. Raise it when a rule changes. */
-const JUDGE_VERSION = 1;
+const JUDGE_VERSION = 2;
 
 export type JudgeOptions = {
   discipline: Discipline;
   /** Only decides the badge: reps are found without it. */
   claimedReps?: number;
+  /** The bar's height in every frame of the video, on any scale. It only times the phases. */
+  barTrace?: Trace;
 };
 
 function smallestDeg({ low }: Rep, hinge: Hinge): number {
@@ -44,8 +47,8 @@ function smallestDeg({ low }: Rep, hinge: Hinge): number {
   );
 }
 
-function judgeReps(reps: Rep[], rules: LiftRules): RepResult[] {
-  const phases = timePhases(reps, rules);
+function judgeReps(reps: Rep[], rules: LiftRules, barTrace: Trace): RepResult[] {
+  const timingOf = timeSet(reps, rules, barTrace);
   return reps.map((rep, repIndex) => {
     const depth = makeCall(rep.low, rules.depth);
     const lockout = makeCall(rep.high, rules.lockout);
@@ -58,7 +61,7 @@ function judgeReps(reps: Rep[], rules: LiftRules): RepResult[] {
       minKneeAngle: smallestDeg(rep, KNEE),
       minHipAngle: smallestDeg(rep, HIP),
       evidence: { depth: depth.evidence, lockout: lockout.evidence },
-      timing: timeRep(rep, repIndex, phases, rules),
+      timing: timingOf(rep),
     };
   });
 }
@@ -73,10 +76,13 @@ function whyNoRep(track: PoseTrack, discipline: Discipline): Feedback {
 }
 
 /** Judges one person's track. Frames may come at any uneven rate; unreadable ones are left out. */
-export function judgeLift(track: PoseTrack, { discipline, claimedReps }: JudgeOptions): Verdict {
+export function judgeLift(
+  track: PoseTrack,
+  { discipline, claimedReps, barTrace = [] }: JudgeOptions,
+): Verdict {
   const rules = LIFTS[discipline];
   const found = findReps(track, rules);
-  const reps = judgeReps(found, rules);
+  const reps = judgeReps(found, rules, barTrace);
   const findings = findFaults(found, reps, rules);
   const deductions = findings.map(({ deduction }) => deduction);
   const score = reps.length === 0 ? 0 : FULL_SCORE - sum(deductions.map(({ points }) => points));

@@ -55,7 +55,8 @@ export const DEADLIFT: LiftRules = {
   holdsBar: (bottom, top) => keepsGrip(bottom, top) && mostly(top, armsHang),
   endsEmptyHanded: true,
   bar: "wrist",
-  timedBy: [{ joint: "shoulder", share: 1 }],
+  timedBy: "shoulder",
+  hasFixedTravel: true,
   showsStance: (posture) => shows(posture, ["knee"]),
   depth: {
     margin: (posture) => handsBelowKnees(posture) - MIN_HANDS_BELOW_KNEES,

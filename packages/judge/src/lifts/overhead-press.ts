@@ -20,7 +20,7 @@ export const OVERHEAD_PRESS: LiftRules = {
   isBottom: forearmsPointUp,
   holdsBar: keepsGrip,
   bar: "wrist",
-  timedBy: [{ joint: "wrist", share: 1 }],
+  timedBy: "wrist",
   showsStance: (posture) => shows(posture, KNEE),
   depth: {
     margin: (posture) => above(posture, "mouth", "wrist") - WRISTS_BELOW_MOUTH,

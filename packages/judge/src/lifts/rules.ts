@@ -58,8 +58,10 @@ export type LiftRules = {
   endsEmptyHanded?: true;
   /** The joints that the bar moves with. */
   bar: JointName;
-  /** The joints that keep pace with the bar and that the model follows best. Phases are timed on them. */
-  timedBy: readonly { joint: JointName; share: number }[];
+  /** The joints that keep pace with the bar and that the model follows best. A device times phases on them. */
+  timedBy: JointName;
+  /** Whether the chest or the floor stops the bar, so that every full rep moves it equally far. */
+  hasFixedTravel?: true;
   /** Whether enough of the legs shows to tell this lift from an easier one. The badge needs it. */
   showsStance: (posture: Posture) => boolean;
   depth: CallRule;

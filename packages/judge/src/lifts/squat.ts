@@ -82,7 +82,7 @@ export const SQUAT: LiftRules = {
   // Hands that go down to the floor are picking something up.
   isPractice: (posture) => above(posture, "wrist", "ankle") > 0.12,
   bar: "shoulder",
-  timedBy: [{ joint: "shoulder", share: 1 }],
+  timedBy: "shoulder",
   showsStance: (posture) => shows(posture, KNEE),
   depth: {
     margin: (posture) => above(posture, "knee", "hip") + CREASE_ALLOWANCE - kneeShift(posture),

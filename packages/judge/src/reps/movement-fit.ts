@@ -1,7 +1,6 @@
+// Times a movement from landmarks, which are too few and too shaky to show its ends.
 import { clamp, sum } from "../numbers";
-import type { TimeSpan } from "./phase";
-
-export type Trace = { tMs: number; height: number }[];
+import type { TimeSpan, Trace } from "./phase";
 
 /** A movement from rest to rest. All zeros is an even one that fills the rough span exactly. */
 type Movement = {
@@ -14,15 +13,19 @@ type Movement = {
   stall: number;
 };
 
+type Fit = TimeSpan & { weight: number };
+
 const TRAITS = ["start", "end", "skew", "stall"] as const;
 const SEARCH_STEPS = [0.04, 0.02, 0.01, 0.005, 0.0025];
 /** A few frames fit many movements, so an odd shape or a far-off end has to earn its place. */
-const SHAPE_COST = 1;
+const SHAPE_COST = 0.5;
 const SHIFT_COST = 0.03;
 /** With no more frames than the fit has unknowns, anything fits. */
 const MIN_FRAMES = 7;
 /** Heights that stray from the best fit by this share of the travel were misread, or the phone moved. */
 const MAX_STRAY = 0.08;
+/** A closer fit than this is luck. */
+const MIN_STRAY = 0.005;
 /** The true turn may lie a frame beyond the one that looked highest or lowest. */
 const UNSEEN_MS = 330;
 
@@ -73,7 +76,7 @@ function cheapest(costOf: (movement: Movement) => number): Movement {
 }
 
 /** The span of the smooth movement that best explains all of the trace. Null where none does. */
-export function fitMovement(trace: Trace, { fromMs, toMs }: TimeSpan): TimeSpan | null {
+function fitTrace(trace: Trace, { fromMs, toMs }: TimeSpan): Fit | null {
   const [first, last] = [trace[0], trace.at(-1)];
   const spanMs = toMs - fromMs;
   const seen = trace.map(({ height }) => height);
@@ -83,12 +86,22 @@ export function fitMovement(trace: Trace, { fromMs, toMs }: TimeSpan): TimeSpan 
   const times = trace.map(({ tMs }) => (tMs - fromMs) / spanMs);
   const heights = centred(seen.map((height) => height / travel));
   const best = cheapest((movement) => misfit(movement, times, heights) + oddness(movement));
-  if (misfit(best, times, heights) / trace.length > MAX_STRAY ** 2) return null;
+  const variance = misfit(best, times, heights) / trace.length;
+  if (variance > MAX_STRAY ** 2) return null;
 
   const nearTrace = (tMs: number): number =>
     clamp(tMs, first.tMs - UNSEEN_MS, last.tMs + UNSEEN_MS);
   return {
     fromMs: nearTrace(fromMs + best.start * spanMs),
     toMs: nearTrace(toMs + best.end * spanMs),
+    weight: 1 / Math.max(variance, MIN_STRAY ** 2),
   };
+}
+
+/** Fits each joint's trace by itself, and goes by those that fit well: the model often loses one hand. */
+export function fitMovement(traces: Trace[], rough: TimeSpan): TimeSpan | null {
+  const fits = traces.flatMap((trace) => fitTrace(trace, rough) ?? []);
+  const weighed = (end: keyof TimeSpan): number =>
+    sum(fits.map((fit) => fit.weight * fit[end])) / sum(fits.map(({ weight }) => weight));
+  return fits.length > 0 ? { fromMs: weighed("fromMs"), toMs: weighed("toMs") } : null;
 }

@@ -2,6 +2,8 @@ import { clamp } from "../numbers";
 import { type Sample, shareOfWay } from "./samples";
 
 export type TimeSpan = { fromMs: number; toMs: number };
+/** A height in the order of time, on any scale. */
+export type Trace = { tMs: number; height: number }[];
 
 /** The first share of a movement that stands out from the model's jitter. */
 const EARLY_SHARE = 0.12;

@@ -4,8 +4,10 @@ import { bothSides } from "../body/measures";
 import type { Posture } from "../body/posture";
 import type { LiftRules } from "../lifts/rules";
 import { medianOf, sum } from "../numbers";
-import { fitMovement, type Trace } from "./movement-fit";
-import { phaseOf, type TimeSpan } from "./phase";
+import { makeCall } from "./calls";
+import { movementEnds, type Pace, pacesOf } from "./movement-ends";
+import { fitMovement } from "./movement-fit";
+import { phaseOf, type TimeSpan, type Trace } from "./phase";
 import type { Rep } from "./rep";
 import type { Sample } from "./samples";
 
@@ -23,26 +25,18 @@ export function barHeight(posture: Posture, { bar }: LiftRules): number {
   return -bothSides(posture, [bar], (side) => side[bar].y);
 }
 
-/** The joints' height in the picture. Each keeps one weight, since a changing one reads as movement. */
-function traceOf(samples: Sample[], { timedBy }: LiftRules): Trace {
-  const marks = timedBy.flatMap(({ joint, share }) =>
-    (["left", "right"] as const).map((side) => {
-      const weight = share * medianOf(samples, (sample) => sample[side][joint].visibility);
-      return { joint, side, weight };
-    }),
+function tracesOf(samples: Sample[], { timedBy }: LiftRules): Trace[] {
+  return (["left", "right"] as const).map((side) =>
+    samples.map((sample) => ({ tMs: sample.tMs, height: -sample[side][timedBy].y })),
   );
-  return samples.map((sample) => ({
-    tMs: sample.tMs,
-    height: -sum(marks.map(({ joint, side, weight }) => weight * sample[side][joint].y)),
-  }));
 }
 
 /** The height that finds reps is not in step with the bar, so its span is only a first guess. */
-function timePhase(path: Sample[], rules: LiftRules): Phase {
+function timePhase(path: Sample[], rules: LiftRules, paces: Pace[]): Phase {
   const rough = phaseOf(path);
   if (!rough) return null;
   const near = path.filter(({ tMs }) => tMs > rough.fromMs - REST_MS && tMs < rough.toMs + REST_MS);
-  return fitMovement(traceOf(near, rules), rough) ?? rough;
+  return movementEnds(paces, path, rough) ?? fitMovement(tracesOf(near, rules), rough) ?? rough;
 }
 
 function wholeRise({ bottom, top }: Rep): TimeSpan {
@@ -57,7 +51,7 @@ function boundsOf(rep: Rep, { startsAt }: LiftRules): Pick<RepTiming, "startMs" 
   return { startMs: Math.round(first.fromMs), endMs: Math.round(last.toMs) };
 }
 
-/** Two movements that were fitted over the same moments turn in the middle of them. */
+/** Two movements that claim the same moments turn in the middle of them. */
 function withoutOverlaps(phases: Phase[]): Phase[] {
   return phases.map((phase, index) => {
     if (!phase) return null;
@@ -70,26 +64,43 @@ function withoutOverlaps(phases: Phase[]): Phase[] {
 }
 
 /** The set's movements in the order of time, two for each rep. */
-export function timePhases(reps: Rep[], rules: LiftRules): Phase[] {
+function timePhases(reps: Rep[], rules: LiftRules, barTrace: Trace): Phase[] {
+  const paces = pacesOf(barTrace);
   const paths = reps.flatMap(({ falling, rising }) =>
     rules.startsAt === "top" ? [falling, rising] : [rising, falling],
   );
-  return withoutOverlaps(paths.map((path) => timePhase(path, rules)));
+  return withoutOverlaps(paths.map((path) => timePhase(path, rules, paces)));
 }
 
-export function timeRep(rep: Rep, repIndex: number, phases: Phase[], rules: LiftRules): RepTiming {
+/** How far the bar rose in each rep. Where all full reps go equally far, a difference is a misreading. */
+function barTravels(reps: Rep[], rules: LiftRules): number[] {
+  const measured = ({ bottom, top }: Rep): number =>
+    (barHeight(top, rules) - barHeight(bottom, rules)) / bottom.stature;
+  const isFull = ({ low, high }: Rep): boolean =>
+    makeCall(low, rules.depth).call === "pass" && makeCall(high, rules.lockout).call === "pass";
+  const alike = rules.hasFixedTravel ? reps.filter(isFull) : [];
+  const usual = medianOf(alike, measured);
+  return reps.map((rep) => (alike.includes(rep) ? usual : measured(rep)));
+}
+
+/** Times a set as a whole, and gives the timing of any of its reps. */
+export function timeSet(reps: Rep[], rules: LiftRules, barTrace: Trace): (rep: Rep) => RepTiming {
+  const phases = timePhases(reps, rules, barTrace);
+  const travels = barTravels(reps, rules);
   const fromTop = rules.startsAt === "top";
-  const ascentAt = 2 * repIndex + (fromTop ? 1 : 0);
-  const ascent = phases[ascentAt] ?? wholeRise(rep);
-  const landing = phases[ascentAt - 1];
-  const descent = fromTop ? landing : phases[ascentAt + 1];
-  const ascentS = seconds(ascent);
-  const travel = (barHeight(rep.top, rules) - barHeight(rep.bottom, rules)) / rep.bottom.stature;
-  return {
-    ...boundsOf(rep, rules),
-    descentS: seconds(descent),
-    pauseS: seconds(landing && { fromMs: landing.toMs, toMs: ascent.fromMs }),
-    ascentS,
-    ascentSpeed: ascentS && travel > 0 ? travel / ascentS : null,
+  return (rep) => {
+    const repIndex = reps.indexOf(rep);
+    const ascentAt = 2 * repIndex + (fromTop ? 1 : 0);
+    const ascent = phases[ascentAt] ?? wholeRise(rep);
+    const landing = phases[ascentAt - 1];
+    const ascentS = seconds(ascent);
+    const travel = travels[repIndex] ?? 0;
+    return {
+      ...boundsOf(rep, rules),
+      descentS: seconds(fromTop ? landing : phases[ascentAt + 1]),
+      pauseS: seconds(landing && { fromMs: landing.toMs, toMs: ascent.fromMs }),
+      ascentS,
+      ascentSpeed: ascentS && travel > 0 ? travel / ascentS : null,
+    };
   };
 }

@@ -11,6 +11,7 @@ import { afterAll, describe, expect, test } from "vitest";
 import { createVideoJudge, type JudgeRequest } from ".";
 import { loadPoseModels } from "./pose-runtime";
 import { inProject } from "../../../../dev/paths";
+import { MAX_PHASE_ERROR_S, phaseErrorsS } from "../../../../test/judging/timed-set";
 import {
   lifterFrame,
   type LifterScript,
@@ -77,6 +78,16 @@ test("judges a good squat, and reports its progress", async () => {
   });
   expect(shares).toEqual(shares.toSorted((a, b) => a - b));
   expect(shares.at(-1)).toBeGreaterThan(0.8);
+});
+
+test("times a paused bench press, though the model loses a hand at the chest", async () => {
+  const reps = [{ descentS: 1.6, pauseS: 0.5, ascentS: 1.5 }];
+  const video = await lifterVideo({ discipline: "bench", view: "diagonal", reps, fps: 15 });
+  for (const stored of [video, await editVideo(dir, video, turning(1))]) {
+    const { verdict } = await judge(stored, { discipline: "bench" });
+    const errorsS = phaseErrorsS("bench", verdict.reps, reps);
+    expect(Math.max(...errorsS)).toBeLessThanOrEqual(MAX_PHASE_ERROR_S);
+  }
 });
 
 describe("which way up a video is stored changes nothing", () => {

@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 import type { MessagePort } from "node:worker_threads";
 
 import type { PoseFrame, Verdict } from "@sidejudge/core";
-import { judgeLift, withConditions } from "@sidejudge/judge";
+import { barBoxes, judgeLift, withConditions } from "@sidejudge/judge";
 import type { AsyncModel, PoseModels, Size } from "@sidejudge/pose";
 
 import { BadMediaError, openMiniatures, openPictures } from "../video";
@@ -10,6 +10,7 @@ import { parseDeviceFrames } from "./checks/device-frames";
 import { recordedInAppCondition } from "./checks/recorded-in-app";
 import { uncutCondition } from "./checks/uncut";
 import { loadPoseModels } from "./pose-runtime";
+import { traceBar } from "./tracking/bar-trace";
 import { turnedBack, turnsToUpright } from "./tracking/orientation";
 import { createPoseReader, type PoseReader } from "./tracking/pose-reader";
 import { trackLifter } from "./tracking/track-lifter";
@@ -45,8 +46,10 @@ async function judgeTurned(
     deviceFrames,
     onProgress: (share) => task.progress.postMessage(share),
   });
+  const miniatures = await openMiniatures(task.folder, quarterTurns);
+  const barTrace = await traceBar(miniatures, barBoxes(track, discipline));
   return {
-    verdict: judgeLift(track, { discipline, claimedReps }),
+    verdict: judgeLift(track, { discipline, claimedReps, barTrace }),
     track: { ...task.size, frames: turnedBack(track.frames, quarterTurns) },
   };
 }

@@ -83,7 +83,12 @@ export function openPictures(folder: string, quarterTurns = 0): Promise<Reel<Pix
   });
 }
 
-/** An unpacked video's frames in grey, `MINIATURE_SIDE` square and at most 40 a second. */
-export function openMiniatures(folder: string): Promise<Reel<Uint8Array>> {
-  return openReel(path.join(folder, "miniatures"), (bytes) => bytes);
+/** An unpacked video's frames in grey, `MINIATURE_SIDE` square and at most 40 a second, turned clockwise. */
+export function openMiniatures(folder: string, quarterTurns = 0): Promise<Reel<Uint8Array>> {
+  const raw = { width: MINIATURE_SIDE, height: MINIATURE_SIDE, channels: 1 } as const;
+  return openReel(path.join(folder, "miniatures"), (bytes) => {
+    if (quarterTurns === 0) return bytes;
+    const turned = sharp(bytes, { raw }).rotate(90 * quarterTurns);
+    return turned.toColourspace("b-w").raw().toBuffer();
+  });
 }

@@ -1,8 +1,7 @@
+import type { Box } from "@sidejudge/judge";
+
 import { MINIATURE_SIDE } from "../../video";
 import { covariance, mean } from "../statistics";
-
-/** Part of the picture, in fractions of its width and height. */
-export type Box = { left: number; top: number; right: number; bottom: number };
 
 /** How grey levels vary in each of two pictures, and how they vary in both together. */
 type Variation = { first: number; second: number; joint: number };

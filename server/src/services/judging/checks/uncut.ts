@@ -1,14 +1,7 @@
 import type { BadgeCondition, PoseFrame } from "@sidejudge/core";
-import { quantile } from "@sidejudge/judge";
+import { type Box, quantile } from "@sidejudge/judge";
 
-import {
-  type Box,
-  brightness,
-  detail,
-  difference,
-  distanceFromMix,
-  shapeDifference,
-} from "./miniatures";
+import { brightness, detail, difference, distanceFromMix, shapeDifference } from "./miniatures";
 import type { Reel } from "../../video";
 
 type Film = {
