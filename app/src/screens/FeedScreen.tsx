@@ -1,3 +1,4 @@
+import type { LiftSummary } from "@sidejudge/core";
 import type { ReactElement } from "react";
 
 import { SavedListBanner } from "@/components/common/SavedListBanner";
@@ -12,6 +13,10 @@ import { useFeed } from "@/features/feed/hooks/useFeed";
 import { SearchButton } from "@/features/search/components/SearchButton";
 import { useRouteFilter } from "@/navigation/useRouteFilter";
 
+function renderCard(lift: LiftSummary): ReactElement {
+  return <FeedCard lift={lift} />;
+}
+
 export function FeedScreen(): ReactElement {
   const filtering = useRouteFilter(feedFilterSchema);
   const feed = useFeed(filtering.filter);
@@ -24,7 +29,7 @@ export function FeedScreen(): ReactElement {
         key={JSON.stringify(filtering.filter)}
         query={feed}
         keyOf={(lift) => lift.id}
-        renderItem={(lift) => <FeedCard lift={lift} />}
+        renderItem={renderCard}
         skeleton={<FeedSkeleton />}
         empty={<EmptyFeed {...filtering} />}
       />

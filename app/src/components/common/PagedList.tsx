@@ -1,6 +1,11 @@
-import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+  type ListRenderItem,
+} from "@shopify/flash-list";
 import type { Page } from "@sidejudge/core";
-import { type ReactElement, type Ref, useMemo, useState } from "react";
+import { type ReactElement, type Ref, useCallback, useMemo, useState } from "react";
 import { View } from "react-native";
 
 import { PullToRefresh } from "@/components/ui/pull-to-refresh";
@@ -18,6 +23,7 @@ export type PagedListProps<T> = Pick<
 > & {
   ref?: Ref<FlashListRef<T>>;
   query: PagedQuery<Page<T>>;
+  /** While this stays the same function, a page that arrives leaves the rows in view alone. */
   renderItem: (item: T, index: number) => ReactElement;
   keyOf: (item: T) => string;
   empty: ReactElement;
@@ -46,6 +52,10 @@ export function PagedList<T>({
     () => (isGone(error) ? [] : itemsOf(data).filter((item) => !omit?.(item))),
     [data, error, omit],
   );
+  const renderCell = useCallback<ListRenderItem<T>>(
+    ({ item, index }) => renderItem(item, index),
+    [renderItem],
+  );
   const [pulled, setPulled] = useState(false);
 
   async function refresh(): Promise<void> {
@@ -66,7 +76,7 @@ export function PagedList<T>({
     <FlashList
       data={items}
       keyExtractor={keyOf}
-      renderItem={({ item, index }) => renderItem(item, index)}
+      renderItem={renderCell}
       keyboardShouldPersistTaps="handled"
       // New items belong in view at the top, not above it.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { BoardRow } from "@sidejudge/core";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useCallback, useState } from "react";
 import { View } from "react-native";
 import useLatestCallback from "use-latest-callback";
 
@@ -31,6 +31,10 @@ export function Rankings({ filter, onChange }: FilterProps<BoardChoice>): ReactE
     if (first && !second) openLift(first.id);
     else setTotal(row);
   });
+  const renderRow = useCallback(
+    (row: BoardRow) => <RankRow row={row} onOpen={openRow} />,
+    [openRow],
+  );
 
   return (
     <>
@@ -38,13 +42,13 @@ export function Rankings({ filter, onChange }: FilterProps<BoardChoice>): ReactE
       <TabList
         query={board}
         keyOf={(row) => `${row.rank}:${row.athlete.id}`}
-        renderItem={(row) => <RankRow row={row} onOpen={openRow} />}
+        renderItem={renderRow}
         header={firstPage?.items.length ? <ColumnHeads /> : undefined}
         empty={<EmptyBoard filter={filter} onChange={onChange} />}
       />
       {firstPage?.own && (
         <View role="group" aria-label="Your rank" className="border-t border-lime/30 bg-lime/10">
-          <RankRow row={firstPage.own} onOpen={openRow} />
+          {renderRow(firstPage.own)}
         </View>
       )}
       {total && <TotalSheet total={total} onOpenLift={openLift} onClose={() => setTotal(null)} />}
