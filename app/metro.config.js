@@ -17,9 +17,6 @@ config.transformer.getTransformOptions = async (_entryFiles, { platform }) => ({
   transform: { experimentalImportSupport: true, inlineRequires: platform === "web" },
 });
 
-// In brackets, a module is compiled while the script downloads, and not parsed again when it runs.
-config.transformer.minifierConfig.output.wrap_func_args = true;
-
 // A development bundle starts from dev/app, which adds the stand-ins. A release never sees them.
 if (process.env.NODE_ENV === "development") {
   config.watchFolders.push(path.dirname(DEVELOPMENT_APP));
