@@ -1,3 +1,4 @@
+import type { Notice } from "@sidejudge/core";
 import type { ReactElement } from "react";
 
 import { EmptyView } from "@/components/common/EmptyView";
@@ -8,6 +9,10 @@ import { NoticeRow } from "@/features/notifications/components/NoticeRow";
 import { useNotices } from "@/features/notifications/hooks/useNotices";
 import { useRecordAction } from "@/navigation/useRecordAction";
 
+function renderNotice(notice: Notice): ReactElement {
+  return <NoticeRow notice={notice} />;
+}
+
 export function NotificationsScreen(): ReactElement {
   const recordAction = useRecordAction();
   const notices = useNotices();
@@ -17,7 +22,7 @@ export function NotificationsScreen(): ReactElement {
       <TabList
         query={notices}
         keyOf={(notice) => notice.id}
-        renderItem={(notice) => <NoticeRow notice={notice} />}
+        renderItem={renderNotice}
         empty={
           <EmptyView
             icon="bell"

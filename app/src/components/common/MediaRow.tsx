@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable } from "react-native";
 
+import { Box } from "@/components/ui/plain";
 import { Text } from "@/components/ui/text";
 import { cn } from "@/lib/cn";
 
@@ -34,7 +35,7 @@ export function MediaRow({
   const face = (
     <>
       {leading}
-      <View className="flex-1 gap-0.5">
+      <Box className="flex-1 gap-0.5">
         <Text variant="row" numberOfLines={2}>
           {title}
         </Text>
@@ -43,12 +44,12 @@ export function MediaRow({
             {detail}
           </Text>
         ) : null}
-      </View>
+      </Box>
       {trailing}
     </>
   );
   return (
-    <View className={cn("flex-row items-center border-b border-divider", className)}>
+    <Box className={cn("flex-row items-center border-b border-divider", className)}>
       {onPress ? (
         <Pressable
           role="button"
@@ -59,9 +60,9 @@ export function MediaRow({
           {face}
         </Pressable>
       ) : (
-        <View className={FACE}>{face}</View>
+        <Box className={FACE}>{face}</Box>
       )}
-      {action && <View className="pr-4">{action}</View>}
-    </View>
+      {action && <Box className="pr-4">{action}</Box>}
+    </Box>
   );
 }

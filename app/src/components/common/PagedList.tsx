@@ -6,16 +6,23 @@ import {
 } from "@shopify/flash-list";
 import type { Page } from "@sidejudge/core";
 import { type ReactElement, type Ref, useCallback, useMemo, useState } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { PullToRefresh } from "@/components/ui/pull-to-refresh";
 import { Spinner } from "@/components/ui/spinner";
 import { toastError } from "@/components/ui/toast";
+import { afterNextFrame } from "@/lib/afterNextFrame";
 import { isGone } from "@/services/api/errors";
 import { itemsOf, type PagedQuery } from "@/services/query/usePagedQuery";
 
 import { FailureView } from "./FailureView";
 import { QueryView } from "./QueryView";
+
+/** FlashList's own distances. A browser's is long enough to add rows a few at a time. */
+const DRAWING_AHEAD = Platform.select({
+  web: { drawDistance: 500, scrollEventThrottle: 50 },
+  default: { drawDistance: 250 },
+});
 
 export type PagedListProps<T> = Pick<
   FlashListProps<T>,
@@ -56,6 +63,7 @@ export function PagedList<T>({
     ({ item, index }) => renderItem(item, index),
     [renderItem],
   );
+  const [firstRowsShown, setFirstRowsShown] = useState(false);
   const [pulled, setPulled] = useState(false);
 
   async function refresh(): Promise<void> {
@@ -77,6 +85,9 @@ export function PagedList<T>({
       data={items}
       keyExtractor={keyOf}
       renderItem={renderCell}
+      // The rows in view do not wait for those below them.
+      {...(firstRowsShown ? DRAWING_AHEAD : { drawDistance: 0 })}
+      onLoad={() => afterNextFrame(() => setFirstRowsShown(true))}
       keyboardShouldPersistTaps="handled"
       // New items belong in view at the top, not above it.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,19 +1,20 @@
 // A browser runs CSS animations off the main thread, and need not start Reanimated for them.
 import type { PropsWithChildren, ReactElement } from "react";
-import { View } from "react-native";
+
+import { Box } from "./plain";
 
 export function useReducedMotion(): boolean {
   return matchMedia("(prefers-reduced-motion: reduce)").matches;
 }
 
 export function FadeIn({ children }: PropsWithChildren): ReactElement {
-  return <View className="flex-1 motion-safe:animate-fade">{children}</View>;
+  return <Box className="flex-1 motion-safe:animate-fade">{children}</Box>;
 }
 
 export function Pop({ children }: PropsWithChildren): ReactElement {
-  return <View className="motion-safe:animate-pop">{children}</View>;
+  return <Box className="motion-safe:animate-pop">{children}</Box>;
 }
 
 export function Pulse({ children }: PropsWithChildren): ReactElement {
-  return <View className="flex-1 motion-safe:animate-dim">{children}</View>;
+  return <Box className="flex-1 motion-safe:animate-dim">{children}</Box>;
 }

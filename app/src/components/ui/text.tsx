@@ -1,9 +1,11 @@
 import { cva, type VariantProps } from "class-variance-authority";
 import { memo, type ReactElement } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import type { TextProps as NativeTextProps } from "react-native";
 
 import { cn } from "@/lib/cn";
 import type { Tone } from "@/lib/theme";
+
+import { PlainText } from "./plain";
 
 const typeScale = cva("", {
   variants: {
@@ -35,7 +37,7 @@ export const Text = memo(function Text({
 }: TextProps): ReactElement {
   const large = variant === "headline" || variant === "title" || variant === "number";
   return (
-    <NativeText
+    <PlainText
       className={cn(typeScale({ variant }), className, tone && `text-${tone}`)}
       maxFontSizeMultiplier={large ? LARGE_TYPE_SCALE : undefined}
       {...props}

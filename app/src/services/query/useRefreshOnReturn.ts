@@ -7,6 +7,8 @@ import {
 } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
 
+import { afterNextFrame } from "@/lib/afterNextFrame";
+
 /** A list that was read further is left alone: it would fetch every page, and shift in view. */
 function isShort({ state }: Query): boolean {
   const pages = (state.data as Partial<InfiniteData<unknown>> | undefined)?.pages;
@@ -20,5 +22,8 @@ export function useRefreshOnReturn(queryKey: QueryKey): void {
   const refresh = useEffectEvent(() =>
     client.refetchQueries({ queryKey, exact: true, predicate: isShort }, { cancelRefetch: false }),
   );
-  useEffect(() => navigation.addListener("focus", () => void refresh()), [navigation]);
+  useEffect(
+    () => navigation.addListener("focus", () => afterNextFrame(() => void refresh())),
+    [navigation],
+  );
 }

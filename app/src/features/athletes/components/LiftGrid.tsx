@@ -1,3 +1,4 @@
+import type { LiftSummary } from "@sidejudge/core";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
@@ -23,6 +24,10 @@ const SKELETON = (
     ))}
   </SkeletonGroup>
 );
+
+function renderTile(lift: LiftSummary): ReactElement {
+  return <LiftTile lift={lift} />;
+}
 
 type LiftGridProps = {
   userId: string;
@@ -50,7 +55,7 @@ export function LiftGrid({ userId, empty, onRefresh, children }: LiftGridProps):
         numColumns={COLUMNS}
         contentContainerStyle={GRID_INSET}
         keyOf={(lift) => lift.id}
-        renderItem={(lift) => <LiftTile lift={lift} />}
+        renderItem={renderTile}
         header={
           <View className="gap-6 px-[3px] pb-2 pt-3">
             {children}

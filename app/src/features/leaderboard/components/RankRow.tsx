@@ -4,6 +4,7 @@ import { Pressable, View } from "react-native";
 
 import { Avatar } from "@/components/common/Avatar";
 import { VerifiedBadge } from "@/components/common/VerifiedBadge";
+import { Box } from "@/components/ui/plain";
 import { Text } from "@/components/ui/text";
 import { useAccount } from "@/features/account/hooks/useAccount";
 import { cn } from "@/lib/cn";
@@ -29,7 +30,7 @@ function spoken(row: BoardRow, unit: Unit): string {
 function Rank({ rank }: { rank: number }): ReactElement {
   const onPodium = rank <= PODIUM_PLACES;
   return (
-    <View
+    <Box
       className={cn(
         "min-h-7 min-w-7 items-center justify-center rounded-[8px] border",
         onPodium ? "border-lime/30 bg-lime/10" : "border-transparent",
@@ -38,7 +39,7 @@ function Rank({ rank }: { rank: number }): ReactElement {
       <Text variant="number" tone={onPodium ? "lime" : "muted"} className="text-[14px]">
         {rank}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -67,25 +68,25 @@ export const RankRow = memo(function RankRow({ row, onOpen }: RankRowProps): Rea
     >
       <Rank rank={row.rank} />
       {!largeType && <Avatar athlete={row.athlete} size={38} />}
-      <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-1.5">
+      <Box className="flex-1 gap-0.5">
+        <Box className="flex-row items-center gap-1.5">
           <Text variant="row" tone={tone} numberOfLines={2} className="min-w-0 shrink">
             {row.athlete.displayName}
           </Text>
           {row.verified && <VerifiedBadge compact />}
-        </View>
+        </Box>
         <Text variant="detail">
           {joinDetails(`BW ${formatBodyweight(row.bodyweightKg, unit)}`, division)}
         </Text>
-      </View>
-      <View className="items-end gap-0.5">
+      </Box>
+      <Box className="items-end gap-0.5">
         <Text variant="number" tone={tone}>
           {formatDots(row.dots)}
         </Text>
         <Text variant="detail" tone="body" className="font-figure">
           {formatLoad(row.weightKg, unit)}
         </Text>
-      </View>
+      </Box>
     </Pressable>
   );
 });

@@ -1,9 +1,9 @@
 import type { LiftSummary } from "@sidejudge/core";
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
 
 import { ServerImage } from "@/components/common/ServerImage";
 import { Icon } from "@/components/ui/icon";
+import { Box } from "@/components/ui/plain";
 import { cn } from "@/lib/cn";
 
 type LiftThumbnailProps = {
@@ -15,7 +15,7 @@ type LiftThumbnailProps = {
 
 export function LiftThumbnail({ lift, className, children }: LiftThumbnailProps): ReactElement {
   return (
-    <View
+    <Box
       className={cn(
         "items-center justify-center overflow-hidden rounded-inner bg-raised",
         className,
@@ -24,6 +24,6 @@ export function LiftThumbnail({ lift, className, children }: LiftThumbnailProps)
       <Icon name="video" tone="label" />
       {lift.thumbUrl ? <ServerImage path={lift.thumbUrl} /> : null}
       {children}
-    </View>
+    </Box>
   );
 }

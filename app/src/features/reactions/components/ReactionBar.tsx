@@ -1,9 +1,10 @@
 import { type LiftSummary, REACTION_KINDS, type ReactionKind } from "@sidejudge/core";
 import type { ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
 import { pressOnSpace } from "@/components/ui/keyboard";
+import { Box } from "@/components/ui/plain";
 import { Text } from "@/components/ui/text";
 import { REACTION_EMOJI } from "@/lib/choices";
 import { cn } from "@/lib/cn";
@@ -49,7 +50,7 @@ type ReactionBarProps = { lift: LiftSummary; onComments: () => void };
 /** The three reactions with their counts, and the way to the comments. */
 export function ReactionBar({ lift, onComments }: ReactionBarProps): ReactElement {
   return (
-    <View className="flex-row flex-wrap gap-1.5">
+    <Box className="flex-row flex-wrap gap-1.5">
       {REACTION_KINDS.map((kind) => (
         <ReactionPill key={kind} lift={lift} kind={kind} />
       ))}
@@ -64,6 +65,6 @@ export function ReactionBar({ lift, onComments }: ReactionBarProps): ReactElemen
           {formatCount(lift.commentCount)}
         </Text>
       </Pressable>
-    </View>
+    </Box>
   );
 }

@@ -1,0 +1,3 @@
+import type { ReactNode } from "react";
+
+export type BoxProps = { className?: string; children?: ReactNode };

@@ -1,0 +1,4 @@
+/** Puts off work until what the user is waiting for has been painted. */
+export function afterNextFrame(work: () => void): void {
+  requestAnimationFrame(() => setTimeout(work));
+}
