@@ -7,8 +7,7 @@ export function useCloseOnLeave(open: boolean, onClose: () => void): void {
   const screen = use(NavigationContext);
   const close = useEffectEvent(onClose);
   useEffect(() => {
-    if (!open || !screen) return;
-    if (!screen.isFocused()) close();
-    return screen.addListener("blur", () => close());
+    // A screen that is covered already may still ask, before it is closed from above.
+    if (open) return screen?.addListener("blur", () => close());
   }, [open, screen]);
 }

@@ -35,13 +35,7 @@ export function OwnerMenu({ lift }: { lift: Lift }): ReactElement {
           />
         </View>
       </Sheet>
-      <PostSheet
-        editing
-
-        lift={lift}
-        open={step === "edit"}
-        onClose={close}
-      />
+      <PostSheet editing lift={lift} open={step === "edit"} onClose={close} />
       {step === "correct" && <CorrectionSheet lift={lift} onClose={close} />}
       <LiftDeletion liftId={lift.id} open={step === "delete"} onClose={close} />
     </>
