@@ -7,6 +7,7 @@ afterEach(() => void delete process.env.EXPO_PUBLIC_PRIVACY_URL);
 
 test("only the pages that the build names are offered, and they open outside the app", () => {
   process.env.EXPO_PUBLIC_PRIVACY_URL = "https://sidejudge.test/privacy";
+  jest.mocked(Linking.openURL).mockResolvedValue(true);
   render(<PublisherLinks />);
 
   expect(screen.getAllByRole("button")).toHaveLength(1);

@@ -1,6 +1,5 @@
-import { openURL } from "expo-linking";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { Linking, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { toastError } from "@/components/ui/toast";
@@ -20,7 +19,8 @@ export function PublisherLinks(): ReactElement | null {
           key={label}
           variant="ghost"
           label={label}
-          onPress={() => openURL(url).catch(toastError)}
+          // In a browser this opens a new tab, where expo-linking would leave the app.
+          onPress={() => Linking.openURL(url).catch(toastError)}
         />
       ))}
     </View>
