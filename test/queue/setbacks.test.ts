@@ -1,6 +1,8 @@
 import { API, type NewLift } from "@sidejudge/core";
 import { describe, expect, it } from "vitest";
 
+import { describeTake } from "@/features/queue/describeTake";
+import { decodeTake, encodeTake } from "@/features/queue/machine/takeRecord";
 import { ApiError } from "@/services/api/errors";
 
 import type { Interceptor } from "./phone";
@@ -121,6 +123,10 @@ describe("failing", () => {
     await takeIn(phone, "analysing");
     await server.finishJobs();
     await runUntil(phone, () => phone.takes[0]?.status === "failed");
+    const stored = decodeTake(encodeTake(phone.takes[0]!))!;
+    const shown = describeTake(stored, { online: true, uploaded: 1, analysed: null, nowMs: 0 });
+    expect(shown.status).toBe("Analysis failed");
+
     judging.mockReset();
     await drain(phone);
 

@@ -25,6 +25,12 @@ function nextTry(retryAtMs: number | null, { online, nowMs }: Circumstances): st
   return `Retry in ${waitS < 60 ? `${waitS} sec` : `${Math.ceil(waitS / 60)} min`}`;
 }
 
+/** To a lifter, "Failed" alone says that the lift was missed. */
+function whatFailed(take: Take): string {
+  if (take.inAnalysis) return "Analysis failed";
+  return wasRefused(take) ? "Upload refused" : "Upload failed";
+}
+
 export function describeAnalysis(online: boolean, analysed: number | null): TakeDescription {
   const status = "Analysing…";
   if (!online) return { status, tone: "muted", next: "Verdict when online", progress: null };
@@ -49,11 +55,8 @@ export function describeTake(take: Take, circumstances: Circumstances): TakeDesc
     case "analysing":
       return describeAnalysis(online, analysed);
     case "failed": {
-      if (wasRefused(take))
-        return { status: "Upload refused", tone: "red", next: "Not scored", progress: null };
-      const next = nextTry(take.retryAtMs, circumstances);
-      // To a lifter, "Failed" alone says that the lift was missed.
-      return { status: "Upload failed", tone: "red", next, progress: null };
+      const next = wasRefused(take) ? "Not scored" : nextTry(take.retryAtMs, circumstances);
+      return { status: whatFailed(take), tone: "red", next, progress: null };
     }
   }
 }

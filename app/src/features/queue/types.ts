@@ -40,6 +40,8 @@ export type Take = NewTake & {
   onServer: boolean;
   attempts: number;
   lastError: string | null;
+  /** Whether that error was the analysis's, after an upload that went well. */
+  inAnalysis?: boolean;
   /** When the next automatic try is due. Null on a failed take that waits for its owner. */
   retryAtMs: number | null;
 };

@@ -28,6 +28,7 @@ const takeSchema = z.object({
   onServer: z.boolean(),
   attempts: z.int(),
   lastError: z.string().nullable(),
+  inAnalysis: z.boolean().optional(),
   retryAtMs: z.number().nullable(),
 }) satisfies z.ZodType<Take>;
 

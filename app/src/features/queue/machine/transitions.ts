@@ -3,7 +3,7 @@ import type { Size } from "@sidejudge/pose";
 
 import type { Take } from "../types";
 
-export type Failure = {
+export type Failure = Pick<Take, "inAnalysis"> & {
   message: string;
   retryable: boolean;
   /** Whether the server has more of the take than before this try. */
@@ -57,7 +57,11 @@ export function advance(take: Take, event: TakeEvent): Take {
     case "uploadFinished":
       return enter(take, "analysing", { lastError: null });
     case "failed":
-      return enter(take, "failed", { ...retrySchedule(take, event), lastError: event.message });
+      return enter(take, "failed", {
+        ...retrySchedule(take, event),
+        lastError: event.message,
+        inAnalysis: event.inAnalysis,
+      });
     case "retryAsked":
       return take.status === "failed" ? { ...take, attempts: 0, retryAtMs: 0 } : take;
     case "discarded":

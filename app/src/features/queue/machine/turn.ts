@@ -55,7 +55,7 @@ async function deliver(take: Take, server: LiftServer, turn: Turn): Promise<void
 
   if (lift.status === "scored") return turn.onScored(lift);
   if (lift.failure && (awaitingVerdict || !lift.failure.retryable)) {
-    return fail(take, lift.failure, turn);
+    return fail(take, { ...lift.failure, inAnalysis: true }, turn);
   }
   // A server that has lost the take answers a retry by asking for it again.
   const { status } = lift.failure ? await server.retryAnalysis(id) : lift;
