@@ -4,6 +4,9 @@ import { probeVideo } from "./probe";
 const PLAYBACK_SIDE = 1280;
 const THUMBNAIL_SIDE = 720;
 
+const PICTURE = ["-map", "0:V:0"];
+const SOUND = ["-map", "0:a:0"];
+const NO_TAGS = ["-map_metadata", "-1", "-map_chapters", "-1"];
 const STREAMING_MP4 = ["-movflags", "+faststart", "-f", "mp4"];
 
 /**
@@ -15,17 +18,14 @@ async function writePictureAndSound(
   outputArgs: string[],
   { hasAudio, signal }: { hasAudio: boolean; signal?: AbortSignal },
 ): Promise<void> {
-  const args = [
-    ...videoInput(input),
-    ...["-map", "0:V:0", ...(hasAudio ? ["-map", "0:a:0"] : [])],
-    ...["-map_metadata", "-1", "-map_chapters", "-1", ...outputArgs],
-  ];
-  try {
-    await runFfmpeg(args, { signal });
-  } catch (error) {
-    if (!hasAudio) throw error;
-    await writePictureAndSound(input, outputArgs, { hasAudio: false, signal });
-  }
+  const write = (streams: string[]): Promise<void> =>
+    runFfmpeg([...videoInput(input), ...streams, ...NO_TAGS, ...outputArgs], { signal });
+  const withSound = (): Promise<void> => write([...PICTURE, ...SOUND]);
+  if (!hasAudio) return write(PICTURE);
+  // One failure need not be the sound's fault: stopping the server also stops its ffmpeg.
+  return withSound()
+    .catch(withSound)
+    .catch(() => write(PICTURE));
 }
 
 function shrinkTo(side: number): string {
@@ -73,7 +73,7 @@ export async function extractThumbnail(
 ): Promise<void> {
   const args = [
     ...["-noaccurate_seek", "-ss", atS.toFixed(3), ...videoInput(input)],
-    ...["-map", "0:V:0", "-vf", shrinkTo(THUMBNAIL_SIDE), "-fps_mode", "passthrough"],
+    ...[...PICTURE, "-vf", shrinkTo(THUMBNAIL_SIDE), "-fps_mode", "passthrough"],
     ...["-frames:v", "1", "-pix_fmt", "yuvj420p", "-q:v", "4", "-f", "mjpeg", `file:${output}`],
   ];
   await runFfmpeg(args, { signal });

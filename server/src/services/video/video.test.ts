@@ -122,6 +122,14 @@ test("stripping removes the place and keeps the rotation and the sound", async (
   expect(await probeVideo(stripped)).toMatchObject({ width: 64, height: 48, hasAudio: true });
 });
 
+test("an ffmpeg that is stopped once does not cost the sound", async () => {
+  const [stopped, stripped] = [newPath(), newPath()];
+  await standInFor("ffmpeg", `mkdir '${stopped}' 2>/dev/null && kill $$; exec "$REAL" "$@"`);
+  await stripMetadata(source, stripped);
+
+  expect(await probeVideo(stripped)).toMatchObject({ hasAudio: true });
+});
+
 test("a copy whose end does not fit on the disk is a failure", async () => {
   await standInFor("ffmpeg", `trap '' XFSZ; ulimit -f 1; exec "$REAL" "$@"`);
   await expect(stripMetadata(source, newPath())).rejects.toThrow(FfmpegError);
