@@ -90,6 +90,17 @@ describe.each(DISCIPLINES)("%s", (discipline) => {
   });
 });
 
+it("verifies a bench press in which the model loses a hand at the chest", () => {
+  const script = { discipline: "bench", view: "diagonal", reps: [{ pauseS: 1 }] } as const;
+  const { ascentStartS } = lifterTimeline(script).reps[0]!;
+  const lostHand = changeLandmarks(trackOf(script), ({ x }, index, { tMs, landmarks }) =>
+    index === JOINT.leftWrist && Math.abs(tMs / 1000 - ascentStartS + 0.5) < 0.7
+      ? { x: x + 0.1, y: landmarks[JOINT.leftElbow]!.y + 0.01, visibility: 0.6 }
+      : {},
+  );
+  expect(unmetOf(verdictOf(script, lostHand))).toEqual([]);
+});
+
 it.each(VIEWS)("verifies a sumo deadlift from the %s", (view) => {
   expect(verdictOf({ discipline: "deadlift", sumo: true, view, reps: 2 })).toMatchObject({
     score: 100,

@@ -1,5 +1,5 @@
 import { DISCIPLINES, JOINT } from "@sidejudge/core";
-import { barPoint, judgeLift, speedLoss } from "@sidejudge/judge";
+import { judgeLift, speedLoss } from "@sidejudge/judge";
 import { describe, expect, it } from "vitest";
 
 import {
@@ -9,7 +9,7 @@ import {
   speedLossErrorPoints,
   TIMED_REPS,
 } from "./timed-set";
-import { changeLandmarks, noise, trackOf, verdictOf } from "./tracks";
+import { barTraceOf, changeLandmarks, noise, trackOf, verdictOf } from "./tracks";
 
 describe.each(DISCIPLINES.flatMap((discipline) => [5, 15].map((fps) => ({ discipline, fps }))))(
   "$discipline at $fps frames a second",
@@ -64,11 +64,7 @@ it("times a bench press by one hand where the model loses the other near the che
 describe("with the bar's height in every frame", () => {
   const tempo = { descentS: 1, pauseS: 0.6, ascentS: 1 };
   const script = { discipline: "squat", reps: [tempo], stillAfterS: 3 } as const;
-  const traceOf = (seen: typeof tempo) =>
-    trackOf({ ...script, reps: [seen], fps: 30 }).frames.map((frame) => ({
-      tMs: frame.tMs,
-      height: -barPoint("squat", frame)!.y,
-    }));
+  const traceOf = (seen: typeof tempo) => barTraceOf({ ...script, reps: [seen] });
   function expectTempo(barTrace: ReturnType<typeof traceOf>, truth: typeof tempo) {
     const { reps } = judgeLift(trackOf({ ...script, fps: 5 }), { discipline: "squat", barTrace });
     expect(Math.max(...phaseErrorsS("squat", reps, [truth]))).toBeLessThanOrEqual(

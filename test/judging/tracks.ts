@@ -1,5 +1,5 @@
 import type { Landmark, PoseFrame, PoseTrack, Verdict } from "@sidejudge/core";
-import { judgeLift } from "@sidejudge/judge";
+import { barPoint, judgeLift, type Trace } from "@sidejudge/judge";
 
 import { type LifterScript, lifterTrack } from "../lifter";
 
@@ -8,6 +8,14 @@ export const VIEWS = ["side", "diagonal", "front", "rear"] as const;
 /** The drawn lifter's track, at a phone's frame rate unless the script gives one. */
 export function trackOf(script: LifterScript): PoseTrack {
   return lifterTrack({ fps: 15, ...script });
+}
+
+/** The bar's true height in every frame of the script's video. */
+export function barTraceOf(script: LifterScript): Trace {
+  return lifterTrack(script).frames.map((frame) => ({
+    tMs: frame.tMs,
+    height: -barPoint(script.discipline, frame)!.y,
+  }));
 }
 
 export function verdictOf(script: LifterScript, track = trackOf(script)): Verdict {

@@ -57,6 +57,7 @@ export function createScriptedJudge(): VideoJudge {
       return {
         verdict: verdictWith({ reps: claimedReps }),
         track: EMPTY_TRACK,
+        barTrace: [],
         durationS: 1,
         fingerprint,
       };

@@ -34,7 +34,7 @@ export type JudgeOptions = {
   discipline: Discipline;
   /** Only decides the badge: reps are found without it. */
   claimedReps?: number;
-  /** The bar's height in every frame of the video, on any scale. It only times the phases. */
+  /** The bar's height in every frame of the video, on any scale. A device has none. */
   barTrace?: Trace;
 };
 
@@ -81,7 +81,7 @@ export function judgeLift(
   { discipline, claimedReps, barTrace = [] }: JudgeOptions,
 ): Verdict {
   const rules = LIFTS[discipline];
-  const found = findReps(track, rules);
+  const found = findReps(track, rules, barTrace);
   const reps = judgeReps(found, rules, barTrace);
   const findings = findFaults(found, reps, rules);
   const deductions = findings.map(({ deduction }) => deduction);

@@ -91,7 +91,7 @@ function joinResumed(ascents: Ascent[], samples: Sample[], rules: LiftRules): As
 }
 
 /** Ends the ascent at its lockout, whatever the lifter rose to when racking or walking off. */
-function endAtLockout(ascent: Ascent, samples: Sample[], rules: LiftRules): Ascent {
+export function endAtLockout(ascent: Ascent, samples: Sample[], rules: LiftRules): Ascent {
   const rising = between(samples, ascent.bottom, ascent.top);
   const high = partWay(ascent.bottom, ascent.top, 0.7);
   const locked = rising.find(

@@ -41,3 +41,7 @@ export function makeCall({ samples, extreme, whole }: Turn, rule: CallRule): Rul
   const wellSeen = whole && seen.length * 2 > samples.length;
   return { call: wellSeen && evidence.margin < -rule.doubt ? "fail" : "unclear", evidence };
 }
+
+export function passes(turn: Turn, rule: CallRule): boolean {
+  return makeCall(turn, rule).call === "pass";
+}

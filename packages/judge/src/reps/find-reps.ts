@@ -5,6 +5,8 @@ import type { CallRule, LiftRules } from "../lifts/rules";
 import { mostly } from "../numbers";
 import { findAscents, onlyRises, openingTravel, travelOf } from "./ascents";
 import { makeCall } from "./calls";
+import { withoutPhantoms } from "./phantoms";
+import type { Trace } from "./phase";
 import { describeRep, type Rep, type Turn } from "./rep";
 import { readSamples, type Sample } from "./samples";
 import { withoutStandingUp } from "./standing-up";
@@ -57,12 +59,12 @@ function trimToSet(attempts: Rep[], rules: LiftRules): Rep[] {
   return attempts.slice(first < 0 ? last : first, last + 1);
 }
 
-export function findReps(track: PoseTrack, rules: LiftRules): Rep[] {
+export function findReps(track: PoseTrack, rules: LiftRules, barTrace: Trace = []): Rep[] {
   const samples = readSamples(readPostures(track, rules.lockout.joints), rules);
   const attempts = findAscents(samples, rules)
     .map((ascent) => describeRep(ascent, samples, rules))
     .filter((rep) => isAttempt(rep, rules))
     .filter((rep, index, all) => !onlyRises(rep, all[index - 1], rules));
-  const set = trimToSet(attempts, rules);
+  const set = withoutPhantoms(trimToSet(attempts, rules), samples, rules, barTrace);
   return rules.endsEmptyHanded ? withoutStandingUp(set, rules) : set;
 }

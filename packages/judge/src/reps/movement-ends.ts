@@ -8,12 +8,12 @@ export type Pace = { tMs: number; speed: number };
 const SPEED_MS = 60;
 /** Below this share of its top speed, a bar can't be told from a lifter who sways. */
 const CREEP_SHARE = 0.1;
-const REST_SHARE = 0.05;
+const REST_SHARE = 0.02;
 const MAX_CREEP_MS = 150;
 /** How far the landmarks may put a turn from the true one. */
 const SLACK_MS = 1000;
 /** The share of all that the bar travels in a phase that must go the phase's way. */
-const ONE_WAY_SHARE = 0.75;
+const ONE_WAY_SHARE = 2 / 3;
 
 export function pacesOf(trace: Trace): Pace[] {
   return trace.flatMap((from, index) => {
@@ -37,27 +37,33 @@ function slowsMs(outwards: Pace[], least: number): number {
   return fast.tMs + ((slow.tMs - fast.tMs) * (fast.speed - least)) / (fast.speed - slow.speed);
 }
 
-/** Follows a movement from its fastest moment to one end, which the landmarks put at `roughMs`. */
-function endMs(outwards: Pace[], roughMs: number, topSpeed: number): number {
-  const awayMs = (tMs: number): number => Math.abs(tMs - (outwards[0]?.tMs ?? 0));
-  // Once the bar has rested beyond that, what follows is the walk to the rack.
-  const rest = outwards.findIndex(
-    ({ tMs, speed }) => awayMs(tMs) > awayMs(roughMs) && speed < REST_SHARE * topSpeed,
-  );
-  const moving = rest < 0 ? outwards : outwards.slice(0, rest + 1);
+/** The paces up to the first beyond `tMs` that is slower than `least`. */
+function untilRest(outwards: Pace[], tMs: number, least: number): Pace[] {
+  const awayMs = (at: number): number => Math.abs(at - (outwards[0]?.tMs ?? 0));
+  const rest = outwards.findIndex((pace) => awayMs(pace.tMs) > awayMs(tMs) && pace.speed < least);
+  return rest < 0 ? outwards : outwards.slice(0, rest + 1);
+}
+
+/** Follows a movement from its fastest moment to one end. It may stall only until `stallsMs`. */
+function endMs(outwards: Pace[], stallsMs: number, topSpeed: number): number {
+  const [creep, rest] = [CREEP_SHARE * topSpeed, REST_SHARE * topSpeed];
+  const moving = untilRest(outwards, stallsMs, rest);
   // A bar loses its last speed evenly, so its stop is worked out from two moments before.
-  const creepsMs = slowsMs(moving, CREEP_SHARE * topSpeed);
-  const slowingMs = creepsMs - slowsMs(moving, 2 * CREEP_SHARE * topSpeed);
-  return creepsMs + clamp(slowingMs, -MAX_CREEP_MS, MAX_CREEP_MS);
+  const creepsMs = slowsMs(moving, creep);
+  const slowingMs = creepsMs - slowsMs(moving, 2 * creep);
+  const restsMs = slowsMs(untilRest(moving, creepsMs, rest), rest);
+  const longestMs = Math.min(MAX_CREEP_MS, Math.abs(restsMs - creepsMs));
+  return creepsMs + clamp(slowingMs, -longestMs, longestMs);
 }
 
 /** When the bar set off and stopped, on a path from one turn to the next. Null if the paces don't show it. */
 export function movementEnds(paces: Pace[], path: Trace, rough: TimeSpan): TimeSpan | null {
   const [first, last] = [path[0], path.at(-1)];
   if (!first || !last) return null;
+  const rises = last.height > first.height;
   const near = paces
     .filter(({ tMs }) => tMs >= first.tMs - SLACK_MS && tMs <= last.tMs + SLACK_MS)
-    .map(({ tMs, speed }) => ({ tMs, speed: Math.sign(last.height - first.height) * speed }));
+    .map(({ tMs, speed }) => ({ tMs, speed: rises ? speed : -speed }));
   const within = near.filter(({ tMs }) => tMs >= rough.fromMs && tMs <= rough.toMs);
   const speeds = within.map(({ speed }) => speed);
   const topSpeed = quantile(speeds, 0.9);
@@ -66,8 +72,9 @@ export function movementEnds(paces: Pace[], path: Trace, rough: TimeSpan): TimeS
   if (!fast || topSpeed <= 0 || forwards < ONE_WAY_SHARE * sum(speeds.map(Math.abs))) return null;
 
   const at = near.indexOf(fast);
+  // At the top, what lies beyond a rest is the walk from or to the rack.
   return {
-    fromMs: endMs(near.slice(0, at + 1).reverse(), rough.fromMs, topSpeed),
-    toMs: endMs(near.slice(at), rough.toMs, topSpeed),
+    fromMs: endMs(near.slice(0, at + 1).reverse(), rises ? first.tMs : rough.fromMs, topSpeed),
+    toMs: endMs(near.slice(at), rises ? rough.toMs : last.tMs, topSpeed),
   };
 }

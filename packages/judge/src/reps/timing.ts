@@ -4,7 +4,7 @@ import { bothSides } from "../body/measures";
 import type { Posture } from "../body/posture";
 import type { LiftRules } from "../lifts/rules";
 import { medianOf, sum } from "../numbers";
-import { makeCall } from "./calls";
+import { passes } from "./calls";
 import { movementEnds, type Pace, pacesOf } from "./movement-ends";
 import { fitMovement } from "./movement-fit";
 import { phaseOf, type TimeSpan, type Trace } from "./phase";
@@ -77,7 +77,7 @@ function barTravels(reps: Rep[], rules: LiftRules): number[] {
   const measured = ({ bottom, top }: Rep): number =>
     (barHeight(top, rules) - barHeight(bottom, rules)) / bottom.stature;
   const isFull = ({ low, high }: Rep): boolean =>
-    makeCall(low, rules.depth).call === "pass" && makeCall(high, rules.lockout).call === "pass";
+    passes(low, rules.depth) && passes(high, rules.lockout);
   const alike = rules.hasFixedTravel ? reps.filter(isFull) : [];
   const usual = medianOf(alike, measured);
   return reps.map((rep) => (alike.includes(rep) ? usual : measured(rep)));

@@ -1,4 +1,5 @@
 import type { Discipline, PoseTrack, Verdict } from "@sidejudge/core";
+import type { Trace } from "@sidejudge/judge";
 
 export type JudgeRequest = {
   videoPath: string;
@@ -15,6 +16,7 @@ export type Judgement = {
   verdict: Verdict;
   /** What the server saw, and the verdict rests on. */
   track: PoseTrack;
+  barTrace: Trace;
   durationS: number;
   fingerprint: string;
 };

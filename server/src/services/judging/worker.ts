@@ -23,7 +23,7 @@ export type JudgingTask = Pick<JudgeRequest, "discipline" | "claimedReps" | "lan
   progress: MessagePort;
 };
 
-type JudgingResult = Pick<Judgement, "verdict" | "track">;
+type JudgingResult = Pick<Judgement, "verdict" | "track" | "barTrace">;
 
 /** An error loses its class between threads, so a `BadMediaError` travels as its message. */
 export type JudgingReply = JudgingResult | { refusal: string };
@@ -51,6 +51,7 @@ async function judgeTurned(
   return {
     verdict: judgeLift(track, { discipline, claimedReps, barTrace }),
     track: { ...task.size, frames: turnedBack(track.frames, quarterTurns) },
+    barTrace,
   };
 }
 
@@ -71,7 +72,7 @@ async function judgeTake(task: JudgingTask): Promise<JudgingResult> {
   const deviceFrames = landmarksPath
     ? parseDeviceFrames(await readFile(landmarksPath, "utf8"))
     : [];
-  const { verdict, track } = await judgeFootage(task, deviceFrames);
+  const { verdict, track, barTrace } = await judgeFootage(task, deviceFrames);
 
   const set = { ...track, frames: duringSet(track.frames, verdict) };
   const conditions = [await uncutCondition(await openMiniatures(folder), set.frames)];
@@ -80,7 +81,7 @@ async function judgeTake(task: JudgingTask): Promise<JudgingResult> {
     const recording = { discipline, set, reps: verdict.reps, deviceFrames, reader };
     conditions.push(await recordedInAppCondition(recording));
   }
-  return { verdict: withConditions(verdict, conditions), track };
+  return { verdict: withConditions(verdict, conditions), track, barTrace };
 }
 
 export default function runTask(task: JudgingTask): Promise<JudgingReply> {
