@@ -13,6 +13,7 @@ import { standInFor } from "../../../../test/services/stand-in-program";
 const server = await serverForFile({ settings: { ANALYSIS_THREADS: "1" } });
 const { judge } = server.ctx.judge;
 const video = await tinyVideo();
+const keyless = await tinyVideo("-pix_fmt yuv420p -bsf:v noise=drop=key -f matroska".split(" "));
 
 afterEach(() => vi.restoreAllMocks());
 
@@ -135,6 +136,7 @@ describe("when something goes wrong", () => {
   test.each([
     ["no video", Buffer.from("a shopping list".repeat(99)), /not a video/],
     ["cut short", video.subarray(0, video.length / 2), /cut short/],
+    ["without a key frame", keyless, /no video picture/],
   ])("a file that is %s fails with the cause, and for good", async (_, file, cause) => {
     const { athlete, params, upload, outcome } = await beginLift();
     await upload({ video: file });

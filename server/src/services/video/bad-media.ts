@@ -22,6 +22,7 @@ const COMPLAINTS: [RegExp, string][] = [
   [/Codec \(.*\) not on whitelist/, REFUSALS.codec],
   [/moov atom not found|partial file|ended prematurely|End of file|corrupt/i, REFUSALS.truncated],
   [/Invalid data found/, REFUSALS.truncated],
+  [/Stream map .* matches no streams/, REFUSALS.noPicture],
 ];
 
 /** The refusal that ffmpeg's log calls for, if it blames the file rather than this machine. */
