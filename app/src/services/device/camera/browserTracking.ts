@@ -1,8 +1,7 @@
-import type { PixelImage } from "@sidejudge/pose";
 import { type Remote, transfer, wrap } from "comlink";
 
-import { paintFrame } from "../browserCanvas";
 import { publicFileUrl } from "../publicFile";
+import { pixelsOf } from "./browserPixels";
 import { locateModels } from "./modelAssets";
 import type { PoseWorker } from "./poseWorker.types";
 import { trackingHealth } from "./trackingHealth";
@@ -12,9 +11,6 @@ const RUNTIME_PATH = publicFileUrl("litert/");
 
 /** The judge needs no more than 15 frames a second, and the encoder needs the processor. */
 const MIN_FRAME_GAP_MS = 60;
-
-/** The model reads 256 pixels across the lifter, so more would only cost time to copy. */
-const LONGEST_SIDE = 640;
 
 type TrackingOptions = Pick<CameraFeedProps, "discipline" | "onFrame" | "onTracking">;
 
@@ -42,13 +38,6 @@ function nextFrame(video: HTMLVideoElement): Promise<number> {
   });
 }
 
-function pixelsOf(video: HTMLVideoElement, context: CanvasRenderingContext2D): PixelImage {
-  paintFrame(video, context, LONGEST_SIDE);
-  const { width, height } = context.canvas;
-  const data = new Uint8Array(context.getImageData(0, 0, width, height).data.buffer);
-  return { data, width, height, bytesPerRow: width * 4, format: "rgba" };
-}
-
 async function readFrame(
   video: HTMLVideoElement,
   context: CanvasRenderingContext2D,
@@ -57,7 +46,7 @@ async function readFrame(
 ): Promise<TrackedFrame> {
   const arrivedAtMs = performance.now();
   const size = { width: video.videoWidth, height: video.videoHeight };
-  const image = pixelsOf(video, context);
+  const image = await pixelsOf(video, context);
   const pose = await worker.track(transfer(image, [image.data.buffer]), tMs);
   return { pose, size, arrivedAtMs };
 }
