@@ -1,10 +1,10 @@
 // Behind a plate or a spotter the model can read swings that the bar never made.
-import type { LiftRules } from "../lifts/rules";
 import { endAtLockout } from "./ascents";
 import { passes } from "./calls";
 import type { Trace } from "./phase";
 import { describeRep, type Rep } from "./rep";
 import { between, highest, type Sample } from "./samples";
+import type { LiftRules } from "../lifts/rules";
 
 /** The trace is not to scale, and a true half rep can show a third of the set's longest movement. */
 const STILL_SHARE = 0.2;

@@ -3,7 +3,7 @@ import type { RepTiming } from "@sidejudge/core";
 import { bothSides } from "../body/measures";
 import type { Posture } from "../body/posture";
 import type { LiftRules } from "../lifts/rules";
-import { medianOf, sum } from "../numbers";
+import { medianOf } from "../numbers";
 import { passes } from "./calls";
 import { movementEnds, type Pace, pacesOf } from "./movement-ends";
 import { fitMovement } from "./movement-fit";
