@@ -11,10 +11,10 @@ test("Search opens an athlete's profile, and a gym's leaderboard", async ({ page
   await server.scoredLift(lifter, { gymId: gym.id });
   const viewer = await server.athlete();
   await server.scoredLift(viewer, { weightKg: 220 });
-  await openAs(page, viewer, "search");
+  await openAs(page, viewer, "search?q=yyyy&q=zz%20%2Bzz");
   const box = field(page, "Search athletes and gyms");
 
-  await box.fill("zzzz");
+  await expect(box).toHaveValue("zz +zz");
   await expect(page.getByText("No athlete or gym has that name")).toBeVisible();
 
   await box.fill(" EISEN ");

@@ -9,11 +9,19 @@ import type { StackParams } from "./routes";
 /** The screens that people send each other links to. */
 const SHARED_SCREENS: unknown[] = ["LiftDetail", "Athlete"] satisfies (keyof StackParams)[];
 
+/** A name that an address gives twice would reach its screen as a list, so the last one counts. */
+function withoutRepeats(path: string): string {
+  return path.replace(
+    /\?.*/,
+    (query) => `?${new URLSearchParams(Object.fromEntries(new URLSearchParams(query)))}`,
+  );
+}
+
 /** Each screen's address: `/app/lifts/…` in a browser, and `sidejudge://lifts/…` on a phone. */
 export const LINKING: LinkingOptions<StackParams> = {
   prefixes: ["sidejudge://"],
   getStateFromPath(path, config) {
-    const state = getStateFromPath(path, config);
+    const state = getStateFromPath(withoutRepeats(path), config);
     const mustWait = stageOf() !== "athlete" && SHARED_SCREENS.includes(state?.routes.at(-1)?.name);
     if (mustWait) void holdLink(path.replace(/^\/?/, "/"));
     return mustWait ? undefined : state;
