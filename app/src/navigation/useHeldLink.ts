@@ -1,7 +1,7 @@
 import { useLinkTo } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
-import { AppState } from "react-native";
 
+import { isInBackground } from "@/services/device/foreground";
 import { takeHeldLink } from "@/services/session/heldLink";
 
 /** Opens the link that was waiting for this sign-in. */
@@ -9,7 +9,7 @@ export function useHeldLink(): void {
   const open = useEffectEvent(useLinkTo());
   useEffect(() => {
     // A sign-in reaches every tab of a browser, and the link belongs in the one in view.
-    if (AppState.currentState === "background") return;
+    if (isInBackground()) return;
     void takeHeldLink().then((path) => path && open(path));
   }, []);
 }

@@ -2,8 +2,8 @@ import { useIsFocused } from "@react-navigation/native";
 import type { Notice, Page } from "@sidejudge/core";
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { AppState } from "react-native";
 
+import { isInBackground } from "@/services/device/foreground";
 import { itemsOf, type PagedQuery, usePagedQuery } from "@/services/query/usePagedQuery";
 
 import { countUnread, fetchNotices, markRead } from "../repositories/notificationRepository";
@@ -40,7 +40,7 @@ export function useNotices(): PagedQuery<Page<Notice>> {
   const settled = focused && notices.isSuccess && !notices.isFetching;
   const showsUnread = settled && itemsOf(notices.data).some(({ read }) => !read);
   useEffect(() => {
-    if (showsUnread && AppState.currentState !== "background") markAsRead(undefined);
+    if (showsUnread && !isInBackground()) markAsRead(undefined);
   }, [showsUnread, markAsRead]);
 
   return notices;

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { AppState } from "react-native";
 
+import { isInBackground } from "@/services/device/foreground";
 import { useSocketEvent } from "@/services/socket/hooks";
 
 import { useMarkRead } from "./useNotices";
@@ -10,7 +10,7 @@ export function useWatchedVerdict(liftId: string): void {
   const navigation = useNavigation();
   const markRead = useMarkRead();
   useSocketEvent("notification.new", ({ notification: { id, type, refId } }) => {
-    const watching = navigation.isFocused() && AppState.currentState !== "background";
+    const watching = navigation.isFocused() && !isInBackground();
     if (watching && type === "analysis" && refId === liftId) markRead([id]);
   });
 }
