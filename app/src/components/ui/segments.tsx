@@ -16,7 +16,10 @@ export function Segments<T>({
   className,
 }: ChoiceProps<T>): ReactElement {
   // Many segments, or large ones, only fit a small phone when each is as wide as its word.
-  const width = useLargeType() || options.length > 3 ? "grow" : "flex-1";
+  const isCrowded = useLargeType() || options.length > 3;
+  // On a phone equal shares take the whole row, and "kg" and "lb" are equally wide without them.
+  const width =
+    isCrowded || options.every((option) => option.label.length <= 2) ? "grow" : "flex-1";
   const unanswered = !options.some((option) => option.value === value);
   return (
     <View
