@@ -1,3 +1,5 @@
+import { availableParallelism } from "node:os";
+
 import { defineConfig } from "@playwright/test";
 
 import { PHONE } from "./test/browser/support/chromium";
@@ -7,6 +9,8 @@ export default defineConfig({
   // Each run has its own folder, since Playwright empties it at the start.
   outputDir: `test-results/${(process.env.BROWSER_TEST_RUN ??= String(process.pid))}`,
   fullyParallel: true,
+  // On two cores the default is one, which idles while a camera plays its clip.
+  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   timeout: 240_000,
