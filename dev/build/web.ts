@@ -1,4 +1,5 @@
 import { cp, readdir, readFile, rename, rm, writeFile } from "node:fs/promises";
+import { availableParallelism } from "node:os";
 import path from "node:path";
 import { promisify } from "node:util";
 import { brotliCompress, constants, gzip } from "node:zlib";
@@ -49,7 +50,9 @@ export async function buildWeb(): Promise<void> {
       console.error("Building the web app…");
       // A running server keeps the old build until the new one is whole.
       const draft = `${WEB_DIR}.draft`;
-      await runExpo(["export", "--platform", "web", "--output-dir", draft]);
+      // On two cores Metro would use one.
+      const workers = ["--max-workers", String(Math.min(availableParallelism(), 8))];
+      await runExpo(["export", "--platform", "web", "--output-dir", draft, ...workers]);
       await addServiceWorker(draft);
       const files = (await readdir(draft, { recursive: true })).filter((name) =>
         COMPRESSIBLE.test(name),
