@@ -1,18 +1,18 @@
 import type { OpenFile } from "./takeFiles.types";
 
-/** Long enough for the browser to have started reading the file. */
+/** A browser goes on reading after a download's click, and after a video has left the page. */
 const REVOKE_AFTER_MS = 60_000;
 
 export function openBlob(blob: Blob): OpenFile {
   const uri = URL.createObjectURL(blob);
-  return { uri, close: () => URL.revokeObjectURL(uri) };
+  return { uri, close: () => void setTimeout(() => URL.revokeObjectURL(uri), REVOKE_AFTER_MS) };
 }
 
 /** Saves a file to the browser's downloads. */
 export function download(file: File): void {
   const { uri, close } = openBlob(file);
   Object.assign(document.createElement("a"), { href: uri, download: file.name }).click();
-  setTimeout(close, REVOKE_AFTER_MS);
+  close();
 }
 
 /** What lies behind a `blob:` or `data:` URL. */
