@@ -4,6 +4,7 @@ import { API, type Session } from "@sidejudge/core";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 
 import { replaceSession, sessionKeeper } from "@/services/session/store";
+import { useSocketConnected } from "@/services/socket/hooks";
 
 import { App } from "./App";
 import { App as DevelopmentApp } from "../../dev/app/App";
@@ -89,6 +90,7 @@ test("the local PushService gives a banner in the app, and behind it an alert th
   await replaceSession(lifter);
   render(<DevelopmentApp />);
   await screen.findByText("Follow athletes or switch to Discover.");
+  await waitFor(() => expect(useSocketConnected.getState()).toBe(true));
 
   await follow(first);
   await screen.findByText(`${first.user.displayName} started following you.`);
