@@ -21,7 +21,6 @@ export default defineConfig([
       "import/ignore": ["node_modules"],
     },
     rules: {
-      "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/order": [
         "error",
         {
