@@ -2,7 +2,7 @@ import { availableParallelism } from "node:os";
 
 import { defineConfig } from "@playwright/test";
 
-import { PHONE } from "./test/browser/support/chromium";
+import { CHROMIUM, PHONE } from "./test/browser/support/chromium";
 
 export default defineConfig({
   testDir: "test/browser",
@@ -15,5 +15,5 @@ export default defineConfig({
   reporter: "list",
   timeout: 240_000,
   expect: { timeout: 30_000 },
-  use: { ...PHONE, actionTimeout: 30_000, screenshot: "only-on-failure" },
+  use: { ...PHONE, launchOptions: CHROMIUM, actionTimeout: 30_000, screenshot: "only-on-failure" },
 });

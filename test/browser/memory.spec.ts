@@ -3,7 +3,8 @@ import type { CDPSession } from "@playwright/test";
 import { lifterVideo } from "../lifter";
 import { button } from "./controls";
 import { openCamera, PATIENTLY } from "./recording";
-import { expect, openAs, test } from "./support";
+import { expect, openAs } from "./support";
+import { test } from "./support/camera";
 
 /** A camera screen that stays in memory holds over 200. */
 const STRAY_NODES = 100;

@@ -5,7 +5,8 @@ import { API } from "@sidejudge/core";
 import { lifterVideo } from "../lifter";
 import { button, confirmWith } from "./controls";
 import { openCamera, PATIENTLY, stageClip } from "./recording";
-import { expect, expectAccessible, openAs, test } from "./support";
+import { expect, expectAccessible, openAs } from "./support";
+import { test } from "./support/camera";
 import { inspectVideo } from "../services/inspect-video";
 
 test("acceptance check 5: in airplane mode a lift is local and saved, and uploads on reconnect", async ({

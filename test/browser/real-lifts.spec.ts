@@ -15,7 +15,8 @@ import {
   submitTake,
   watchReadouts,
 } from "./recording";
-import { expect, type FakeCamera, openAs, test } from "./support";
+import { expect, openAs } from "./support";
+import { type FakeCamera, test } from "./support/camera";
 
 test.skip(!HAS_SHARED_MATERIAL, "The clips of real lifts are not beside the project.");
 

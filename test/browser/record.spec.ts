@@ -12,7 +12,8 @@ import {
   submitTake,
   watchReadouts,
 } from "./recording";
-import { expect, expectAccessible, openAs, test } from "./support";
+import { expect, expectAccessible, openAs } from "./support";
+import { test } from "./support/camera";
 
 /** Slow enough for a busy machine that tracks two frames a second. */
 const SLOW_SQUAT = {

@@ -6,7 +6,8 @@ import type { Discipline } from "@sidejudge/core";
 
 import { openTab } from "./community";
 import { button } from "./controls";
-import { expect, type FakeCamera } from "./support";
+import { expect } from "./support";
+import type { FakeCamera } from "./support/camera";
 import { probeVideo } from "../../server/src/services/video";
 
 /** The clip's first frame stands this long, which is the time there is to start recording. */

@@ -36,6 +36,10 @@ async function migratedImage(): Promise<Blob> {
   return new Blob([await readFile(file)]);
 }
 
+export async function openMemoryDatabase(): Promise<Connection> {
+  return connectTo(await startPglite({ loadDataDir: await migratedImage() }));
+}
+
 /** An empty database on the server that the `postgres` test project starts. */
 export function createPostgresDatabase(): Promise<string> {
   const url = process.env.TEST_POSTGRES_URL;
@@ -52,8 +56,20 @@ export async function openBareDatabase(log: Logger): Promise<Connection> {
 
 /** The same with today's schema. */
 export async function openTestDatabase(log: Logger): Promise<Connection> {
-  if (!ON_POSTGRES) return connectTo(await startPglite({ loadDataDir: await migratedImage() }));
+  if (!ON_POSTGRES) return openMemoryDatabase();
   const connection = await openBareDatabase(log);
   await migrateDatabase(connection.pool);
   return connection;
+}
+
+async function emptyTables({ pool }: Connection): Promise<void> {
+  const { rows } = await pool.query(`
+    select format('%I.%I', schemaname, tablename) as name from pg_tables
+    where schemaname in ('public', 'graphile_worker') and tablename <> 'migrations'`);
+  await pool.query(`truncate ${rows.map(({ name }) => name).join()} restart identity`);
+}
+
+/** Closing what is lent empties the database for the next test, which is faster than a new one. */
+export function lend(connection: Connection): Connection {
+  return { ...connection, close: () => emptyTables(connection) };
 }

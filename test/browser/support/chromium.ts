@@ -1,4 +1,9 @@
-import { type Browser, type BrowserContextOptions, chromium } from "@playwright/test";
+import {
+  type Browser,
+  type BrowserContextOptions,
+  chromium,
+  type LaunchOptions,
+} from "@playwright/test";
 
 import { findProgram } from "../../../dev/setup/programs.mjs";
 
@@ -13,15 +18,14 @@ export const PHONE = {
   permissions: ["camera", "microphone"],
 } satisfies BrowserContextOptions;
 
-/** Starts the system's Chromium. Its camera plays the file, which it reads when first opened. */
+/** The system's Chromium, with a camera that shows a test pattern. */
+export const CHROMIUM = {
+  executablePath: findProgram("chromium"),
+  args: ["--use-fake-device-for-media-stream", "--deny-permission-prompts", "--disable-gpu"],
+} satisfies LaunchOptions;
+
+/** Its camera plays the file, which it reads when first opened. */
 export function launchChromium(cameraPath: string): Promise<Browser> {
-  return chromium.launch({
-    executablePath: findProgram("chromium"),
-    args: [
-      "--use-fake-device-for-media-stream",
-      `--use-file-for-fake-video-capture=${cameraPath}`,
-      "--deny-permission-prompts",
-      "--disable-gpu",
-    ],
-  });
+  const args = [...CHROMIUM.args, `--use-file-for-fake-video-capture=${cameraPath}`];
+  return chromium.launch({ ...CHROMIUM, args });
 }
