@@ -6,6 +6,9 @@ import { defineConfig } from "vitest/config";
 /** These run twice: on the embedded database, and on a real PostgreSQL. */
 const ON_A_DATABASE = "server/src/{features,socket,services/jobs}/**/*.test.ts";
 const POSTGRES_ONLY = "{server/src,test}/**/*.postgres.test.ts";
+/** Rules without state, a server or a program. */
+const PURE = "{packages/*/src,app/src/{features,lib},test/{judging,lifter}}/**/*.test.ts";
+const NATIVE = "**/*.native.test.ts";
 
 const resolve = { alias: { "@": fileURLToPath(new URL("app/src", import.meta.url)) } };
 const patience = { testTimeout: 120_000, hookTimeout: 120_000 };
@@ -22,7 +25,7 @@ export default defineConfig({
           ...patience,
           name: "main",
           include: ["{app/src,packages/*/src,server/src,test,dev}/**/*.test.ts"],
-          exclude: ["**/*.native.test.ts", ON_A_DATABASE, POSTGRES_ONLY],
+          exclude: [NATIVE, ON_A_DATABASE, POSTGRES_ONLY, PURE],
         },
       },
       // Each of these files starts a server of its own, so they can share loaded modules.
@@ -44,6 +47,10 @@ export default defineConfig({
           globalSetup: "test/setup/postgres.ts",
           env: { TEST_DATABASE: "postgres" },
         },
+      },
+      {
+        resolve,
+        test: { ...patience, name: "pure", include: [PURE], exclude: [NATIVE], isolate: false },
       },
     ],
   },
