@@ -28,7 +28,7 @@ import { findFaults, FULL_SCORE } from "./verdict/findings";
 import { otherLift } from "./verdict/other-lift";
 
 /** Stored with each verdict. Raise it when a rule changes. */
-const JUDGE_VERSION = 2;
+const JUDGE_VERSION = 3;
 
 export type JudgeOptions = {
   discipline: Discipline;

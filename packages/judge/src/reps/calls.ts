@@ -1,9 +1,9 @@
 import type { Call, Evidence } from "@sidejudge/core";
 
 import { inPicture, seenOnOneSide } from "../body/measures";
-import type { CallRule } from "../lifts/rules";
+import type { CallRule, LiftRules } from "../lifts/rules";
 import { mostly } from "../numbers";
-import type { Turn } from "./rep";
+import type { Rep, Turn } from "./rep";
 
 type Ruling = { call: Call; evidence: Evidence };
 
@@ -44,4 +44,8 @@ export function makeCall({ samples, extreme, whole }: Turn, rule: CallRule): Rul
 
 export function passes(turn: Turn, rule: CallRule): boolean {
   return makeCall(turn, rule).call === "pass";
+}
+
+export function isFull({ low, high }: Pick<Rep, "low" | "high">, rules: LiftRules): boolean {
+  return passes(low, rules.depth) && passes(high, rules.lockout);
 }

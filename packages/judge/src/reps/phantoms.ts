@@ -1,6 +1,6 @@
 // Behind a plate or a spotter the model can read swings that the bar never made.
 import { endAtLockout } from "./ascents";
-import { passes } from "./calls";
+import { isFull, passes } from "./calls";
 import type { Trace } from "./phase";
 import { describeRep, type Rep } from "./rep";
 import { between, highest, type Sample } from "./samples";
@@ -30,18 +30,24 @@ export function withoutPhantoms(
   rules: LiftRules,
   barTrace: Trace,
 ): Rep[] {
-  const paths = set.flatMap(({ rising, falling }) => [rising, falling]);
-  const longest = Math.max(...paths.map((path) => seenTravel(path, barTrace)));
-  const isStill = (path: Trace): boolean => seenTravel(path, barTrace) < STILL_SHARE * longest;
+  // A trace can drift one way, so a rise is held against rises, and a fall against falls.
+  const longestRise = Math.max(...set.map(({ rising }) => seenTravel(rising, barTrace)));
+  const longestFall = Math.max(...set.map(({ falling }) => seenTravel(falling, barTrace)));
+  const isStill = (path: Trace, longest: number): boolean =>
+    seenTravel(path, barTrace) < STILL_SHARE * longest;
+
   // The picture can mislead too, so a swing that the landmarks show in full stands.
-  const isFull = ({ high }: Rep, { low }: Rep): boolean =>
-    passes(high, rules.lockout) && passes(low, rules.depth);
+  const isPhantom = (rep: Rep): boolean =>
+    isStill(rep.rising, longestRise) && isStill(rep.falling, longestFall) && !isFull(rep, rules);
+  // A bar that rises after a lockout has begun a new rep, even if its way down wasn't seen.
+  const startsAnew = (last: Rep, { rising, low }: Rep): boolean =>
+    passes(last.high, rules.lockout) && (passes(low, rules.depth) || !isStill(rising, longestRise));
 
   const reps: Rep[] = [];
   for (const rep of set) {
-    if (isStill(rep.rising) && isStill(rep.falling) && !isFull(rep, rep)) continue;
+    if (isPhantom(rep)) continue;
     const last = reps.at(-1);
-    if (last && isStill([last.top, rep.bottom]) && !isFull(last, rep)) {
+    if (last && isStill([last.top, rep.bottom], longestFall) && !startsAnew(last, rep)) {
       const top = highest(last.top, between(samples, last.top, rep.top));
       const joined = endAtLockout({ ...last, top, after: rep.after }, samples, rules);
       reps[reps.length - 1] = describeRep(joined, samples, rules);

@@ -4,7 +4,7 @@ import { bothSides } from "../body/measures";
 import type { Posture } from "../body/posture";
 import type { LiftRules } from "../lifts/rules";
 import { medianOf } from "../numbers";
-import { passes } from "./calls";
+import { isFull } from "./calls";
 import { movementEnds, type Pace, pacesOf } from "./movement-ends";
 import { fitMovement } from "./movement-fit";
 import { phaseOf, type TimeSpan, type Trace } from "./phase";
@@ -76,9 +76,7 @@ function timePhases(reps: Rep[], rules: LiftRules, barTrace: Trace): Phase[] {
 function barTravels(reps: Rep[], rules: LiftRules): number[] {
   const measured = ({ bottom, top }: Rep): number =>
     (barHeight(top, rules) - barHeight(bottom, rules)) / bottom.stature;
-  const isFull = ({ low, high }: Rep): boolean =>
-    passes(low, rules.depth) && passes(high, rules.lockout);
-  const alike = rules.hasFixedTravel ? reps.filter(isFull) : [];
+  const alike = rules.hasFixedTravel ? reps.filter((rep) => isFull(rep, rules)) : [];
   const usual = medianOf(alike, measured);
   return reps.map((rep) => (alike.includes(rep) ? usual : measured(rep)));
 }
