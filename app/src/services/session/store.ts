@@ -37,10 +37,11 @@ function store(session: Session | null, expelled?: boolean): Promise<void> {
 }
 
 const locks = createLocks();
+let leaving = false;
 
 export const sessionKeeper = {
   read: sessionVault.read,
-  write: (session): Promise<void> => store(session, session === null),
+  write: (session): Promise<void> => store(session, session === null && !leaving),
   exclusively: <T>(task: () => Promise<T>): Promise<T> => locks.request("sidejudge.session", task),
 } satisfies SessionKeeper;
 
@@ -58,6 +59,12 @@ export function replaceSession(session: Session | null): Promise<Session | null>
     await store(session);
     return previous;
   });
+}
+
+/** Runs a task in which the server ends the sign-in at the user's wish. */
+export function leaveWillingly(task: () => Promise<void>): Promise<void> {
+  leaving = true;
+  return task().finally(() => (leaving = false));
 }
 
 /** Keeps the server's latest word on the user, unless they have signed out since. */

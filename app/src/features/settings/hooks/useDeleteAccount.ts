@@ -4,14 +4,16 @@ import { toast } from "@/components/ui/toast";
 import { deleteAccount } from "@/features/account/repositories/accountRepository";
 import { signOut } from "@/features/auth/repositories/authRepository";
 import { useTakeActions } from "@/features/queue/hooks/useTakeActions";
+import { leaveWillingly } from "@/services/session/store";
 
 export function useDeleteAccount(): UseMutationResult<void, Error, void> {
   const { discardAll } = useTakeActions();
   return useMutation({
-    async mutationFn() {
-      await deleteAccount();
-      await discardAll().finally(signOut);
-      toast.success("Your account is deleted");
-    },
+    mutationFn: () =>
+      leaveWillingly(async () => {
+        await deleteAccount();
+        await discardAll().finally(signOut);
+        toast.success("Your account is deleted");
+      }),
   });
 }
