@@ -1,5 +1,7 @@
 import { LIMITS } from "@sidejudge/core";
 
+import { openBlob } from "@/services/device/browserFiles";
+
 import { VIDEO_BITS_PER_S } from "./recordingSettings";
 import type { Footage, Recording } from "./types";
 
@@ -29,8 +31,8 @@ export async function recordStream(stream: MediaStream): Promise<Recording> {
       clearTimeout(limit);
       picture?.removeEventListener("ended", cutShort);
       if (data.size === 0) return reject(new Error("The recorder gave no data."));
-      const uri = URL.createObjectURL(data);
-      resolve({ uri, interrupted, release: () => URL.revokeObjectURL(uri) });
+      const { uri, close } = openBlob(data);
+      resolve({ uri, interrupted, release: close });
     };
   });
   return { stop, footage };
