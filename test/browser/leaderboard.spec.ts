@@ -58,6 +58,9 @@ test("acceptance check 8: country DE and bench show German benches, with the own
   await choose(page, "Bench");
   await expect.poll(() => ranking(page)).toEqual(["1 German Rival", "2 German Viewer"]);
   await expect(ownRank(page)).toHaveAccessibleName(/^Rank 2, German Viewer, 120 kg/);
+  const pinned = (await ownRank(page).boundingBox())!;
+  expect(pinned.y, "at the screen's foot").toBeGreaterThan(0.7 * page.viewportSize()!.height);
+  await expect(ownRank(page)).toBeInViewport();
 
   await page.reload();
   await button(page, "Clear Germany").click();
@@ -77,6 +80,7 @@ test("the own row shows its true rank before its page is read", async ({ page, s
 
   await openAs(page, viewer, "leaderboard");
   await expect(ownRank(page)).toHaveAccessibleName(/^Rank 23, Far Down/);
+  await expect(ownRank(page)).toBeInViewport();
 
   await test.step("in a wide window, a wheel beside the list scrolls it", async () => {
     const phone = page.viewportSize()!;

@@ -3,7 +3,7 @@ import { API, toKilograms } from "@sidejudge/core";
 
 import { card, openCard, openTab, ownRank } from "./community";
 import { button, choose, confirmWith } from "./controls";
-import { expect, expectAccessible, openAs, test } from "./support";
+import { expect, expectAccessible, holdAnswer, openAs, test } from "./support";
 
 async function manage(page: Page, option: string) {
   await button(page, "Manage lift").click();
@@ -61,8 +61,9 @@ test("a comment survives leaving and a lost reply, counts on its card, and can b
   await button(page, "0 comments").click();
   await expect(page.getByText("No comments yet")).toBeInViewport();
 
-  await page.route("**/comments", (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  const answer = await holdAnswer(page, "POST", "**/comments");
   await button(page, "Send").click();
+  await answer.lose();
   await expect(page.getByRole("alert")).toContainText("Can't reach the server");
   await button(page, "Send").click();
   await expect(comments(page)).toHaveText([/<b>Deep<\/b> enough/]);

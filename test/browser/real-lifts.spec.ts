@@ -46,9 +46,7 @@ test("a new lifter films three deep squats, earns the badge and stands on the le
   await signUp(page);
   await openCamera(page, { weight: "100", reps: 3 });
   const readouts = await watchReadouts(page);
-  await expect
-    .poll(async () => (await readouts()).lights, PATIENTLY)
-    .toContain("Depth light green: Depth");
+  await expect.poll(readouts, PATIENTLY).toHaveProperty(["Depth light green: Depth"]);
 
   await recordSet(page, await stageClip(camera, sharedClip("squat-17")));
   await submitTake(page);

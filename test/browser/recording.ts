@@ -11,7 +11,7 @@ import type { FakeCamera } from "./support/camera";
 import { probeVideo } from "../../server/src/services/video";
 
 /** The clip's first frame stands this long, which is the time there is to start recording. */
-const HOLD_START_S = 4;
+const HOLD_START_S = 6;
 const HOLD_END_S = 35;
 const RUN_OUT_S = 2;
 
@@ -67,18 +67,18 @@ export async function recordSet(page: Page, endS: number): Promise<void> {
   await expect(button(page, "Submit")).toBeVisible();
 }
 
-type Readouts = { lights: string[]; kneeDegs: number[] };
+/** The knee angles that were shown with each state of the depth light. */
+type Readouts = Record<string, number[]>;
 
 /** Notes what the camera screen shows, since a light can be gone in a moment. */
 export async function watchReadouts(page: Page): Promise<() => Promise<Readouts>> {
   const noted = await page.evaluateHandle(() => {
-    const seen: Readouts = { lights: [], kneeDegs: [] };
+    const seen: Readouts = {};
     setInterval(() => {
       const light = document.querySelector("[aria-label^='Depth light']")?.ariaLabel;
-      if (light && light !== seen.lights.at(-1)) seen.lights.push(light);
       const knee = document.querySelector<HTMLInputElement>("[aria-label='Knee angle']");
       const kneeDeg = parseInt(knee?.value ?? "", 10);
-      if (kneeDeg && kneeDeg !== seen.kneeDegs.at(-1)) seen.kneeDegs.push(kneeDeg);
+      if (light) (seen[light] ??= []).push(...(kneeDeg ? [kneeDeg] : []));
     }, 40);
     return seen;
   });

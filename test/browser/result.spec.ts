@@ -121,6 +121,9 @@ test("acceptance check 11: Share PR opens the share sheet with the video and the
   });
   await openRecord(page, server);
   await button(page, "Share PR").click();
+  await expect(page.getByTestId("share-card")).toHaveText(
+    /SQUAT.*200kg × 1DOTS135\.02FORM82VERIFIED/,
+  );
   await button(page, "Share video with card").click(PATIENTLY);
   await expectAccessible(page);
 

@@ -4,7 +4,7 @@ import { API } from "@sidejudge/core";
 import sharp from "sharp";
 
 import { button, confirmWith, field, heading } from "./controls";
-import { expect, expectAccessible, openAs, test } from "./support";
+import { expect, expectAccessible, holdAnswer, openAs, test } from "./support";
 import { newCredentials, signUpAthlete } from "../server/sign-up";
 
 test("settings are saved, and one that cannot be saved goes back", async ({
@@ -75,8 +75,13 @@ test("a lifter unblocks someone, exports their lifts and deletes their account",
 
   await button(page, "Delete account").click();
   await expectAccessible(page);
+  // The socket can tell of the ended sign-in before the answer arrives.
+  const answer = await holdAnswer(page, "DELETE", "**/account");
   await confirmWith(page, "Delete account");
   await expect(heading(page, "Sidejudge")).toBeVisible();
+  expect(await page.getByText("You were signed out").count()).toBe(0);
+  await answer.deliver();
+  await expect(page.getByText("Your account is deleted")).toBeVisible();
   expect((await other.call(API.getFeed, { query: { scope: "discover" } })).items).toEqual([]);
 });
 

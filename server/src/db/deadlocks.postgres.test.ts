@@ -58,14 +58,15 @@ test.each([
 ])(
   "notifications are read while a deletion takes the %s and then the %s",
   async (first, second) => {
-    const [owner, fan] = [await server.athlete(), await server.athlete()];
-    const params = { id: (await server.scoredLift(owner)).id };
-    await fan.call(API.react, { params: { ...params, kind: "fire" } });
-    const noticeOf = (type: string) =>
-      sql`select from notifications where lift_id = ${params.id} and type = ${type} for update`;
-
+    // If the machine stalls, the server's check comes too early. This side then loses, and is retried.
     const { reading } = await db.transaction(async (tx) => {
-      await tx.execute(sql`set local deadlock_timeout = '1h'`);
+      const [owner, fan] = [await server.athlete(), await server.athlete()];
+      const params = { id: (await server.scoredLift(owner)).id };
+      await fan.call(API.react, { params: { ...params, kind: "fire" } });
+      const noticeOf = (type: string) =>
+        sql`select from notifications where lift_id = ${params.id} and type = ${type} for update`;
+
+      await tx.execute(sql`set local deadlock_timeout = '5s'`);
       await tx.execute(noticeOf(first));
       const reading = owner.send(API.markRead, { body: {} });
       await eventually(() => db.$count(WAITING));

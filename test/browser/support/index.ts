@@ -8,6 +8,7 @@ import { lend, openMemoryDatabase } from "../../server/database";
 
 export { expect };
 export { expectAccessible } from "./accessibility";
+export { holdAnswer } from "./network";
 export { openAs } from "./session";
 
 type Fixtures = { server: TestServer; watchdog: Watchdog };

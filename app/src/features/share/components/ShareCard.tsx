@@ -65,6 +65,7 @@ export function ShareCard({ lift, ref, onLayout }: ShareCardProps): ReactElement
     <View aria-hidden className="pointer-events-none absolute -left-[9999px] top-0">
       <View
         ref={ref}
+        testID="share-card"
         collapsable={false}
         onLayout={onLayout}
         className="justify-between bg-card"
