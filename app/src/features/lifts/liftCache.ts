@@ -1,10 +1,13 @@
 import type { Lift, LiftSummary, Page } from "@sidejudge/core";
 import type { InfiniteData, QueryClient, QueryKey } from "@tanstack/react-query";
 
+import { readAgain } from "@/services/query/readAgain";
 import { itemsOf } from "@/services/query/usePagedQuery";
 
+export const ANY_LIFT_KEY = ["lift"];
+
 export function liftKey(liftId: string): QueryKey {
-  return ["lift", liftId];
+  return [...ANY_LIFT_KEY, liftId];
 }
 
 /** Every paged list of lifts takes its key from here, so that a change to one reaches them all. */
@@ -43,7 +46,7 @@ export function patchCachedLift(
 
   // An answer already on its way may be older than the change.
   for (const queryKey of [liftKey(liftId), liftListKey()]) {
-    void client.invalidateQueries({ queryKey, fetchStatus: "fetching" });
+    void readAgain(client, { queryKey, fetchStatus: "fetching" });
   }
 }
 
@@ -66,5 +69,5 @@ export function forgetCached(client: QueryClient, goneId: string): void {
     ({ id, userId }) => id === goneId || userId === goneId,
     () => [],
   );
-  void client.invalidateQueries();
+  void readAgain(client);
 }

@@ -49,3 +49,12 @@ export function useSocketEvent<T extends SocketEvent["type"]>(
   const onEvent = useEffectEvent(handler);
   useEffect(() => watchSocketEvent(type, (event) => onEvent(event)), [type]);
 }
+
+/** For catching up with the events that were missed. */
+export function useSocketOpening(handler: () => void): void {
+  const connected = useSocketConnected();
+  const onOpen = useEffectEvent(handler);
+  useEffect(() => {
+    if (connected) onOpen();
+  }, [connected]);
+}

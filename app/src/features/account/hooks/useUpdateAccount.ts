@@ -1,6 +1,8 @@
 import type { User, UserChanges } from "@sidejudge/core";
 import { useMutation, type UseMutationResult, useQueryClient } from "@tanstack/react-query";
 
+import { readAgain } from "@/services/query/readAgain";
+
 import { ACCOUNT_KEY } from "./useAccountRefresh";
 import { updateAccount } from "../repositories/accountRepository";
 
@@ -21,7 +23,7 @@ export function useAccountMutation<Result, Input = void>(
     scope: { id: "account" },
     onMutate: () => client.cancelQueries({ queryKey: ACCOUNT_KEY }),
     // The name, picture and place stand in nearly every list.
-    onSuccess: () => void client.invalidateQueries(),
+    onSuccess: () => void readAgain(client),
   });
 }
 

@@ -1,6 +1,7 @@
 import type { Athlete } from "@sidejudge/core";
 import { useQueryClient } from "@tanstack/react-query";
 
+import { readAgain } from "@/services/query/readAgain";
 import { useServerToggle } from "@/services/query/useServerToggle";
 
 import { athleteKey } from "./useAthlete";
@@ -24,7 +25,7 @@ export function useFollow(athlete: Athlete): { shown: Athlete; toggle: () => voi
         (cached) => cached && withFollow(cached, followed),
       );
       // Following decides which lifts are seen, in every list.
-      void client.invalidateQueries();
+      void readAgain(client);
     },
   });
   return { shown: withFollow(athlete, on), toggle };

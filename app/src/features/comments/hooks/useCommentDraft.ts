@@ -7,6 +7,7 @@ import { create } from "zustand";
 import { useAccount } from "@/features/account/hooks/useAccount";
 import { liftKey } from "@/features/lifts/liftCache";
 import { messageOf } from "@/services/api/errors";
+import { readAgain } from "@/services/query/readAgain";
 
 import { addComment, type NewComment } from "../repositories/commentRepository";
 
@@ -39,7 +40,7 @@ export function useCommentDraft(liftId: string, onSent: () => void): CommentDraf
     onSuccess(_comment, sent) {
       // Text that was typed since stays.
       if (useDrafts.getState()[key] === sent) useDrafts.setState({ [key]: undefined });
-      return client.invalidateQueries({ queryKey: liftKey(liftId) });
+      return readAgain(client, { queryKey: liftKey(liftId) });
     },
   });
 

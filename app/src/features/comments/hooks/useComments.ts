@@ -7,6 +7,7 @@ import {
 } from "@tanstack/react-query";
 
 import { liftKey } from "@/features/lifts/liftCache";
+import { readAgain } from "@/services/query/readAgain";
 import { type PagedQuery, usePagedQuery } from "@/services/query/usePagedQuery";
 
 import { deleteComment, fetchComments } from "../repositories/commentRepository";
@@ -31,6 +32,6 @@ export function useDeleteComment({
   return useMutation({
     mutationFn: () => deleteComment(id),
     // Also after a failure, since it may be only the reply that was lost.
-    onSettled: () => client.invalidateQueries({ queryKey: liftKey(liftId) }),
+    onSettled: () => readAgain(client, { queryKey: liftKey(liftId) }),
   });
 }

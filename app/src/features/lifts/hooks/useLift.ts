@@ -6,6 +6,7 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 
+import { readAgain } from "@/services/query/readAgain";
 import { useSocketConnected } from "@/services/socket/hooks";
 
 import { liftKey, refreshCards } from "../liftCache";
@@ -16,7 +17,7 @@ const POLL_MS = 3000;
 /** A changed lift can move records, boards and feeds, so all else is read again. */
 export function showChangedLift(queryClient: QueryClient, lift: Lift): void {
   queryClient.setQueryData(liftKey(lift.id), lift);
-  void queryClient.invalidateQueries();
+  void readAgain(queryClient);
 }
 
 /** One lift with its verdict. While the socket is down, one in analysis is polled. */

@@ -1,5 +1,7 @@
 import { useMutation, type UseMutationResult, useQueryClient } from "@tanstack/react-query";
 
+import { readAgain } from "@/services/query/readAgain";
+
 import { sendRuling } from "../repositories/moderationRepository";
 import type { Ruling, Target } from "../rulings";
 
@@ -13,7 +15,7 @@ export function useRuling(
     onSuccess(_answer, ruling) {
       onRuled(ruling);
       // A ruling can move the queue, feeds, boards and profiles.
-      void client.invalidateQueries();
+      void readAgain(client);
     },
   });
 }

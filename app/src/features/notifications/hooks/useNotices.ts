@@ -4,6 +4,7 @@ import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 
 import { isInBackground } from "@/services/device/foreground";
+import { readAgain } from "@/services/query/readAgain";
 import { itemsOf, type PagedQuery, usePagedQuery } from "@/services/query/usePagedQuery";
 
 import { countUnread, fetchNotices, markRead } from "../repositories/notificationRepository";
@@ -22,7 +23,7 @@ export function useMarkRead(): (ids: string[] | undefined) => void {
     mutationFn: markRead,
     // Nobody asked for this, and the next look at the list tries again.
     meta: { silent: true },
-    onSuccess: () => client.invalidateQueries({ queryKey: UNREAD_KEY }),
+    onSuccess: () => readAgain(client, { queryKey: UNREAD_KEY }),
   }).mutate;
 }
 

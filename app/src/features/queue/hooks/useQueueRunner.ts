@@ -6,6 +6,7 @@ import { showChangedLift } from "@/features/lifts/hooks/useLift";
 import { holdPlainVideo } from "@/features/share/hooks/usePlainVideo";
 import { useOnline } from "@/services/device/connectivity";
 import { watchForeground } from "@/services/device/foreground";
+import { readAgain } from "@/services/query/readAgain";
 import { useSocketConnected, useSocketEvent } from "@/services/socket/hooks";
 
 import { rememberProvisional } from "./useProvisionalVerdict";
@@ -26,7 +27,7 @@ export function useQueueRunner(): void {
           showChangedLift(queryClient, lift);
           if (lift.isPR) await holdPlainVideo(take);
         },
-        onDiscarded: () => void queryClient.invalidateQueries(),
+        onDiscarded: () => void readAgain(queryClient),
         onPhotosRefused: () => toast.error("Not saved to Photos"),
       }),
     [queue, queryClient],

@@ -2,6 +2,7 @@ import type { AthleteSummary, Page } from "@sidejudge/core";
 import { useMutation, type UseMutationResult, useQueryClient } from "@tanstack/react-query";
 
 import { toast } from "@/components/ui/toast";
+import { readAgain } from "@/services/query/readAgain";
 import { type PagedQuery, usePagedQuery } from "@/services/query/usePagedQuery";
 
 import { fetchBlocked, unblock } from "../repositories/blockedRepository";
@@ -17,7 +18,7 @@ export function useUnblock(): UseMutationResult<void, Error, AthleteSummary> {
     async onSuccess(_nothing, { displayName }) {
       toast.success(`${displayName} is unblocked`);
       // Their lifts, comments and rows can now be in any list.
-      await client.invalidateQueries();
+      await readAgain(client);
     },
   });
 }
