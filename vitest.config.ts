@@ -6,7 +6,7 @@ import { defineConfig } from "vitest/config";
 /** These run twice: on the embedded database, and on a real PostgreSQL. */
 const ON_A_DATABASE = "server/src/{features,socket,services/jobs}/**/*.test.ts";
 const POSTGRES_ONLY = "{server/src,test}/**/*.postgres.test.ts";
-/** Rules without state, a server or a program. */
+/** These start no server and replace no module or global, so they can share loaded modules. */
 const PURE = "{packages/*/src,app/src/{features,lib},test/{judging,lifter}}/**/*.test.ts";
 const NATIVE = "**/*.native.test.ts";
 

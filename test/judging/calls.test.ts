@@ -101,6 +101,20 @@ it("verifies a bench press in which the model loses a hand at the chest", () => 
   expect(unmetOf(verdictOf(script, lostHand))).toEqual([]);
 });
 
+it("gives no bench badge to a dumbbell fly, in which both hands go wide and low", () => {
+  const script = { discipline: "bench", view: "diagonal", reps: 2 } as const;
+  const fly = changeLandmarks(trackOf(script), (_mark, index, { landmarks }) => {
+    const [left, right] = [landmarks[JOINT.leftElbow]!, landmarks[JOINT.rightElbow]!];
+    if (left.y < landmarks[JOINT.leftShoulder]!.y) return {};
+    const outwards = (left.x - right.x) / 2;
+    if (index === JOINT.leftWrist) return { x: left.x + outwards, y: left.y + 0.005 };
+    return index === JOINT.rightWrist ? { x: right.x - outwards, y: right.y + 0.005 } : {};
+  });
+  const verdict = verdictOf(script, fly);
+  expect(callsOf(verdict)).toEqual(["pass pass", "pass pass"]);
+  expect(verdict.verified).toBe(false);
+});
+
 it.each(VIEWS)("verifies a sumo deadlift from the %s", (view) => {
   expect(verdictOf({ discipline: "deadlift", sumo: true, view, reps: 2 })).toMatchObject({
     score: 100,
