@@ -1,5 +1,5 @@
 import { QueryClient, QueryObserver } from "@tanstack/react-query";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 
 import { readAgain } from "./readAgain";
 
@@ -22,3 +22,15 @@ test.each([{}, { queryKey: ["lift"] }, { fetchStatus: "fetching" as const }])(
     expect(screen.getCurrentResult()).toMatchObject({ status: "success", fetchStatus: "idle" });
   },
 );
+
+test("a download of what never changes goes on", async () => {
+  const client = new QueryClient();
+  const queryFn = vi.fn(() => new Promise((resolve) => setTimeout(resolve, 10, "bytes")));
+  const screen = new QueryObserver(client, { queryKey: ["video"], queryFn, staleTime: "static" });
+  onTestFinished(screen.subscribe(() => {}));
+
+  await readAgain(client);
+
+  expect(queryFn).toHaveBeenCalledOnce();
+  expect(screen.getCurrentResult().data).toBe("bytes");
+});

@@ -1,4 +1,10 @@
-import type { QueryClient, QueryFilters } from "@tanstack/react-query";
+import type { Query, QueryClient, QueryFilters } from "@tanstack/react-query";
+
+function awaitsChangeableData({ state, observers }: Query): boolean {
+  return (
+    state.data === undefined && observers.every(({ options }) => options.staleTime !== "static")
+  );
+}
 
 /**
  * After a change on the server. Invalidating alone would leave a query's first fetch under way, and
@@ -11,7 +17,7 @@ export async function readAgain(
   const outdated = new Set(client.getQueryCache().findAll(filters));
   void client.cancelQueries({
     type: "active",
-    predicate: (query) => outdated.has(query) && query.state.data === undefined,
+    predicate: (query) => outdated.has(query) && awaitsChangeableData(query),
   });
   await client.invalidateQueries({ predicate: (query) => outdated.has(query) });
 }

@@ -62,9 +62,16 @@ export function replaceSession(session: Session | null): Promise<Session | null>
 }
 
 /** Runs a task in which the server ends the sign-in at the user's wish. */
-export function leaveWillingly(task: () => Promise<void>): Promise<void> {
+export async function leaveWillingly(task: () => Promise<void>): Promise<void> {
   leaving = true;
-  return task().finally(() => (leaving = false));
+  try {
+    await task();
+  } catch (error) {
+    useSession.setState(({ accountId }) => ({ expelled: accountId === null }));
+    throw error;
+  } finally {
+    leaving = false;
+  }
 }
 
 /** Keeps the server's latest word on the user, unless they have signed out since. */
