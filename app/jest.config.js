@@ -10,6 +10,15 @@ const UNTRANSPILED = [
   "standard-navigation",
 ];
 
+/** Of those, the large ones without Flow or Expo's constants. Babel would take a minute over them. */
+const PLAIN = [
+  "react-native-(reanimated|gesture-handler|screens|svg|css-interop)",
+  "react-native/Libraries/Renderer/implementations",
+  "@react-navigation",
+  "@shopify/flash-list",
+  "sonner-native",
+];
+
 /** @type {import("jest").Config} */
 module.exports = {
   testTimeout: 120_000,
@@ -23,6 +32,10 @@ module.exports = {
     moduleNameMapper: {
       "\\.css$": "<rootDir>/../test/native/stylesheet.ts",
       "^@/(.*)$": "<rootDir>/src/$1",
+    },
+    transform: {
+      [`/node_modules/(${PLAIN.join("|")})/.+\\.[jt]sx?$`]:
+        "<rootDir>/../test/native/transpile.cjs",
     },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join("|")})`],
   })),
