@@ -3,10 +3,13 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { constants, setPriority } from "node:os";
 
+import { TOOL_ENVIRONMENT } from "./tool-environment";
+
 /** The first of the npm scripts that fails, after which none is started. */
 async function firstFailure(scripts: string[], priority?: number): Promise<string | null> {
   for (const script of scripts) {
     const npm = spawn(process.execPath, [process.env.npm_execpath!, "run", script], {
+      env: TOOL_ENVIRONMENT,
       stdio: "inherit",
     });
     if (priority !== undefined) setPriority(npm.pid!, priority);

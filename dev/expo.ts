@@ -4,13 +4,14 @@ import { text } from "node:stream/consumers";
 
 import { exclusively } from "./exclusively";
 import { inProject } from "./paths";
+import { TOOL_ENVIRONMENT } from "./tool-environment";
 
 const EXPO_CLI = inProject("node_modules/expo/bin/cli");
 
 function expoOptions(env: NodeJS.ProcessEnv): { cwd: string; env: NodeJS.ProcessEnv } {
   return {
     cwd: inProject("app"),
-    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...env },
+    env: { ...TOOL_ENVIRONMENT, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...env },
   };
 }
 
