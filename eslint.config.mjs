@@ -21,6 +21,8 @@ export default defineConfig([
       "import/ignore": ["node_modules"],
     },
     rules: {
+      // The type checker does this in a fraction of the time.
+      "import/namespace": "off",
       "import/order": [
         "error",
         {
