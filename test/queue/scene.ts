@@ -1,4 +1,4 @@
-// A server for the importing test file, and the steps that its tests share.
+// A server for a test file, and the steps that its tests share.
 import { API } from "@sidejudge/core";
 import { onTestFinished, vi } from "vitest";
 
@@ -10,24 +10,28 @@ import { createScriptedJudge } from "../server/scripted-judge";
 import { serverForFile } from "../server/suite";
 import { eventually } from "../services/processes";
 
-const judge = createScriptedJudge();
-export const judging = vi.spyOn(judge, "judge");
-export const server = await serverForFile({ judge });
-
 export const unharmed: Interceptor = (_step, run) => run();
 
-export async function lifterWithPhone({ online = true } = {}) {
-  judging.mockReset();
-  const athlete = await server.athlete();
-  const phone = new Phone(server.url, athlete);
-  phone.setOnline(online);
-  onTestFinished(async () => {
-    phone.kill();
-    await server.finishJobs();
-  });
-  const liftsOnServer = async () =>
-    (await athlete.call(API.listAthleteLifts, { params: { id: athlete.id } })).items;
-  return { athlete, phone, liftsOnServer };
+export async function sceneForFile() {
+  const judge = createScriptedJudge();
+  const judging = vi.spyOn(judge, "judge");
+  const server = await serverForFile({ judge });
+
+  async function lifterWithPhone({ online = true } = {}) {
+    judging.mockReset();
+    const athlete = await server.athlete();
+    const phone = new Phone(server.url, athlete);
+    phone.setOnline(online);
+    onTestFinished(async () => {
+      phone.kill();
+      await server.finishJobs();
+    });
+    const liftsOnServer = async () =>
+      (await athlete.call(API.listAthleteLifts, { params: { id: athlete.id } })).items;
+    return { athlete, phone, liftsOnServer };
+  }
+
+  return { server, judging, lifterWithPhone };
 }
 
 export function takeIn(phone: Phone, status: TakeStatus): Promise<Take> {

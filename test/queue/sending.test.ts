@@ -9,18 +9,18 @@ import { type Phone, type Recording, UNSAVED_FRAMES } from "./phone";
 import {
   chunkOf,
   drain,
-  judging,
-  lifterWithPhone,
   relaunch,
   requests,
   runUntil,
-  server,
+  sceneForFile,
   takeIn,
   unharmed,
 } from "./scene";
 import { RELEASES } from "../releases";
 import { verdictWith } from "../server/scripted-judge";
 import { eventually } from "../services/processes";
+
+const { judging, lifterWithPhone, server } = await sceneForFile();
 
 function expectStored({ disk, takes }: Phone, { video, track }: Recording, frames = track.frames) {
   const paths = partPaths(takes[0]!.localVideoPath);

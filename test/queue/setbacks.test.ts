@@ -9,16 +9,16 @@ import type { Interceptor } from "./phone";
 import {
   chunkOf,
   drain,
-  judging,
-  lifterWithPhone,
   relaunch,
   requests,
   runUntil,
-  server,
+  sceneForFile,
   takeIn,
   unharmed,
 } from "./scene";
 import { eventually } from "../services/processes";
+
+const { judging, lifterWithPhone, server } = await sceneForFile();
 
 const serverDown: Interceptor = ({ name }, run) =>
   name.startsWith("server.") ? Promise.reject(new ApiError("server", 503)) : run();

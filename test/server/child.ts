@@ -10,5 +10,5 @@ const ANSWERS = {
 };
 
 process.on("message", async (name: keyof typeof ANSWERS) => process.send?.(await ANSWERS[name]()));
-process.on("disconnect", () => void server.close());
+process.on("disconnect", () => void server.close().then(() => process.exit()));
 process.send?.({ url: server.url, video: video.toString("base64") });

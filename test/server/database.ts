@@ -36,8 +36,26 @@ async function migratedImage(): Promise<Blob> {
   return new Blob([await readFile(file)]);
 }
 
-export async function openMemoryDatabase(): Promise<Connection> {
-  return connectTo(await startPglite({ loadDataDir: await migratedImage() }));
+async function emptyTables({ pool }: Connection): Promise<void> {
+  const { rows } = await pool.query(`
+    select format('%I.%I', schemaname, tablename) as name from pg_tables
+    where schemaname in ('public', 'graphile_worker') and tablename <> 'migrations'`);
+  await pool.query(`truncate ${rows.map(({ name }) => name).join()} restart identity`);
+}
+
+const returned: Connection[] = [];
+
+/** Even loading one takes a second, so closing it only empties it for the next test. */
+async function borrowMemoryDatabase(): Promise<Connection> {
+  const connection =
+    returned.pop() ?? connectTo(await startPglite({ loadDataDir: await migratedImage() }));
+  return {
+    ...connection,
+    async close() {
+      await emptyTables(connection);
+      returned.push(connection);
+    },
+  };
 }
 
 /** An empty database on the server that the `postgres` test project starts. */
@@ -56,20 +74,8 @@ export async function openBareDatabase(log: Logger): Promise<Connection> {
 
 /** The same with today's schema. */
 export async function openTestDatabase(log: Logger): Promise<Connection> {
-  if (!ON_POSTGRES) return openMemoryDatabase();
+  if (!ON_POSTGRES) return borrowMemoryDatabase();
   const connection = await openBareDatabase(log);
   await migrateDatabase(connection.pool);
   return connection;
-}
-
-async function emptyTables({ pool }: Connection): Promise<void> {
-  const { rows } = await pool.query(`
-    select format('%I.%I', schemaname, tablename) as name from pg_tables
-    where schemaname in ('public', 'graphile_worker') and tablename <> 'migrations'`);
-  await pool.query(`truncate ${rows.map(({ name }) => name).join()} restart identity`);
-}
-
-/** Closing what is lent empties the database for the next test, which is faster than a new one. */
-export function lend(connection: Connection): Connection {
-  return { ...connection, close: () => emptyTables(connection) };
 }

@@ -49,12 +49,12 @@ export type TestServer = {
 /** All that a server keeps. */
 export type ServerData = { connection: Connection; storage: MemoryStorage; secret: string };
 
-export function emptyDataOn(connection: Connection): ServerData {
-  return { connection, storage: createMemoryStorage(), secret: randomBytes(32).toString("hex") };
-}
-
 async function openEmptyData(log: Logger): Promise<ServerData> {
-  return emptyDataOn(await openTestDatabase(log));
+  return {
+    connection: await openTestDatabase(log),
+    storage: createMemoryStorage(),
+    secret: randomBytes(32).toString("hex"),
+  };
 }
 
 type Options = {

@@ -1,10 +1,8 @@
 import { test as base, expect } from "@playwright/test";
 
 import { watch, type Watchdog } from "./watchdog";
-import type { Connection } from "../../../server/src/db/connection";
-import { createVideoJudge } from "../../../server/src/services/judging";
-import { emptyDataOn, startTestServer, type TestServer } from "../../server";
-import { lend, openMemoryDatabase } from "../../server/database";
+import { createVideoJudge, type VideoJudge } from "../../../server/src/services/judging";
+import { startTestServer, type TestServer } from "../../server";
 
 export { expect };
 export { expectAccessible } from "./accessibility";
@@ -14,20 +12,18 @@ export { openAs } from "./session";
 type Fixtures = { server: TestServer; watchdog: Watchdog };
 
 /** Each test has its own server, with the real judge and an empty database. */
-export const test = base.extend<Fixtures, { database: Connection }>({
-  database: [
+export const test = base.extend<Fixtures, { judge: VideoJudge }>({
+  judge: [
     async ({}, provide) => {
-      const database = await openMemoryDatabase();
-      await provide(database);
-      await database.close();
+      const judge = createVideoJudge({ threads: 1 });
+      // It outlasts each server, so that its models are loaded once.
+      await provide({ ...judge, close: async () => {} });
+      await judge.close();
     },
     { scope: "worker" },
   ],
-  server: async ({ database }, provide) => {
-    const server = await startTestServer({
-      judge: createVideoJudge({ threads: 1 }),
-      openData: async () => emptyDataOn(lend(database)),
-    });
+  server: async ({ judge }, provide) => {
+    const server = await startTestServer({ judge });
     await provide(server);
     await server.close();
   },
