@@ -18,10 +18,25 @@ export const PHONE = {
   permissions: ["camera", "microphone"],
 } satisfies BrowserContextOptions;
 
+const DISABLED_FEATURES = [
+  // Each window would spend over a second on its unseen address bar.
+  "WebUIOmniboxPopup,WebUIOmniboxAimPopup",
+  // This list replaces Playwright's, so the rest repeats it.
+  "AvoidUnnecessaryBeforeUnloadCheckSync,AvoidCorsURLLoaderRestartOnRedirect,PaintHolding",
+  "DestroyProfileOnBrowserClose,ThirdPartyStoragePartitioning,SuppressFullscreenFromUnfocusedView",
+  "HttpsUpgrades,HttpsFirstBalancedModeAutoEnable,TcpPortRandomizationWin,LensOverlay,MediaRouter",
+  "OptimizationHints,NetworkTimeServiceQuerying,AimEnabled,PreconnectToSearch",
+].join();
+
 /** The system's Chromium, with a camera that shows a test pattern. */
 export const CHROMIUM = {
   executablePath: findProgram("chromium"),
-  args: ["--use-fake-device-for-media-stream", "--deny-permission-prompts", "--disable-gpu"],
+  args: [
+    "--use-fake-device-for-media-stream",
+    "--deny-permission-prompts",
+    "--disable-gpu",
+    `--disable-features=${DISABLED_FEATURES}`,
+  ],
 } satisfies LaunchOptions;
 
 /** Its camera plays the file, which it reads when first opened. */
