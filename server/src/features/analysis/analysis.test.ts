@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from "node:timers/promises";
+import { inspect } from "node:util";
 
 import { API, type Lift } from "@sidejudge/core";
 import sharp from "sharp";
@@ -42,10 +43,23 @@ function whileJudging(event: () => unknown) {
   });
 }
 
+function delayFirstProgress() {
+  const { db } = server.ctx;
+  const execute = db.execute.bind(db);
+  const spy = vi.spyOn(db, "execute").mockImplementation(async (query) => {
+    if (inspect(query).includes("analysis.progress")) {
+      spy.mockRestore();
+      await sleep(300);
+    }
+    return execute(query);
+  });
+}
+
 describe("an analysis", () => {
-  test("reports its progress and its verdict over the socket", async () => {
+  test("reports its progress and then its verdict over the socket, though a report is slow", async () => {
     const { athlete, params, upload, read } = await beginLift();
     const socket = await athlete.openSocket();
+    delayFirstProgress();
 
     await upload();
 

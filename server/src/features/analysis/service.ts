@@ -12,6 +12,7 @@ import { publishEvent } from "../../services/events";
 import type { JobRun } from "../../services/jobs/job";
 import { enqueueJob } from "../../services/jobs/queue";
 import type { Judgement } from "../../services/judging";
+import { withProgress } from "../../services/progress";
 import { withScratchDir } from "../../services/scratch";
 import { liftKeys } from "../../services/storage/keys";
 import { BadMediaError, FfmpegError } from "../../services/video";
@@ -21,24 +22,24 @@ import { recordFailure, recordVerdict } from "../standing/outcomes";
 import { discardUpload } from "../uploads/chunks";
 import { findUpload } from "../uploads/repository";
 
-const PROGRESS_STEP = 0.04;
-
 const BROKE = { message: "The analysis broke off. Try again.", retryable: true };
 
 class JudgeError extends Error {}
 
 type Analysis = Judgement & { videoKey: string; thumbKey: string };
 
-function progressReporter({ db, log }: Context, lift: LiftRow): (share: number) => void {
-  let told = -Infinity;
-  return (share) => {
-    if (share - told < PROGRESS_STEP) return;
-    told = share;
-    const progress = Math.min(share, 1);
-    publishEvent(db, lift.userId, { type: "analysis.progress", liftId: lift.id, progress }).catch(
-      (err: unknown) => log.warn({ err }, "Could not report progress"),
-    );
-  };
+function judgeTake(
+  { db, judge, log }: Context,
+  { id: liftId, userId, discipline, reps: claimedReps }: LiftRow,
+  { videoPath, landmarksPath }: Take,
+  signal: AbortSignal,
+): Promise<Judgement> {
+  const request = { videoPath, landmarksPath, discipline, claimedReps, signal };
+  return withProgress(
+    log,
+    (progress) => publishEvent(db, userId, { type: "analysis.progress", liftId, progress }),
+    (onProgress) => judge.judge({ ...request, onProgress }),
+  );
 }
 
 async function examine(
@@ -47,16 +48,11 @@ async function examine(
   take: Take,
   signal: AbortSignal,
 ): Promise<Analysis> {
-  const { videoPath, landmarksPath } = take;
-  const { discipline, reps: claimedReps } = lift;
-  const onProgress = progressReporter(ctx, lift);
-  onProgress(0);
-  const request = { videoPath, landmarksPath, discipline, claimedReps, onProgress };
   // A verdict is kept only with its files, so without them the judge may as well stop.
   const inVain = new AbortController();
   // Both are waited for, so that neither is still at work when the take's folder is removed.
   const [judged, stored] = await Promise.allSettled([
-    ctx.judge.judge({ ...request, signal: AbortSignal.any([signal, inVain.signal]) }),
+    judgeTake(ctx, lift, take, AbortSignal.any([signal, inVain.signal])),
     storeLiftFiles(ctx.storage, lift.id, take, signal).catch((error: unknown) => {
       inVain.abort();
       throw error;

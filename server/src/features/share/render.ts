@@ -11,6 +11,7 @@ import type { Context } from "../../context";
 import type { LiftRow } from "../../db/schema/lifts";
 import type { JobRun } from "../../services/jobs/job";
 import { jobKind } from "../../services/jobs/queue";
+import { withProgress } from "../../services/progress";
 import { withScratchDir } from "../../services/scratch";
 import { liftFileKey, liftKeys } from "../../services/storage/keys";
 import { downloadFile } from "../../services/storage/storage";
@@ -44,12 +45,6 @@ async function storeShareVideo(
   const { frames } = (await json(await storage.read(liftKeys(lift.id).trackKey))) as PoseTrack;
   const reps = (await findVerdict(db, lift))?.reps ?? [];
 
-  function onProgress(progress: number): void {
-    advanceRender(db, render, { progress }).catch((err: unknown) =>
-      log.warn({ err }, "Could not note a share video's progress"),
-    );
-  }
-
   await withScratchDir(async (dir) => {
     const paths = {
       videoPath: join(dir, "video"),
@@ -58,7 +53,11 @@ async function storeShareVideo(
     };
     await downloadFile(storage, lift.videoKey, paths.videoPath);
     await sharp(await buffer(await storage.read(keys.cardKey))).toFile(paths.cardPath);
-    await composeShareVideo({ ...paths, frames, reps, signal, onProgress });
+    await withProgress(
+      log,
+      (progress) => advanceRender(db, render, { progress }),
+      (onProgress) => composeShareVideo({ ...paths, frames, reps, signal, onProgress }),
+    );
     await storage.putFile(keys.videoKey, paths.outputPath);
   });
 }
