@@ -9,12 +9,16 @@ import { z } from "zod";
 
 import { type EntryRow, findOwnRow, findRowsBelow, type Position, rankAt } from "./repository";
 import type { Context } from "../../context";
+import type { Transaction } from "../../db/types";
 import { readCursor, toPage } from "../../http/cursor";
 import type { Viewer } from "../../http/route";
 import { presentAthlete } from "../athletes/presenter";
 import { type Ranking, rankingOf } from "../standing/scopes";
 
 const positionSchema = z.object({ dots: z.number(), seniority: z.int() });
+
+/** Rows and ranks are read apart, and must agree though a lift is scored in between. */
+const ONE_SNAPSHOT = { isolationLevel: "repeatable read", accessMode: "read only" } as const;
 
 /** Null for a class of the other sex category, in which no one can stand. */
 function rankingFor(filter: BoardFilter): Ranking | null {
@@ -43,15 +47,16 @@ function presentRow(ctx: Context, viewer: Viewer, row: EntryRow, rank: number): 
 /** A blocked athlete's row is left out but keeps its rank, so that ranks are the same for all. */
 async function readPage(
   ctx: Context,
+  tx: Transaction,
   viewer: Viewer,
   ranking: Ranking,
   after: Position | undefined,
 ): Promise<Page<BoardRow>> {
   const { items, nextCursor } = toPage(
-    await findRowsBelow(ctx.db, viewer, ranking, after),
+    await findRowsBelow(tx, viewer, ranking, after),
     ({ entry }): Position => ({ dots: entry.dots, seniority: entry.seniority }),
   );
-  const firstRank = after && items[0] ? await rankAt(ctx.db, ranking, items[0].entry) : 1;
+  const firstRank = after && items[0] ? await rankAt(tx, ranking, items[0].entry) : 1;
   const shown = items.flatMap((row, index) =>
     row.unblocked ? [presentRow(ctx, viewer, row, firstRank + index)] : [],
   );
@@ -60,11 +65,12 @@ async function readPage(
 
 async function readOwnRow(
   ctx: Context,
+  tx: Transaction,
   viewer: Viewer,
   ranking: Ranking,
 ): Promise<BoardRow | null> {
-  const row = await findOwnRow(ctx.db, viewer, ranking);
-  return row ? presentRow(ctx, viewer, row, await rankAt(ctx.db, ranking, row.entry)) : null;
+  const row = await findOwnRow(tx, viewer, ranking);
+  return row ? presentRow(ctx, viewer, row, await rankAt(tx, ranking, row.entry)) : null;
 }
 
 export async function readLeaderboard(
@@ -75,9 +81,8 @@ export async function readLeaderboard(
   const after = readCursor(query.cursor, positionSchema);
   const ranking = rankingFor(query);
   if (!ranking) return { items: [], nextCursor: null, own: null };
-  const [page, own] = await Promise.all([
-    readPage(ctx, viewer, ranking, after),
-    readOwnRow(ctx, viewer, ranking),
-  ]);
-  return { ...page, own };
+  return ctx.db.transaction(async (tx) => {
+    const page = await readPage(ctx, tx, viewer, ranking, after);
+    return { ...page, own: await readOwnRow(ctx, tx, viewer, ranking) };
+  }, ONE_SNAPSHOT);
 }
