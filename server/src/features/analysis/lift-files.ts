@@ -21,12 +21,12 @@ export async function storeLiftFiles(
   signal: AbortSignal,
 ): Promise<{ videoKey: string; thumbKey: string }> {
   const { videoKey: playableKey, thumbKey } = liftKeys(liftId);
-  const { playable, durationS } = await probeVideo(videoPath, signal);
+  const facts = await probeVideo(videoPath, signal);
 
   const stripped = join(dir, "stripped");
-  const { contentType } = await stripMetadata(videoPath, stripped, signal);
+  const { contentType } = await stripMetadata(videoPath, stripped, facts, signal);
   const stopgap = contentType === "video/webm" ? "recording.webm" : "recording.mp4";
-  const videoKey = playable ? playableKey : liftFileKey(liftId, stopgap);
+  const videoKey = facts.playable ? playableKey : liftFileKey(liftId, stopgap);
   await storage.putFile(videoKey, stripped);
 
   const fromDevice = thumbnailPath && (await cleanPicture(thumbnailPath, THUMBNAIL_SIZE));
@@ -34,7 +34,7 @@ export async function storeLiftFiles(
     await storage.put(thumbKey, fromDevice);
   } else {
     const still = join(dir, "still");
-    await extractThumbnail(stripped, still, { atS: durationS / 2, signal });
+    await extractThumbnail(stripped, still, { atS: facts.durationS / 2, signal });
     await storage.putFile(thumbKey, still);
   }
   return { videoKey, thumbKey };

@@ -1,5 +1,5 @@
 import { runFfmpeg, videoInput } from "./ffmpeg";
-import { probeVideo } from "./probe";
+import { probeVideo, type VideoFacts } from "./probe";
 
 const PLAYBACK_SIDE = 1280;
 const THUMBNAIL_SIDE = 720;
@@ -37,9 +37,9 @@ function shrinkTo(side: number): string {
 export async function stripMetadata(
   input: string,
   output: string,
+  { codec, audioCodec, hasAudio }: VideoFacts,
   signal?: AbortSignal,
 ): Promise<{ contentType: "video/mp4" | "video/webm" }> {
-  const { codec, audioCodec, hasAudio } = await probeVideo(input, signal);
   const fitsMp4 = codec !== "vp8";
   const container = fitsMp4
     ? ["-c:a", audioCodec === "aac" ? "copy" : "aac", ...STREAMING_MP4]

@@ -60,10 +60,15 @@ const RECORDINGS = {
   "H.264 Matroska without a duration": () => edit("-c:v copy -an -live 1", "matroska"),
 };
 
+async function strip(video: string) {
+  const stripped = newPath();
+  await stripMetadata(video, stripped, await probeVideo(video));
+  return stripped;
+}
+
 describe.each(Object.entries(RECORDINGS))("%s", (_, record) => {
   test("is measured, stripped and decoded", async () => {
-    const stripped = newPath();
-    await stripMetadata(await record(), stripped);
+    const stripped = await strip(await record());
     expect(await probeVideo(stripped)).toMatchObject({
       width: 64,
       height: 48,
@@ -103,8 +108,7 @@ test.each([
 test.each(["pcm_s24le", "pcm_s16be", "ac3"])(
   "a camera's %s sound is kept, as AAC",
   async (codec) => {
-    const stripped = newPath();
-    await stripMetadata(await edit(`-c:v copy -c:a ${codec}`, "mov"), stripped);
+    const stripped = await strip(await edit(`-c:v copy -c:a ${codec}`, "mov"));
     expect(await probeVideo(stripped)).toMatchObject({ playable: true, audioCodec: "aac" });
   },
 );
@@ -115,24 +119,23 @@ test("frames keep their own times where others were dropped", async () => {
 });
 
 test("stripping removes the place and keeps the rotation and the sound", async () => {
-  const [turned, stripped] = [await storeTurned(dir, source, 1), newPath()];
-  await stripMetadata(turned, stripped);
+  const turned = await storeTurned(dir, source, 1);
+  const stripped = await strip(turned);
   expect((await readFile(turned)).includes("loci")).toBe(true);
   expect((await readFile(stripped)).includes("loci")).toBe(false);
   expect(await probeVideo(stripped)).toMatchObject({ width: 64, height: 48, hasAudio: true });
 });
 
 test("an ffmpeg that is stopped once does not cost the sound", async () => {
-  const [stopped, stripped] = [newPath(), newPath()];
+  const stopped = newPath();
   await standInFor("ffmpeg", `mkdir '${stopped}' 2>/dev/null && kill $$; exec "$REAL" "$@"`);
-  await stripMetadata(source, stripped);
 
-  expect(await probeVideo(stripped)).toMatchObject({ hasAudio: true });
+  expect(await probeVideo(await strip(source))).toMatchObject({ hasAudio: true });
 });
 
 test("a copy whose end does not fit on the disk is a failure", async () => {
   await standInFor("ffmpeg", `trap '' XFSZ; ulimit -f 1; exec "$REAL" "$@"`);
-  await expect(stripMetadata(source, newPath())).rejects.toThrow(FfmpegError);
+  await expect(strip(source)).rejects.toThrow(FfmpegError);
 });
 
 test("a video that not every client plays is transcoded to one that they do", async () => {
