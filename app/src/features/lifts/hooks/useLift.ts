@@ -8,11 +8,10 @@ import {
 
 import { readAgain } from "@/services/query/readAgain";
 import { useSocketConnected } from "@/services/socket/hooks";
+import { verdictPollMs } from "@/services/socket/polling";
 
 import { liftKey, refreshCards } from "../liftCache";
 import { fetchLift } from "../repositories/liftRepository";
-
-const POLL_MS = 3000;
 
 /** A changed lift can move records, boards and feeds, so all else is read again. */
 export function showChangedLift(queryClient: QueryClient, lift: Lift): void {
@@ -20,7 +19,7 @@ export function showChangedLift(queryClient: QueryClient, lift: Lift): void {
   void readAgain(queryClient);
 }
 
-/** One lift with its verdict. While the socket is down, one in analysis is polled. */
+/** One lift with its verdict. One in analysis is polled. */
 export function useLift(liftId: string, { enabled = true } = {}): UseQueryResult<Lift> {
   const client = useQueryClient();
   const socketOpen = useSocketConnected();
@@ -31,7 +30,7 @@ export function useLift(liftId: string, { enabled = true } = {}): UseQueryResult
       refreshCards(client, lift);
       return lift;
     },
-    refetchInterval: ({ state }) => !socketOpen && state.data?.status === "analysing" && POLL_MS,
+    refetchInterval: ({ state }) => state.data?.status === "analysing" && verdictPollMs(socketOpen),
     enabled,
     meta: { persist: true },
   });

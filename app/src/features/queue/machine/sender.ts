@@ -1,11 +1,9 @@
+import { verdictPollMs } from "@/services/socket/polling";
+
 import type { Take } from "../types";
 import type { Clock, Connectivity } from "./ports";
 import type { Shelf } from "./shelf";
 import { needsServer } from "./transitions";
-
-const POLL_MS = 3000;
-/** The socket brings the verdict; this only covers a message that it lost. */
-const POLL_WITH_SOCKET_MS = 30_000;
 
 type RunTurn = (liftId: string, signal: AbortSignal) => Promise<void>;
 type Running = { controller: AbortController; uploads: boolean; wokenMeanwhile: boolean };
@@ -90,7 +88,7 @@ export class Sender {
 
   private rest(liftId: string): void {
     const take = this.state.getState().takes.find(({ lift }) => lift.id === liftId);
-    const pollMs = this.connectivity.socketOpen ? POLL_WITH_SOCKET_MS : POLL_MS;
+    const pollMs = verdictPollMs(this.connectivity.socketOpen);
     const retryAtMs = take?.status === "failed" ? take.retryAtMs : null;
     const nowMs = this.clock.nowMs();
     this.restsUntilMs.set(liftId, retryAtMs && retryAtMs > nowMs ? retryAtMs : nowMs + pollMs);
