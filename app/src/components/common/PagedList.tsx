@@ -54,7 +54,7 @@ export function PagedList<T>({
   onRefresh,
   ...props
 }: PagedListProps<T>): ReactElement {
-  const { data, error } = query;
+  const { data, error, loadMore } = query;
   const items = useMemo(
     () => (isGone(error) ? [] : itemsOf(data).filter((item) => !omit?.(item))),
     [data, error, omit],
@@ -72,12 +72,6 @@ export function PagedList<T>({
     const result = await query.refetchFromStart();
     setPulled(false);
     if (result.isRefetchError) toastError(result.error);
-  }
-
-  async function loadMore(): Promise<void> {
-    // Fetching the next page would cancel a refresh, and leave the stale pages standing.
-    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
-    if (query.hasNextPage) await query.fetchNextPage({ cancelRefetch: false });
   }
 
   return (

@@ -50,6 +50,13 @@ export function patchCachedLift(
   }
 }
 
+/** For its cards, since the lift's own screen may be left before it has been read again. */
+export function countComment(client: QueryClient, liftId: string, change: 1 | -1): void {
+  patchCachedLift(client, liftId, ({ commentCount }) => ({
+    commentCount: Math.max(commentCount + change, 0),
+  }));
+}
+
 /** Gives a lift's cards the counts and the badge that were just read with the lift itself. */
 export function refreshCards(client: QueryClient, fresh: Lift): void {
   const { reactionCounts, ownReactions, commentCount, verified, verifiedRevoked } = fresh;

@@ -13,6 +13,8 @@ type InfiniteQuery<P> = UseInfiniteQueryResult<InfiniteData<P>>;
 export type PagedQuery<P> = InfiniteQuery<P> & {
   /** Fetches the first page anew and drops the others, which `refetch` would fetch one by one. */
   refetchFromStart: InfiniteQuery<P>["refetch"];
+  /** Fetches the next page once any refresh has ended, which `fetchNextPage` would cancel. */
+  loadMore: () => Promise<void>;
 };
 
 type PagedQueryOptions<P> = {
@@ -48,6 +50,10 @@ export function usePagedQuery<P extends Page<unknown>>({
     refetchFromStart() {
       client.setQueryData<InfiniteData<P>>(queryKey, (data) => data && firstPageOf(data));
       return query.refetch();
+    },
+    async loadMore() {
+      if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+      if (query.hasNextPage) await query.fetchNextPage({ cancelRefetch: false });
     },
   };
 }

@@ -50,7 +50,7 @@ export function CommentThread({ lift, onLoaded }: CommentThreadProps): ReactElem
           variant="outline"
           label="Show earlier comments"
           busy={thread.isFetchingNextPage}
-          onPress={thread.fetchNextPage}
+          onPress={thread.loadMore}
         />
       )}
     </Section>

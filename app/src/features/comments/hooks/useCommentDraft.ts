@@ -5,7 +5,7 @@ import { useState } from "react";
 import { create } from "zustand";
 
 import { useAccount } from "@/features/account/hooks/useAccount";
-import { liftKey } from "@/features/lifts/liftCache";
+import { countComment, liftKey } from "@/features/lifts/liftCache";
 import { messageOf } from "@/services/api/errors";
 import { readAgain } from "@/services/query/readAgain";
 
@@ -40,6 +40,7 @@ export function useCommentDraft(liftId: string, onSent: () => void): CommentDraf
     onSuccess(_comment, sent) {
       // Text that was typed since stays.
       if (useDrafts.getState()[key] === sent) useDrafts.setState({ [key]: undefined });
+      countComment(client, liftId, 1);
       return readAgain(client, { queryKey: liftKey(liftId) });
     },
   });

@@ -6,7 +6,7 @@ import {
   useQueryClient,
 } from "@tanstack/react-query";
 
-import { liftKey } from "@/features/lifts/liftCache";
+import { countComment, liftKey } from "@/features/lifts/liftCache";
 import { readAgain } from "@/services/query/readAgain";
 import { type PagedQuery, usePagedQuery } from "@/services/query/usePagedQuery";
 
@@ -31,6 +31,7 @@ export function useDeleteComment({
   const client = useQueryClient();
   return useMutation({
     mutationFn: () => deleteComment(id),
+    onSuccess: () => countComment(client, liftId, -1),
     // Also after a failure, since it may be only the reply that was lost.
     onSettled: () => readAgain(client, { queryKey: liftKey(liftId) }),
   });
