@@ -21,8 +21,6 @@ export default defineConfig([
       "import/ignore": ["node_modules"],
     },
     rules: {
-      // The type checker does this in a fraction of the time.
-      "import/namespace": "off",
       "import/order": [
         "error",
         {
@@ -44,6 +42,8 @@ export default defineConfig([
       "@typescript-eslint/ban-ts-comment": "error",
       "@typescript-eslint/explicit-module-boundary-types": "error",
       "@typescript-eslint/no-explicit-any": "error",
+      // The type checker covers these files.
+      "import/namespace": "off",
     },
   },
   {
