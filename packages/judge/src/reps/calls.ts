@@ -46,6 +46,6 @@ export function passes(turn: Turn, rule: CallRule): boolean {
   return makeCall(turn, rule).call === "pass";
 }
 
-export function isFull({ low, high }: Pick<Rep, "low" | "high">, rules: LiftRules): boolean {
+export function isFull({ low, high }: Rep, rules: LiftRules): boolean {
   return passes(low, rules.depth) && passes(high, rules.lockout);
 }
