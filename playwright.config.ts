@@ -10,7 +10,7 @@ export default defineConfig({
   outputDir: `test-results/${(process.env.BROWSER_TEST_RUN ??= String(process.pid))}`,
   fullyParallel: true,
   // On two cores the default is one, which idles while a camera plays its clip.
-  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
+  workers: Math.min(Math.max(2, Math.floor(availableParallelism() / 2)), 4),
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   timeout: 240_000,

@@ -44,7 +44,8 @@ class Model implements PhoneModel {
     const { port, answered } = this.thread;
     Atomics.store(answered, 0, 0);
     port.postMessage({ name: this.name, input });
-    Atomics.wait(answered, 0, 0, PATIENCE_MS);
+    // The last answer's notice may come late, and end a wait too soon.
+    while (Atomics.wait(answered, 0, 0, PATIENCE_MS) === "ok");
     return receiveMessageOnPort(port)?.message;
   }
 }

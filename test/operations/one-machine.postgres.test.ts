@@ -17,6 +17,7 @@ import { dirForFile } from "../services/temporary-dir";
 const root = dirForFile();
 const original = path.join(root, "original");
 const video = await tinyVideo();
+const weed = await findSeaweedFs();
 let session: Session;
 let liftId: string;
 
@@ -71,7 +72,6 @@ test("move-data brings accounts, lifts, files and waiting jobs to PostgreSQL, on
   const before = await launch(["serve", "--no-worker"], embedded);
   const waitingId = await submitLift(clientOf(before, session), { video });
   await before.end();
-  const weed = await findSeaweedFs();
   const store = weed ? await startSeaweedFs(weed) : undefined;
   onTestFinished(() => store?.stop());
   const settings = {

@@ -1,14 +1,21 @@
 import { type ChildProcess, execFile } from "node:child_process";
+import { randomInt } from "node:crypto";
 import { once } from "node:events";
-import { type AddressInfo, createServer } from "node:net";
+import { type AddressInfo, createServer, type Server } from "node:net";
 import { setTimeout as sleep } from "node:timers/promises";
 import { promisify } from "node:util";
 
 export const runProgram = promisify(execFile);
 
+/** Below the ports that the system hands out, so that no other test is given it meanwhile. */
+async function holdPort(): Promise<Server> {
+  const server = createServer().listen(randomInt(12_000, 32_000), "127.0.0.1");
+  await once(server, "listening");
+  return server;
+}
+
 export async function freePorts(count: number): Promise<number[]> {
-  const servers = Array.from({ length: count }, () => createServer().listen(0, "127.0.0.1"));
-  await Promise.all(servers.map((server) => once(server, "listening")));
+  const servers = await Promise.all(Array.from({ length: count }, () => eventually(holdPort)));
   const ports = servers.map((server) => (server.address() as AddressInfo).port);
   await Promise.all(servers.map((server) => once(server.close(), "close")));
   return ports;

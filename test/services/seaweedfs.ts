@@ -7,6 +7,7 @@ import path from "node:path";
 import { S3mini } from "s3mini";
 
 import { endProcess, eventually, freePorts, runProgram } from "./processes";
+import { exclusively } from "../../dev/exclusively";
 import { CACHE_DIR } from "../../dev/paths";
 import { findProgram } from "../../dev/setup/programs.mjs";
 
@@ -29,7 +30,8 @@ export async function findSeaweedFs(): Promise<string | undefined> {
   const prefix = path.join(CACHE_DIR, "seaweedfs");
   const find = () => findProgram("weed") ?? findProgram(path.join(prefix, "bin/weed"));
   const args = ["create", "--yes", "--prefix", prefix, "--channel", "conda-forge", "seaweedfs"];
-  return find() ?? runProgram("micromamba", args, { timeout: 180_000 }).then(find, find);
+  const install = () => runProgram("micromamba", args, { timeout: 180_000 }).then(find, find);
+  return exclusively("seaweedfs", async () => find() ?? install());
 }
 
 /** A new S3-compatible store on loopback ports, with its data in a temporary folder. */

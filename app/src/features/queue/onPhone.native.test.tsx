@@ -113,12 +113,12 @@ test("acceptance check 11: Share PR opens the share sheet with the video and its
   await waitFor(() => expect(shareSheets).toHaveLength(1));
 
   const { bytes, ...file } = shareSheets[0]!;
-  const cardPixel = ["-vf", "format=rgb24,crop=1:1:540:400", "-frames:v", "1", "-f", "rawvideo"];
-  const colour = execFileSync("ffmpeg", ["-v", "error", "-i", "-", ...cardPixel, "-"], {
+  const cardPixel = ["-vf", "format=rgb24,crop=1:1:540:400", "-f", "rawvideo"];
+  const colours = execFileSync("ffmpeg", ["-v", "error", "-i", "-", ...cardPixel, "-"], {
     input: bytes,
   });
   expect(file).toEqual({ name: "sidejudge-squat-2027-01-04.mp4", mimeType: "video/mp4" });
-  expect([...colour].map((level) => level > 128)).toEqual([true, false, false]);
+  expect([...colours.subarray(0, 3)].map((level) => level > 128)).toEqual([true, false, false]);
 });
 
 test("offline, a PR is shared as its card alone or as the plain video", async () => {

@@ -23,7 +23,9 @@ test("a lane takes jobs again after one of them ended while the database was dow
   await migrateDatabase(pool);
 
   const done = new EventEmitter();
+  let enqueued: Promise<unknown>;
   const chore = job(CHORE, async (_ctx, name) => {
+    await enqueued;
     if (name === "crash") await postgres.crash();
     done.emit("job", name);
   });
@@ -34,7 +36,10 @@ test("a lane takes jobs again after one of them ended while the database was dow
       running: new Set(),
     }),
   );
-  const run = (name: string) => Promise.all([once(done, "job"), enqueueJob(db, CHORE, name)]);
+  function run(name: string) {
+    enqueued = enqueueJob(db, CHORE, name);
+    return Promise.all([once(done, "job"), enqueued]);
+  }
 
   await run("crash");
   await postgres.restart();
