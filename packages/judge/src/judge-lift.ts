@@ -28,7 +28,7 @@ import { findFaults, FULL_SCORE } from "./verdict/findings";
 import { otherLift } from "./verdict/other-lift";
 
 /** Stored with each verdict. Raise it when a rule changes. */
-const JUDGE_VERSION = 3;
+const JUDGE_VERSION = 4;
 
 export type JudgeOptions = {
   discipline: Discipline;

@@ -4,7 +4,7 @@ import type { Discipline } from "@sidejudge/core";
 import type { PoseFrame } from "@sidejudge/core/body";
 
 import { ELBOW, type Hinge, HIP, inPicture, jointDeg, KNEE, VISIBLE } from "./body/measures";
-import { isInPicture, type Posture, readPosture } from "./body/posture";
+import { insetOf, type Posture, readPosture } from "./body/posture";
 import { LIFTS } from "./lifts";
 import type { LiftRules } from "./lifts/rules";
 import { countFrame, isInRep, type RepCounter, startRepCounter } from "./reps/counter";
@@ -53,7 +53,7 @@ function depthLight(
   if (!posture || !inPicture(posture, depth.joints)) return null;
   const margin = depth.margin(posture);
   if (!isInPosition(posture) || margin < -NEAR_DEPTH[depth.unit]) return "red";
-  return margin >= 0 ? "green" : "amber";
+  return margin >= 0 && !depth.isDoubtful?.(posture) ? "green" : "amber";
 }
 
 /** Takes in the next frame, or null for one without a body. `aspect` is its width over its height. */
@@ -70,7 +70,7 @@ export function readLiveFrame(
     countFrame(state.counter, posture, rules);
   }
   const visible = (frame?.landmarks ?? []).filter(
-    (mark) => mark.visibility >= VISIBLE && isInPicture(mark),
+    (mark) => mark.visibility >= VISIBLE && insetOf(mark, aspect) >= 0,
   );
   return {
     kneeDeg: shownDeg(posture, KNEE),

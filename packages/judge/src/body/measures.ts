@@ -43,7 +43,7 @@ export function seenOnOneSide({ left, right }: Posture, joints: readonly JointNa
 
 /** Whether the joints of at least one side are all inside the picture. */
 export function inPicture({ left, right }: Posture, joints: readonly JointName[]): boolean {
-  return [left, right].some((side) => joints.every((name) => side[name].inPicture));
+  return [left, right].some((side) => joints.every((name) => side[name].inset >= 0));
 }
 
 /** Whether the joints of one side are both inside the picture and seen there. */

@@ -21,7 +21,8 @@ export type JointName = keyof typeof LEFT_JOINT;
 
 /** A joint in the picture's plane (z is 0), measured in picture heights from the top left. */
 export type Joint = Landmark & {
-  inPicture: boolean;
+  /** The distance to the picture's nearest edge; negative outside the picture. */
+  inset: number;
   /** The model's guess in three dimensions: free of the view, but biased by several degrees. */
   inSpace: Point3;
 };
@@ -58,8 +59,8 @@ function isSane({ x, y, z }: Point3): boolean {
   return Math.abs(x) + Math.abs(y) + Math.abs(z) < MAX_COORDINATE;
 }
 
-export function isInPicture({ x, y }: Landmark): boolean {
-  return x >= 0 && x <= 1 && y >= 0 && y <= 1;
+export function insetOf({ x, y }: Landmark, aspect: number): number {
+  return Math.min(x * aspect, (1 - x) * aspect, y, 1 - y);
 }
 
 function readSide(frame: PoseFrame, aspect: number, offset: number): Side | null {
@@ -72,7 +73,7 @@ function readSide(frame: PoseFrame, aspect: number, offset: number): Side | null
     const inSpace = frame.world?.[index] ?? seen;
     if (!isSane(seen) || !isSane(inSpace)) return null;
     const { visibility } = mark;
-    side[name] = { x: seen.x, y: seen.y, z: 0, visibility, inPicture: isInPicture(mark), inSpace };
+    side[name] = { x: seen.x, y: seen.y, z: 0, visibility, inset: insetOf(mark, aspect), inSpace };
   }
   return side as Side;
 }

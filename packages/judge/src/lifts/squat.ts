@@ -27,6 +27,7 @@ const LOCKED_KNEE_DEG = 160;
 /** A bar on the back keeps even an upright lifter leaning a little. */
 const UPRIGHT_HIP_DEG = 148;
 const BENT_KNEE_DEG = 140;
+const CUT_THIGH = { kneeInset: 0.1, length: 0.12 };
 const HANDS_FROM_SHOULDERS = { below: 0.13, above: 0.22, ahead: 0.11, wide: 0.14 };
 
 /**
@@ -41,6 +42,15 @@ function kneeShift(posture: Posture): number {
   const byPlate = Math.min(0, reach(posture, "knee", "ankle") - KNEE_HEIGHT);
   // Half, since the ankle may be the one that is off.
   return (endOn * byPerspective + (1 - endOn) * byPlate) / 2;
+}
+
+/** The model folds a leg that leaves the picture back into it, and a stump of thigh looks level. */
+function thighIsCutOff(posture: Posture): boolean {
+  const { left, right, stature } = posture;
+  return (
+    Math.min(left.knee.inset, right.knee.inset) / stature < CUT_THIGH.kneeInset &&
+    reach(posture, "hip", "knee") < CUT_THIGH.length
+  );
 }
 
 /** Behind the head, or clasped before the chest. */
@@ -88,6 +98,7 @@ export const SQUAT: LiftRules = {
     margin: (posture) => above(posture, "knee", "hip") + CREASE_ALLOWANCE - kneeShift(posture),
     unit: "height",
     doubt: 0.015,
+    isDoubtful: thighIsCutOff,
     joints: ["hip", "knee"],
     drawn: ["hip", "knee"],
     level: "knee",
