@@ -1,8 +1,10 @@
 import { JOINT, type PoseTrack } from "@sidejudge/core";
+import { judgeLift } from "@sidejudge/judge";
 import { readLiveFrame, startLiveJudge } from "@sidejudge/judge/live";
 import { describe, expect, it } from "vitest";
 
-import { changeLandmarks, trackOf, verdictOf } from "./tracks";
+import { lifterTimeline } from "../lifter";
+import { barTraceOf, changeLandmarks, trackOf, verdictOf } from "./tracks";
 
 const HIP_OF: Record<number, number> = {
   [JOINT.leftKnee]: JOINT.leftHip,
@@ -15,13 +17,14 @@ function following(track: PoseTrack, joint: number, atX: number) {
   }));
 }
 
-/** As the model does, this puts a knee where its thigh leaves the picture. */
+/** As the model does, this puts a knee where its thigh leaves the picture, and guesses at the feet. */
 function withKneesFoldedIn(track: PoseTrack) {
-  return changeLandmarks(track, (knee, index, { landmarks }) => {
+  return changeLandmarks(track, (mark, index, { landmarks }) => {
+    if (index > JOINT.rightKnee) return { visibility: 0.3 };
     const hip = landmarks[HIP_OF[index]!];
-    const x = Math.min(Math.max(knee.x, 0.01), 0.99);
-    if (!hip || x === knee.x) return {};
-    return { x, y: hip.y + ((knee.y - hip.y) * (x - hip.x)) / (knee.x - hip.x) };
+    const x = Math.min(Math.max(mark.x, 0.01), 0.99);
+    if (!hip || x === mark.x) return {};
+    return { x, y: hip.y + ((mark.y - hip.y) * (x - hip.x)) / (mark.x - hip.x) };
   });
 }
 
@@ -43,6 +46,18 @@ describe.each([
     expect(lightsOf(track)).not.toContain("green");
   });
 
+  it("gets no pass from knees that leave it for a moment", () => {
+    const high = { discipline: "squat", view, reps: [{ depthCm: -8, pauseS: 1 }] } as const;
+    const whole = trackOf(high);
+    const cut = withKneesFoldedIn(following(whole, JOINT.leftHip, inset(0.08)));
+    const bottomMs = (lifterTimeline(high).reps[0]!.ascentStartS - 0.5) * 1000;
+    const frames = whole.frames.map((frame, index) =>
+      Math.abs(frame.tMs - bottomMs) < 200 ? cut.frames[index]! : frame,
+    );
+
+    expect(verdictOf(high, { ...whole, frames }).reps).toMatchObject([{ depth: "unclear" }]);
+  });
+
   it("passes with knees that are only just inside", () => {
     const deep = { discipline: "squat", view, reps: 1 } as const;
     const track = following(trackOf(deep), JOINT.leftKnee, inset(0.04));
@@ -50,4 +65,22 @@ describe.each([
     expect(verdictOf(deep, track).reps).toMatchObject([{ depth: "pass" }]);
     expect(lightsOf(track)).toContain("green");
   });
+});
+
+it("verifies a squat from the front, whose thighs are end-on, though a knee is near the edge", () => {
+  const deep = { discipline: "squat", view: "front", reps: 1 } as const;
+  const track = following(trackOf(deep), JOINT.rightKnee, 0.06);
+
+  expect(verdictOf(deep, track).verified).toBe(true);
+  expect(lightsOf(track)).toContain("green");
+});
+
+it("keeps a rep of doubtful depth, though the bar's trace misses it", () => {
+  const double = { discipline: "squat", reps: 2 } as const;
+  const track = withKneesFoldedIn(following(trackOf(double), JOINT.leftHip, 0.08));
+  const barTrace = barTraceOf({ ...double, reps: 1, stillAfterS: 6 });
+
+  const { reps } = judgeLift(track, { discipline: "squat", barTrace });
+
+  expect(reps).toMatchObject([{ depth: "unclear" }, { depth: "unclear" }]);
 });

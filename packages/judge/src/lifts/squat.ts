@@ -9,6 +9,7 @@ import {
   inPicture,
   KNEE,
   reach,
+  seenOnBothSides,
   seenOnOneSide,
   shows,
   spaceDeg,
@@ -49,7 +50,9 @@ function thighIsCutOff(posture: Posture): boolean {
   const { left, right, stature } = posture;
   return (
     Math.min(left.knee.inset, right.knee.inset) / stature < CUT_THIGH.kneeInset &&
-    reach(posture, "hip", "knee") < CUT_THIGH.length
+    reach(posture, "hip", "knee") < CUT_THIGH.length &&
+    // From the front a whole thigh looks as short, but then the feet are plain to see.
+    !seenOnBothSides(posture, ["ankle"])
   );
 }
 

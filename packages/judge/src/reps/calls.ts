@@ -26,15 +26,22 @@ function bestBorneOut(readings: Reading[]): Reading | undefined {
   return bestFirst([...bestFirst(readings).slice(noise), ...seconded])[0];
 }
 
+/** Whether doubtful frames are most of a turn, or the only ones that meet the rule. */
+function isInDoubt(samples: Turn["samples"], { isDoubtful, margin }: CallRule): boolean {
+  if (!isDoubtful) return false;
+  const meeting = samples.filter((sample) => margin(sample) >= 0);
+  return mostly(samples, isDoubtful) || meeting.every(isDoubtful);
+}
+
 export function makeCall({ samples, extreme, whole }: Turn, rule: CallRule): Ruling {
-  const { unit, joints, isDoubtful } = rule;
+  const { unit, joints } = rule;
   const usable = samples.filter((sample) => sample.plausible && inPicture(sample, joints));
   const evidence = bestBorneOut(
     usable.map((sample) => ({ tMs: sample.tMs, margin: rule.margin(sample), unit })),
   );
   if (!evidence) return { call: "unclear", evidence: { tMs: extreme.tMs, margin: null, unit } };
   if (evidence.margin >= 0) {
-    return { call: isDoubtful && mostly(usable, isDoubtful) ? "unclear" : "pass", evidence };
+    return { call: isInDoubt(usable, rule) ? "unclear" : "pass", evidence };
   }
   // Seeing depth once proves a pass, but a fail needs the whole turn to have been seen.
   const seen = usable.filter((sample) => seenOnOneSide(sample, joints));
@@ -46,6 +53,11 @@ export function passes(turn: Turn, rule: CallRule): boolean {
   return makeCall(turn, rule).call === "pass";
 }
 
-export function isFull({ low, high }: Rep, rules: LiftRules): boolean {
-  return passes(low, rules.depth) && passes(high, rules.lockout);
+/** By the landmarks alone: a doubt about the depth is no reason to lose the rep. */
+export function seemsDeep({ low }: Rep, { depth }: LiftRules): boolean {
+  return (makeCall(low, depth).evidence.margin ?? -Infinity) >= 0;
+}
+
+export function isFull(rep: Rep, rules: LiftRules): boolean {
+  return seemsDeep(rep, rules) && passes(rep.high, rules.lockout);
 }
