@@ -1,5 +1,5 @@
 import type { LiftSummary } from "@sidejudge/core";
-import { type ReactElement, useEffect, useEffectEvent } from "react";
+import { type ReactElement, useEffect, useEffectEvent, useTransition } from "react";
 import { View } from "react-native";
 
 import { QueryView } from "@/components/common/QueryView";
@@ -21,6 +21,7 @@ type CommentThreadProps = { lift: LiftSummary; onLoaded?: () => void };
 export function CommentThread({ lift, onLoaded }: CommentThreadProps): ReactElement {
   const thread = useComments(lift.id);
   const comments = itemsOf(thread.data);
+  const [loadingEarlier, loadEarlier] = useTransition();
   const loaded = !thread.isPending;
   const announceLoaded = useEffectEvent(() => onLoaded?.());
   useEffect(() => {
@@ -49,8 +50,8 @@ export function CommentThread({ lift, onLoaded }: CommentThreadProps): ReactElem
         <Button
           variant="outline"
           label="Show earlier comments"
-          busy={thread.isFetchingNextPage}
-          onPress={thread.loadMore}
+          busy={loadingEarlier}
+          onPress={() => loadEarlier(thread.loadMore)}
         />
       )}
     </Section>
