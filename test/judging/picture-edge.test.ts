@@ -4,7 +4,7 @@ import { readLiveFrame, startLiveJudge } from "@sidejudge/judge/live";
 import { describe, expect, it } from "vitest";
 
 import { lifterTimeline } from "../lifter";
-import { barTraceOf, changeLandmarks, trackOf, verdictOf } from "./tracks";
+import { barTraceOf, callsOf, changeLandmarks, trackOf, verdictOf } from "./tracks";
 
 const HIP_OF: Record<number, number> = {
   [JOINT.leftKnee]: JOINT.leftHip,
@@ -83,4 +83,26 @@ it("keeps a rep of doubtful depth, though the bar's trace misses it", () => {
   const { reps } = judgeLift(track, { discipline: "squat", barTrace });
 
   expect(reps).toMatchObject([{ depth: "unclear" }, { depth: "unclear" }]);
+});
+
+it("gives no depth to hips that are read as lower than the ankles", () => {
+  const deep = { discipline: "squat", reps: [{ depthCm: 5, pauseS: 1 }] } as const;
+  const track = changeLandmarks(trackOf(deep), ({ x, y }, index, { landmarks }) => {
+    const [hip, knee] = [landmarks[JOINT.leftHip]!, landmarks[JOINT.leftKnee]!];
+    const isMisread = hip.y > knee.y - 0.02 && index <= JOINT.rightHip;
+    return isMisread ? { x: x + knee.x - hip.x, y: y + 0.15 } : {};
+  });
+
+  expect(verdictOf(deep, track).reps).toMatchObject([{ depth: "unclear" }]);
+});
+
+it("counts deadlifts that end with the head above the picture, but passes no lockout", () => {
+  const double = { discipline: "deadlift", reps: 2 } as const;
+  const track = trackOf(double);
+  const highest = Math.min(
+    ...track.frames.map(({ landmarks }) => landmarks[JOINT.leftShoulder]!.y),
+  );
+  const cropped = changeLandmarks(track, ({ y }) => ({ y: y - highest + 0.01 }));
+
+  expect(callsOf(verdictOf(double, cropped))).toEqual(["pass unclear", "pass unclear"]);
 });

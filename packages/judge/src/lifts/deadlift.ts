@@ -11,6 +11,7 @@ import {
   extensionDeg,
   HIP,
   hipExtensionDeg,
+  inPicture,
   KNEE,
   pictureDeg,
   shows,
@@ -79,6 +80,7 @@ export const DEADLIFT: LiftRules = {
     doubt: 10,
     // Landmarks don't show a slumped upper back, but a head that hangs forward goes with one.
     isDoubtful: (posture) =>
+      !inPicture(posture, ["ear"]) ||
       leanDeg(centre(posture, "shoulder"), centre(posture, "ear")) > HANGING_HEAD_DEG,
     joints: HIP,
     drawn: ["shoulder", "hip", "knee", "ankle"],
@@ -97,5 +99,5 @@ export const DEADLIFT: LiftRules = {
     "unevenLockout",
   ],
   cameraAdvice:
-    "Film from 45° off the front at hip height, so that no plate hides your knees, and finish with your head up.",
+    "Film from 45° off the front at hip height, so that no plate hides your knees, and finish with your head up and in the picture.",
 };

@@ -101,7 +101,8 @@ export const SQUAT: LiftRules = {
     margin: (posture) => above(posture, "knee", "hip") + CREASE_ALLOWANCE - kneeShift(posture),
     unit: "height",
     doubt: 0.015,
-    isDoubtful: thighIsCutOff,
+    // Hips that far below the knees would be on the floor.
+    isDoubtful: (posture) => thighIsCutOff(posture) || above(posture, "knee", "hip") > KNEE_HEIGHT,
     joints: ["hip", "knee"],
     drawn: ["hip", "knee"],
     level: "knee",

@@ -49,15 +49,15 @@ export function makeCall({ samples, extreme, whole }: Turn, rule: CallRule): Rul
   return { call: wellSeen && evidence.margin < -rule.doubt ? "fail" : "unclear", evidence };
 }
 
-export function passes(turn: Turn, rule: CallRule): boolean {
-  return makeCall(turn, rule).call === "pass";
+export function marginOf(turn: Turn, rule: CallRule): number {
+  return makeCall(turn, rule).evidence.margin ?? -Infinity;
 }
 
-/** By the landmarks alone: a doubt about the depth is no reason to lose the rep. */
-export function seemsDeep({ low }: Rep, { depth }: LiftRules): boolean {
-  return (makeCall(low, depth).evidence.margin ?? -Infinity) >= 0;
+/** By the landmarks alone: a doubt that forbids a pass is no reason to lose the rep. */
+export function meets(turn: Turn, rule: CallRule): boolean {
+  return marginOf(turn, rule) >= 0;
 }
 
-export function isFull(rep: Rep, rules: LiftRules): boolean {
-  return seemsDeep(rep, rules) && passes(rep.high, rules.lockout);
+export function isFull({ low, high }: Rep, rules: LiftRules): boolean {
+  return meets(low, rules.depth) && meets(high, rules.lockout);
 }

@@ -4,7 +4,7 @@ import { readPostures } from "../body/postures";
 import type { CallRule, LiftRules } from "../lifts/rules";
 import { mostly } from "../numbers";
 import { findAscents, onlyRises, openingTravel, travelOf } from "./ascents";
-import { makeCall } from "./calls";
+import { marginOf } from "./calls";
 import { withoutPhantoms } from "./phantoms";
 import type { Trace } from "./phase";
 import { describeRep, type Rep, type Turn } from "./rep";
@@ -35,8 +35,7 @@ function isAttempt({ low, high, rising, falling }: Rep, rules: LiftRules): boole
 }
 
 function reachesAnEnd({ low, high }: Rep, { depth, lockout }: LiftRules): boolean {
-  const nearlyPasses = (turn: Turn, rule: CallRule): boolean =>
-    (makeCall(turn, rule).evidence.margin ?? -Infinity) > -rule.doubt;
+  const nearlyPasses = (turn: Turn, rule: CallRule): boolean => marginOf(turn, rule) > -rule.doubt;
   return nearlyPasses(low, depth) || nearlyPasses(high, lockout);
 }
 

@@ -1,6 +1,6 @@
 // Behind a plate or a spotter the model can read swings that the bar never made.
 import { endAtLockout } from "./ascents";
-import { isFull, passes, seemsDeep } from "./calls";
+import { isFull, meets } from "./calls";
 import type { Trace } from "./phase";
 import { describeRep, type Rep } from "./rep";
 import { between, highest, type Sample } from "./samples";
@@ -40,9 +40,8 @@ export function withoutPhantoms(
   const isPhantom = (rep: Rep): boolean =>
     isStill(rep.rising, longestRise) && isStill(rep.falling, longestFall) && !isFull(rep, rules);
   // A bar that rises after a lockout has begun a new rep, even if its way down wasn't seen.
-  const startsAnew = (last: Rep, rep: Rep): boolean =>
-    passes(last.high, rules.lockout) &&
-    (seemsDeep(rep, rules) || !isStill(rep.rising, longestRise));
+  const startsAnew = (last: Rep, { rising, low }: Rep): boolean =>
+    meets(last.high, rules.lockout) && (meets(low, rules.depth) || !isStill(rising, longestRise));
 
   const reps: Rep[] = [];
   for (const rep of set) {

@@ -2,7 +2,7 @@ import { above, beside, centre, spread } from "../body/measures";
 import type { Posture } from "../body/posture";
 import type { LiftRules } from "../lifts/rules";
 import { medianOf } from "../numbers";
-import { passes } from "./calls";
+import { meets } from "./calls";
 import { phaseOf } from "./phase";
 import type { Rep } from "./rep";
 import type { Sample } from "./samples";
@@ -36,7 +36,7 @@ function repeats(rep: Rep, previous: Rep, rules: LiftRules): boolean {
   return (
     hands.every((change) => Math.abs(change) < SAME_HANDS) &&
     ascentMs(rep) > 0.85 * ascentMs(previous) &&
-    passes(rep.high, rules.lockout)
+    meets(rep.high, rules.lockout)
   );
 }
 
