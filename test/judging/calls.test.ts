@@ -176,6 +176,22 @@ describe("what is not a rep", () => {
     expect([countWithLast(0.8), countWithLast(1.9)]).toEqual([1, 2]);
   });
 
+  it("leaves out standing up with the head down, unless the rep before ended so too", () => {
+    const script = { discipline: "deadlift", reps: 2 } as const;
+    const last = lifterTimeline(script).reps[1]!;
+    const dropped = framesWhere(trackOf(script), (tS) => tS < last.ascentEndS + 0.6);
+    const callsWithHeadDown = (fromS: number) => {
+      const track = changeLandmarks(dropped, ({ x }, index, { tMs, landmarks }) =>
+        index < JOINT.leftShoulder && tMs >= fromS * 1000
+          ? { x: x - 0.1, y: landmarks[JOINT.leftShoulder]!.y }
+          : {},
+      );
+      return callsOf(verdictOf(script, track));
+    };
+    expect(callsWithHeadDown(last.ascentStartS)).toEqual(["pass pass"]);
+    expect(callsWithHeadDown(0)).toEqual(["pass unclear", "pass unclear"]);
+  });
+
   it("leaves out standing up from the phone before a deadlift", () => {
     const set = { discipline: "deadlift", reps: 1 } as const;
     const rising = framesWhere(trackOf(set), (tS) => tS < 2.8);

@@ -85,7 +85,7 @@ it("keeps a rep of doubtful depth, though the bar's trace misses it", () => {
   expect(reps).toMatchObject([{ depth: "unclear" }, { depth: "unclear" }]);
 });
 
-it("gives no depth to hips that are read as lower than the ankles", () => {
+it("gives no depth to hips that are read as being on the floor", () => {
   const deep = { discipline: "squat", reps: [{ depthCm: 5, pauseS: 1 }] } as const;
   const track = changeLandmarks(trackOf(deep), ({ x, y }, index, { landmarks }) => {
     const [hip, knee] = [landmarks[JOINT.leftHip]!, landmarks[JOINT.leftKnee]!];

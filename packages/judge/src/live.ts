@@ -50,10 +50,10 @@ function depthLight(
   posture: Posture | null,
   { depth, isInPosition }: LiftRules,
 ): DepthLight | null {
-  if (!posture || !inPicture(posture, depth.joints)) return null;
+  if (!posture || !inPicture(posture, depth.joints) || depth.isDoubtful?.(posture)) return null;
   const margin = depth.margin(posture);
   if (!isInPosition(posture) || margin < -NEAR_DEPTH[depth.unit]) return "red";
-  return margin >= 0 && !depth.isDoubtful?.(posture) ? "green" : "amber";
+  return margin >= 0 ? "green" : "amber";
 }
 
 /** Takes in the next frame, or null for one without a body. `aspect` is its width over its height. */

@@ -26,22 +26,19 @@ function bestBorneOut(readings: Reading[]): Reading | undefined {
   return bestFirst([...bestFirst(readings).slice(noise), ...seconded])[0];
 }
 
-/** Whether doubtful frames are most of a turn, or the only ones that meet the rule. */
-function isInDoubt(samples: Turn["samples"], { isDoubtful, margin }: CallRule): boolean {
-  if (!isDoubtful) return false;
-  const meeting = samples.filter((sample) => margin(sample) >= 0);
-  return mostly(samples, isDoubtful) || meeting.every(isDoubtful);
-}
-
 export function makeCall({ samples, extreme, whole }: Turn, rule: CallRule): Ruling {
-  const { unit, joints } = rule;
+  const { unit, joints, isDoubtful } = rule;
+  const bestOf = (some: Turn["samples"]): Reading | undefined =>
+    bestBorneOut(some.map((sample) => ({ tMs: sample.tMs, margin: rule.margin(sample), unit })));
   const usable = samples.filter((sample) => sample.plausible && inPicture(sample, joints));
-  const evidence = bestBorneOut(
-    usable.map((sample) => ({ tMs: sample.tMs, margin: rule.margin(sample), unit })),
-  );
+  const evidence = bestOf(usable);
   if (!evidence) return { call: "unclear", evidence: { tMs: extreme.tMs, margin: null, unit } };
   if (evidence.margin >= 0) {
-    return { call: isInDoubt(usable, rule) ? "unclear" : "pass", evidence };
+    // A pass rests on the frames beyond doubt, and they must be most of the turn.
+    const sure = usable.filter((sample) => !isDoubtful?.(sample));
+    const proof = sure.length * 2 > usable.length && bestOf(sure);
+    if (proof && proof.margin >= 0) return { call: "pass", evidence: proof };
+    return { call: "unclear", evidence };
   }
   // Seeing depth once proves a pass, but a fail needs the whole turn to have been seen.
   const seen = usable.filter((sample) => seenOnOneSide(sample, joints));

@@ -2,7 +2,7 @@ import { above, beside, centre, spread } from "../body/measures";
 import type { Posture } from "../body/posture";
 import type { LiftRules } from "../lifts/rules";
 import { medianOf } from "../numbers";
-import { meets } from "./calls";
+import { makeCall, meets } from "./calls";
 import { phaseOf } from "./phase";
 import type { Rep } from "./rep";
 import type { Sample } from "./samples";
@@ -26,6 +26,12 @@ function ascentMs({ rising }: Rep): number {
   return ascent ? ascent.toMs - ascent.fromMs : 0;
 }
 
+/** Who stands up from the bar looks down at it, so a doubted lockout must follow another such. */
+function locksOutAlike(rep: Rep, previous: Rep, { lockout }: LiftRules): boolean {
+  const [call, before] = [rep, previous].map(({ high }) => makeCall(high, lockout).call);
+  return call === "pass" || (call === before && meets(rep.high, lockout));
+}
+
 /** A last rep that is dropped ends with the hands where they were before, and is no quicker. */
 function repeats(rep: Rep, previous: Rep, rules: LiftRules): boolean {
   const hands = [
@@ -36,7 +42,7 @@ function repeats(rep: Rep, previous: Rep, rules: LiftRules): boolean {
   return (
     hands.every((change) => Math.abs(change) < SAME_HANDS) &&
     ascentMs(rep) > 0.85 * ascentMs(previous) &&
-    meets(rep.high, rules.lockout)
+    locksOutAlike(rep, previous, rules)
   );
 }
 
