@@ -18,7 +18,12 @@ function amount(size: number, unit: Evidence["unit"], heightCm: number | null): 
 }
 
 /** By how much a call was made. A distance is in centimetres only where the height is known. */
-export function describeMargin({ margin, unit }: Evidence, heightCm: number | null): string {
-  if (margin === null) return "Not measured";
+export function describeMargin(
+  outcome: Call,
+  { margin, unit }: Evidence,
+  heightCm: number | null,
+): string {
+  // A call that is unclear though the rule seems met rests on a reading that the judge distrusts.
+  if (margin === null || (outcome === "unclear" && margin >= 0)) return "Not measured";
   return `${amount(Math.abs(margin), unit, heightCm)} ${margin < 0 ? "short" : "clear"}`;
 }

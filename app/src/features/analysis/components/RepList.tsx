@@ -34,7 +34,7 @@ function CallButton({
   focus,
   onFocus,
 }: RepProps & { name: CallName }): ReactElement {
-  const margin = describeMargin(rep.evidence[name], heightCm);
+  const margin = describeMargin(rep[name], rep.evidence[name], heightCm);
   const chosen = focus?.repIndex === rep.repIndex && focus.call === name;
   return (
     <Pressable

@@ -31,7 +31,7 @@ export function PlayerCaption({ set, playhead, focus }: PlayerCaptionProps): Rea
             {joinDetails(
               `Rep ${decided.repIndex + 1}`,
               `${CALL_TITLES[decided.call]} ${CALL_WORDS[decided.outcome]}`,
-              describeMargin(decided, set.heightCm),
+              describeMargin(decided.outcome, decided, set.heightCm),
             )}
           </Text>
         </>
