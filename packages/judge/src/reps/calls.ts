@@ -1,9 +1,8 @@
 import type { Call, Evidence } from "@sidejudge/core";
 
+import type { Rep, Turn } from "./rep";
 import { inPicture, seenOnOneSide } from "../body/measures";
 import type { CallRule, LiftRules } from "../lifts/rules";
-import { mostly } from "../numbers";
-import type { Rep, Turn } from "./rep";
 
 type Ruling = { call: Call; evidence: Evidence };
 
